@@ -1,0 +1,64 @@
+// The building blocks of every schema. A failed check's message is a `FieldProblem`.
+
+import * as z from 'zod';
+import { LANGUAGES } from '../language';
+import { LIMITS, type Range } from '../limits';
+import { isPlainText, textLength, tidyText } from '../text';
+
+const looksBlank = (value: string): boolean => /^[\s\p{Cf}\u2800\u3164]*$/u.test(value);
+
+const bounded = (base: z.ZodString, { min, max }: Range): z.ZodString =>
+  base
+    .refine(isPlainText, { error: 'BAD_CHARACTERS', abort: true })
+    .refine((value) => min === 0 || !looksBlank(value), { error: 'REQUIRED', abort: true })
+    .refine((value) => textLength(value) >= min, 'TOO_SHORT')
+    .refine((value) => textLength(value) <= max, 'TOO_LONG')
+    .meta({ minLength: min, maxLength: max });
+
+export const text = (range: Range): z.ZodString =>
+  bounded(z.string('REQUIRED').overwrite(tidyText), range);
+
+/** Text on one line, such as a name. */
+export const line = (range: Range): z.ZodString =>
+  bounded(
+    z.string('REQUIRED').overwrite((value) => tidyText(value).replace(/\s+/g, ' ')),
+    range,
+  );
+
+export const numberIn = ({ min, max }: Range, problem = 'OUT_OF_RANGE'): z.ZodNumber =>
+  z.number().min(min, problem).max(max, problem);
+
+export const id = z.guid().toLowerCase();
+export const instant = z.iso.datetime();
+export const date = z.iso.date().regex(/^2\d{3}/, 'OUT_OF_RANGE');
+export const time = z.string('REQUIRED').regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const latitude = numberIn({ min: -90, max: 90 });
+export const longitude = numberIn({ min: -180, max: 180 });
+export const count = z.int().min(0);
+export const language = z.enum(LANGUAGES);
+export const role = z.enum(['rider', 'driver']);
+export const note = text(LIMITS.note);
+
+export const days = z
+  .array(z.int().min(0).max(6))
+  .min(1, 'NO_DAYS')
+  .max(14)
+  .overwrite((list) => [...new Set(list)].sort());
+
+export const byId = z.object({ id });
+/** Repeating a call with the same `clientId` gives the first result. */
+export const repeatable = { clientId: id.optional() };
+export const paged = { cursor: z.string().max(300).nullish() };
+export const pageQuery = z.object(paged);
+
+export const pageOf = <T extends z.ZodType>(
+  item: T,
+): z.ZodObject<{ items: z.ZodArray<T>; nextCursor: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export type Role = z.infer<typeof role>;
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
