@@ -40,7 +40,14 @@ const MISSING_FROM_HERMES = [
 ].map((entry) => ({ ...entry, message: 'Hermes lacks it, and no test here would notice.' }));
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/dist-native/', '**/.expo/', '**/.cache/', '**/expo-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/dist-native/',
+    '**/.expo/',
+    '**/.cache/',
+    '**/expo-env.d.ts',
+    '**/database/schema.ts',
+  ]),
   expo,
   {
     settings: {

@@ -4,6 +4,9 @@ import { language, line } from '../schemas/fields';
 import { user } from '../schemas/users';
 import { hourly, type EndpointTable } from './definition';
 
+/** `via` picks which current contact confirms, for someone who has lost the other. */
+const contactChange = z.object({ contact, via: codeSent.shape.channel.optional() });
+
 export const authEndpoints = {
   'POST /api/auth/code': {
     summary: 'Send a one-time code by e-mail or text',
@@ -32,15 +35,14 @@ export const authEndpoints = {
     summary: 'Start adding or changing a contact: sends codes to a current one and the new one',
     access: 'user',
     rate: hourly(10),
-    /** `via` picks which current contact confirms, for someone who has lost the other. */
-    body: z.object({ contact, via: codeSent.shape.channel.optional() }),
+    body: contactChange,
     response: z.object({ current: codeSent, next: codeSent }),
   },
   'PUT /api/me/contact': {
     summary: 'Add or change a contact, with both codes',
     access: 'user',
     rate: hourly(30),
-    body: z.object({ contact, currentCode: code, newCode: code }),
+    body: contactChange.extend({ currentCode: code, newCode: code }),
     response: user,
   },
 } as const satisfies EndpointTable;

@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../refusal';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+const MAX_NESTING = 8;
+
+const isNestedPast = (value: unknown, levels: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((child) => isNestedPast(child, levels - 1)));
+
+/** Reads a missing or empty body as `{}`, since many calls have only optional fields. */
+export function readJsonBodies(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parse(request, body || '{}', done),
+  );
+  app.addHook('preValidation', (request, _reply, done) => {
+    request.body ??= {};
+    done(isNestedPast(request.body, MAX_NESTING) ? new Refusal('INVALID_INPUT') : undefined);
+  });
+}

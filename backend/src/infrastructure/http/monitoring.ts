@@ -1,0 +1,63 @@
+// Health, metrics and the request log. Calls are named by route pattern, never by URL.
+
+import { sql } from 'kysely';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { Context } from '../context';
+import { tokenHash } from '../hashing';
+import { refuse } from '../refusal';
+import { bearerToken, type Api } from './api';
+
+function serveMetrics({ app }: Api, { db, pool }: Context, token: string): Histogram {
+  const registry = new Registry();
+  const registers = [registry];
+  collectDefaultMetrics({ register: registry });
+  new Gauge({
+    name: 'tuleruta_database_waiting',
+    help: 'Queries waiting for a connection',
+    registers,
+    collect() {
+      this.set(pool.waitingCount);
+    },
+  });
+  new Gauge({
+    name: 'tuleruta_jobs_queued',
+    help: 'Pushes, e-mails and other jobs not yet done',
+    registers,
+    async collect() {
+      const { rows } = await sql<{ queued: number }>`
+        SELECT count(*)::int AS queued FROM graphile_worker.jobs`.execute(db);
+      this.set(rows[0]?.queued ?? 0);
+    },
+  });
+  app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
+    if (tokenHash(bearerToken(request) ?? '') !== tokenHash(token)) refuse('NOT_FOUND');
+    return reply.type(registry.contentType).send(await registry.metrics());
+  });
+  return new Histogram({
+    name: 'tuleruta_http_seconds',
+    help: 'Time to answer a call',
+    labelNames: ['method', 'route', 'status'],
+    registers,
+  });
+}
+
+export function registerMonitoring(api: Api, context: Context): void {
+  const token = context.settings.METRICS_TOKEN;
+  const durations = token ? serveMetrics(api, context, token) : undefined;
+
+  api.app.addHook('onResponse', (request, reply, done) => {
+    const call = {
+      method: request.method,
+      route: request.routeOptions.url ?? 'other',
+      status: reply.statusCode,
+    };
+    durations?.observe(call, reply.elapsedTime / 1000);
+    request.log.info({ ...call, ms: Math.round(reply.elapsedTime) }, 'answered');
+    done();
+  });
+
+  api.route('GET /api/health', async () => {
+    await context.pool.query('SELECT 1');
+    return { status: 'ok' as const };
+  });
+}

@@ -1,0 +1,23 @@
+// The production entry. To offer push or store billing, hand their services in here.
+
+import closeWithGrace from 'close-with-grace';
+import { backendPath } from './infrastructure/paths';
+import type { Services } from './infrastructure/services';
+import { readSettings } from './infrastructure/settings';
+import { runProgram } from './infrastructure/program';
+import { buildServer } from './server';
+
+const SHUTDOWN_LIMIT_MS = 20_000;
+
+const services: Services = { clock: { now: () => new Date() } };
+
+await runProgram(async () => {
+  const settings = readSettings(process.env);
+  const { app } = await buildServer(settings, services, backendPath('..', 'frontend', 'dist'));
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {
+    if (err) app.log.error({ err }, 'stopping after an unexpected error');
+    await app.close();
+  });
+});

@@ -1,0 +1,27 @@
+import type { Language } from '@tuleruta/contract/language';
+import { CODE_MINUTES } from './code-rules';
+
+export type CodeUse = 'signIn' | 'changeContact';
+
+const WORDING: Record<Language, Record<CodeUse | 'warning', string>> = {
+  en: {
+    signIn: 'is your TuleRuta code',
+    changeContact: 'is your code to change your TuleRuta phone or e-mail',
+    warning: `It works for ${CODE_MINUTES} minutes. Don't share it with anyone.`,
+  },
+  es: {
+    signIn: 'es tu código de TuleRuta',
+    changeContact: 'es tu código para cambiar tu celular o correo en TuleRuta',
+    warning: `Sirve por ${CODE_MINUTES} minutos. No lo compartas con nadie.`,
+  },
+};
+
+/** The code leads, so that it shows in a notification's preview. */
+export function wordCode(
+  code: string,
+  use: CodeUse,
+  language: Language,
+): { subject: string; text: string } {
+  const subject = `${code} ${WORDING[language][use]}`;
+  return { subject, text: `${subject}. ${WORDING[language].warning}` };
+}

@@ -1,0 +1,10 @@
+import type { Context } from '../infrastructure/context';
+import type { Api } from '../infrastructure/http/api';
+import { registerAuth } from './auth/controller';
+import { registerUsers } from './users/controller';
+
+/** Each adds its endpoints, jobs and sweeps to the server. */
+export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
+  registerUsers,
+  (api, context) => registerAuth(api, context, async () => undefined),
+];

@@ -1,0 +1,97 @@
+import { sql, type Selectable, type Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import type { Users } from '../../infrastructure/database/schema';
+import { refuse } from '../../infrastructure/refusal';
+import type { Contact } from './contact';
+
+export type UserRow = Selectable<Users>;
+
+const COLUMN_OF = { email: 'email', sms: 'phone' } as const;
+
+export const asColumns = ({ channel, value }: Contact): Updateable<Users> => ({
+  [COLUMN_OF[channel]]: value,
+});
+
+export const findUser = (db: Database, id: string): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findUserByContact = (db: Database, contact: Contact): Promise<UserRow | undefined> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where(COLUMN_OF[contact.channel], '=', contact.value)
+    .executeTakeFirst();
+
+/** The first locks that a transaction takes, all in one call. Deleted accounts are left out. */
+export const lockUsers = (db: Database, ids: string[]): Promise<UserRow[]> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', sql<string>`ANY(${ids})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+/** Locks the caller, and any others, refusing if the caller's account has just been deleted. */
+export async function lockCaller(
+  db: Database,
+  id: string,
+  others: string[] = [],
+): Promise<UserRow> {
+  const users = await lockUsers(db, [id, ...others]);
+  return users.find((user) => user.id === id) ?? refuse('UNAUTHENTICATED');
+}
+
+export const insertUser = (
+  db: Database,
+  contact: Contact,
+  fields: Pick<UserRow, 'language' | 'createdAt'>,
+): Promise<UserRow> =>
+  db
+    .insertInto('users')
+    .values({ ...asColumns(contact), ...fields })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** The user must be locked. */
+export const updateUser = (
+  db: Database,
+  id: string,
+  changes: Updateable<Users>,
+): Promise<UserRow> =>
+  db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Gives the new photo's id. Each photo has its own, so that caches can keep it for ever. */
+export async function replacePhoto(
+  db: Database,
+  userId: string,
+  image: Buffer | null,
+): Promise<string | null> {
+  await db.deleteFrom('photos').where('userId', '=', userId).execute();
+  if (!image) return null;
+  const { id } = await db
+    .insertInto('photos')
+    .values({ userId, image })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function findPhoto(db: Database, id: string): Promise<Buffer | undefined> {
+  const photo = await db
+    .selectFrom('photos')
+    .select('image')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return photo?.image;
+}
+
+/** Foreign keys take the person's own rows with it, and unlink those shared with others. */
+export async function deleteUser(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}

@@ -1,0 +1,71 @@
+// Calls the API as the app does: for demo data, tests and benchmarks.
+
+import type { Endpoint, Input, Output } from '@tuleruta/contract/api';
+import type { ErrorBody } from '@tuleruta/contract/errors';
+
+export interface Answer {
+  status: number;
+  body: unknown;
+}
+
+export interface LooseInput {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+export class CallFailed extends Error {
+  readonly status: number;
+  readonly code: ErrorBody['code'];
+  readonly fields: ErrorBody['fields'];
+
+  constructor(endpoint: string, { status, body }: Answer) {
+    super(`${endpoint} answered ${status} ${JSON.stringify(body)}`);
+    this.status = status;
+    ({ code: this.code, fields: this.fields } = body as ErrorBody);
+  }
+}
+
+export function toRequest(
+  endpoint: string,
+  { params = {}, query = {} }: LooseInput,
+): { method: string; path: string } {
+  const [method = '', pattern = ''] = endpoint.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const search = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined && value !== null) search.set(name, String(value));
+  }
+  return { method, path: search.size > 0 ? `${path}?${search}` : path };
+}
+
+export class ApiClient {
+  constructor(
+    readonly url: string,
+    readonly token?: string,
+  ) {}
+
+  /** Sends anything, and gives the answer whatever its status. */
+  async send(endpoint: string, input: LooseInput = {}): Promise<Answer> {
+    const { method, path } = toRequest(endpoint, input);
+    const response = await fetch(this.url + path, {
+      method,
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(input.body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(input.body),
+    });
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return { status: response.status, body: await (isJson ? response.json() : response.text()) };
+  }
+
+  /** Throws `CallFailed` on a refusal. */
+  async call<E extends Endpoint>(endpoint: E, input?: Partial<Input<E>>): Promise<Output<E>> {
+    const answer = await this.send(endpoint, input as LooseInput);
+    if (answer.status >= 400) throw new CallFailed(endpoint, answer);
+    return answer.body as Output<E>;
+  }
+}

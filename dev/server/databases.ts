@@ -1,0 +1,54 @@
+// Dev, tests and benchmarks make their own databases on the server at DATABASE_URL.
+
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+export interface OwnDatabase {
+  url: string;
+  /** Drops a temporary database, and leaves a named one. */
+  release(): Promise<void>;
+}
+
+const LOGIN_REFUSED = /^28|^42501$/;
+
+const serverUrl = (): string =>
+  process.env.DATABASE_URL ||
+  `postgres://${encodeURIComponent(process.env.PGUSER ?? userInfo().username)}@127.0.0.1:5432/postgres`;
+
+function urlOf(name: string): string {
+  const url = new URL(serverUrl());
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+async function onServer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: serverUrl(), connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return await client.query(statement, values);
+  } catch (error) {
+    const { code = '', message } = error as pg.DatabaseError;
+    if (!LOGIN_REFUSED.test(code) && !message.startsWith('SASL')) throw error;
+    throw new Error(
+      `PostgreSQL refused (${message}). Set DATABASE_URL to a login that may create databases, ` +
+        'such as postgres://postgres:password@127.0.0.1:5432/postgres.',
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+export async function namedDatabase(name: string): Promise<OwnDatabase> {
+  const { rowCount } = await onServer('SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (rowCount === 0) {
+    await onServer(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING UTF8`);
+  }
+  return { url: urlOf(name), release: () => Promise.resolve() };
+}
+
+export async function temporaryDatabase(): Promise<OwnDatabase> {
+  const name = `tuleruta_temp_${randomBytes(6).toString('hex')}`;
+  const { url } = await namedDatabase(name);
+  return { url, release: async () => void (await onServer(`DROP DATABASE ${name} WITH (FORCE)`)) };
+}

@@ -1,0 +1,33 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const ROOT = path.join(import.meta.dirname, '..', '..');
+
+/** Runs Expo's command line in a workspace, with no account and no network. */
+export function runExpo(
+  workspace: 'dev' | 'frontend',
+  args: string[],
+  environment: Record<string, string> = {},
+): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
+    cwd: path.join(ROOT, workspace),
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...environment,
+    },
+  });
+}
+
+/** Exports a workspace's web app, to be served by the server that it calls. */
+export async function exportWebApp(workspace: 'dev' | 'frontend', folder: string): Promise<void> {
+  const args = ['export', '--platform', 'web', '--output-dir', folder];
+  const [status] = await once(runExpo(workspace, args, { API_URL: '' }), 'exit');
+  if (status !== 0) throw new Error('Expo could not export the web app');
+}

@@ -1,0 +1,21 @@
+// Writes Kysely's table types from the migrations. Run it after changing one.
+
+import { migrate } from '@tuleruta/backend/infrastructure/database/migrate';
+import { backendPath } from '@tuleruta/backend/infrastructure/paths';
+import { Cli } from 'kysely-codegen';
+import { temporaryDatabase } from './databases';
+
+const database = await temporaryDatabase();
+try {
+  await migrate(database.url);
+  await new Cli().generate({
+    url: database.url,
+    dialect: 'postgres',
+    camelCase: true,
+    dateParser: 'string',
+    includePattern: 'public.*',
+    outFile: backendPath('src', 'infrastructure', 'database', 'schema.ts'),
+  });
+} finally {
+  await database.release();
+}

@@ -1,0 +1,59 @@
+// `npm run dev`: the database, the backend with its stand-ins, and Expo.
+
+import { networkInterfaces } from 'node:os';
+import { runProgram } from '@tuleruta/backend/infrastructure/program';
+import closeWithGrace from 'close-with-grace';
+import { namedDatabase, temporaryDatabase } from './databases';
+import { startDevServer } from './dev-server';
+import { runExpo } from './expo';
+import { requireFreePort } from './ports';
+
+const { env } = process;
+const withApp = !process.argv.includes('--api-only');
+const host = env.HOST || '127.0.0.1';
+const port = Number(env.PORT || 3000);
+const appPort = Number(env.APP_PORT || 8081);
+const databaseName = env.DEV_DATABASE || 'tuleruta_dev';
+const isLoopback = ['127.0.0.1', 'localhost', '::1'].includes(host);
+
+/** The name by which a browser or a phone reaches this computer. */
+function reachableHost(): string {
+  if (isLoopback) return 'localhost';
+  if (host !== '0.0.0.0') return host;
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? host;
+}
+
+await runProgram(async () => {
+  await requireFreePort(host, port, 'PORT');
+  if (withApp) await requireFreePort(host, appPort, 'APP_PORT');
+  const database = await (databaseName === 'temporary'
+    ? temporaryDatabase()
+    : namedDatabase(databaseName));
+
+  const server = await startDevServer({
+    databaseUrl: database.url,
+    environment: { ...env, HOST: host, PORT: String(port) },
+    appOrigins: [reachableHost(), 'localhost', '127.0.0.1'].map(
+      (name) => `http://${name}:${appPort}`,
+    ),
+  });
+  const apiUrl = `http://${reachableHost()}:${new URL(server.url).port}`;
+
+  const expoArgs = ['start', '--port', String(appPort), ...(isLoopback ? ['--localhost'] : [])];
+  const expo = withApp ? runExpo('dev', expoArgs, { API_URL: apiUrl }) : undefined;
+  const shutdown = closeWithGrace(
+    { logger: false, onSecondSignal: () => undefined },
+    async ({ err }) => {
+      if (err) console.error(err);
+      expo?.kill();
+      await server.stop();
+      await database.release();
+    },
+  );
+  expo?.on('exit', () => shutdown.close());
+
+  server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));
+  console.log(`\nTuleRuta's API is at ${apiUrl}`);
+  if (withApp) console.log(`Open the app at http://${reachableHost()}:${appPort}`);
+});

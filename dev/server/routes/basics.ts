@@ -1,0 +1,17 @@
+import { onlyPage } from '@tuleruta/backend/infrastructure/database/paging';
+import * as z from 'zod';
+import type { DevRoutes } from '../dev-server';
+import { settle } from '../settle';
+
+export const basicRoutes: DevRoutes = (app, context, { outbox, clock }) => {
+  app.get('/outbox', () => onlyPage(outbox.items));
+
+  const body = z.object({ now: z.iso.datetime({ offset: true }) });
+  app.post('/clock', { schema: { body } }, async (request) => {
+    // What is already queued belongs to the time before the jump.
+    await settle(context);
+    clock.set(new Date(request.body.now));
+    await settle(context);
+    return { now: clock.now() };
+  });
+};

@@ -1,0 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '@tuleruta/backend/infrastructure/context';
+
+const POLL_MS = 10;
+const DUE_JOBS = `
+  SELECT FROM graphile_worker.jobs
+  WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts) LIMIT 1`;
+
+/** Resolves once the timed work that is due, and the jobs that it queued, have run. */
+export async function settle({ scheduler, pool }: Context): Promise<void> {
+  // Twice, because a job can leave something for a sweep.
+  for (let round = 0; round < 2; round++) {
+    await scheduler.wakeAll();
+    while ((await pool.query(DUE_JOBS)).rowCount) await sleep(POLL_MS);
+  }
+}

@@ -1,0 +1,66 @@
+// Where e-mails and texts end up in development. E-mail arrives by real SMTP.
+
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { SmsService } from '@tuleruta/backend/infrastructure/services';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface Delivery {
+  channel: 'email' | 'sms';
+  to: string;
+  subject?: string;
+  text: string;
+}
+
+export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
+  /** Newest first. */
+  readonly items: Delivery[] = [];
+  /** While set, mail is turned away, as by a server that is out of order. */
+  isDown = false;
+
+  readonly sms: SmsService = {
+    send: async (to, text) => this.receive({ channel: 'sms', to, text }),
+  };
+
+  private readonly smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, done) => done(this.isDown ? new Error('Out of order') : undefined),
+    onData: (stream, { envelope }, done) => {
+      simpleParser(stream).then(({ subject, text = '' }) => {
+        for (const { address } of envelope.rcptTo) {
+          this.receive({ channel: 'email', to: address, subject, text: text.trim() });
+        }
+        done();
+      }, done);
+    },
+    // A sender that is killed in mid-message must not take the sink with it.
+  }).on('error', () => undefined);
+
+  /** Gives the SMTP_URL at which it listens. */
+  async start(): Promise<string> {
+    const socket = this.smtp.listen(0, '127.0.0.1');
+    await once(socket, 'listening');
+    return `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`;
+  }
+
+  stop(): Promise<void> {
+    return new Promise((resolve) => this.smtp.close(resolve));
+  }
+
+  latestCode(to: string): string {
+    const code = this.items
+      .filter((delivery) => delivery.to === to)
+      .map(({ text }) => /^\d{6}\b/.exec(text)?.[0])
+      .find(Boolean);
+    if (!code) throw new Error(`No code was sent to ${to}`);
+    return code;
+  }
+
+  private receive(delivery: Delivery): void {
+    this.items.unshift(delivery);
+    this.emit('delivery', delivery);
+  }
+}

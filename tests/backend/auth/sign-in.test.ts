@@ -1,0 +1,158 @@
+import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
+import { describe, expect, test } from 'vitest';
+import { sharedWorld } from '../support/shared-world';
+
+const world = sharedWorld({ environment: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' } });
+
+const post = async (url, payload, ip = '192.0.2.1') => {
+  const headers = { 'x-forwarded-for': ip };
+  const response = await world.app.inject({ method: 'POST', url, payload, headers });
+  return { status: response.statusCode, ...response.json() };
+};
+const ask = (contact, ip?) => post('/api/auth/code', { contact, language: 'en' }, ip);
+const enter = (contact, code, ip?) => post('/api/auth/session', { contact, code }, ip);
+const wait = (ms) => world.clock.set(new Date(world.clock.now().getTime() + ms));
+const sentTo = (contact) => world.outbox.items.filter(({ to }) => to === contact);
+const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+
+async function freshCode(contact, ip?) {
+  wait(MINUTE_MS);
+  expect(await ask(contact, ip)).toMatchObject({ status: 200 });
+  return world.outbox.latestCode(contact);
+}
+
+describe('codes', () => {
+  test('a new person gets a code in their language, and an account that needs a profile', async () => {
+    const contact = 'lupe@example.org';
+    await world.nobody.call('POST /api/auth/code', { body: { contact, language: 'es' } });
+    expect(sentTo(contact)).toMatchObject([
+      { channel: 'email', text: expect.stringContaining('es tu código de TuleRuta') },
+    ]);
+
+    const { token, user } = await enter(contact, world.outbox.latestCode(contact));
+    expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+    expect(user).toMatchObject({ email: contact, language: 'es', profileComplete: false });
+  });
+
+  test('spellings of a phone number and of a code lead to one account', async () => {
+    const first = await world.signIn('+12095550142');
+    expect(await ask('(209) 555-0142')).toMatchObject({ channel: 'sms', sentTo: '(209) 555-0142' });
+    const code = world.outbox.latestCode('+12095550142');
+    const again = await enter('1.209.555.0142', ` ${code.slice(0, 3)}-${code.slice(3)} `);
+    expect(again.user.id).toBe(first.id);
+  });
+
+  test('asking again within a minute succeeds but sends nothing', async () => {
+    await ask('eager@example.org');
+    wait(20_000);
+    const { status, resendInSeconds } = await ask('eager@example.org');
+    expect(status).toBe(200);
+    expect(resendInSeconds).toBeLessThanOrEqual(40);
+    expect(sentTo('eager@example.org')).toHaveLength(1);
+  });
+
+  test('the newest three work, and signing in ends them all', async () => {
+    const contact = '+12095550101';
+    const codes = [];
+    for (let n = 0; n < 4; n++) codes.push(await freshCode(contact));
+    expect(await enter(contact, codes[0])).toMatchObject({ status: 401, code: 'WRONG_CODE' });
+    expect(await enter(contact, codes[1])).toMatchObject({ status: 200 });
+    expect(await enter(contact, codes[3])).toMatchObject({ status: 401, code: 'WRONG_CODE' });
+  });
+
+  test('a code lasts ten minutes', async () => {
+    const code = await freshCode('+12095550102');
+    wait(10 * MINUTE_MS + 1000);
+    expect(await enter('+12095550102', code)).toMatchObject({ status: 401, code: 'EXPIRED_CODE' });
+  });
+
+  test('one code entered many times at once gives one session', async () => {
+    const code = await freshCode('+12095550103');
+    const answers = await Promise.all([1, 2, 3, 4, 5].map(() => enter('+12095550103', code)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
+  });
+
+  test('a failed delivery is an error, and uses up nothing', async () => {
+    world.outbox.isDown = true;
+    const refused = await ask('unlucky@example.org');
+    world.outbox.isDown = false;
+    expect(refused).toMatchObject({ status: 503, code: 'DELIVERY_FAILED' });
+    await ask('unlucky@example.org');
+    expect(sentTo('unlucky@example.org')).toHaveLength(1);
+  });
+
+  test('the database holds no code and no token', async () => {
+    const code = await freshCode('+12095550104');
+    const { token } = await enter('+12095550104', code);
+    const stored = JSON.stringify([
+      await world.db.selectFrom('oneTimeCodes').selectAll().execute(),
+      await world.db.selectFrom('sessions').selectAll().execute(),
+    ]);
+    for (const secret of [code, token, '2095550104']) expect(stored).not.toContain(secret);
+  });
+});
+
+describe('limits', () => {
+  test("a burst of guesses gets five tries, and doesn't lock the owner out", async () => {
+    const contact = '+12095550110';
+    const code = await freshCode(contact);
+    const guess = () => enter(contact, otherThan(code), '192.0.2.66');
+    const guesses = await Promise.all(Array.from({ length: 12 }, guess));
+    expect(guesses.filter(({ status }) => status === 401)).toHaveLength(5);
+    expect(await enter(contact, code, '192.0.2.66')).toMatchObject({ code: 'TOO_MANY_TRIES' });
+    expect(await enter(contact, code)).toMatchObject({ status: 200 });
+  });
+
+  test('a contact gets 100 wrong tries a day from all addresses together', async () => {
+    const contact = '+12095550111';
+    const code = await freshCode(contact);
+    for (let n = 0; n < 100; n++) await enter(contact, otherThan(code), `192.0.2.${100 + n}`);
+    expect(await enter(contact, code)).toMatchObject({ status: 429, code: 'TOO_MANY_TRIES' });
+  });
+
+  test('a contact gets ten codes a day from one address, and thirty in all', async () => {
+    const contact = '+12095550112';
+    for (const ip of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
+      for (let n = 0; n < 10; n++) await freshCode(contact, ip);
+      wait(MINUTE_MS);
+      expect(await ask(contact, ip)).toMatchObject({ status: 429, code: 'TOO_MANY_CODES' });
+    }
+    expect(await ask(contact, '192.0.2.4')).toMatchObject({ status: 429 });
+    wait(DAY_MS);
+    expect(await ask(contact)).toMatchObject({ status: 200 });
+  });
+});
+
+describe('sessions', () => {
+  const statusOf = async (person) => (await person.send('GET /api/me')).status;
+
+  test('a token lapses after 90 days unused, and use keeps it alive', async () => {
+    const [regular, absent] = [await world.person(), await world.person()];
+    wait(89 * DAY_MS);
+    expect(await statusOf(regular)).toBe(200);
+    wait(2 * DAY_MS);
+    expect([await statusOf(regular), await statusOf(absent)]).toEqual([200, 401]);
+  });
+
+  test('signing out ends one session; signing out everywhere ends the rest', async () => {
+    const devices = [];
+    for (let n = 0; n < 3; n++) devices.push(await world.signIn('+12095550120'));
+    await devices[0].call('DELETE /api/auth/session');
+    expect(await Promise.all(devices.map(statusOf))).toEqual([401, 200, 200]);
+    await devices[1].call('DELETE /api/auth/sessions');
+    expect(await Promise.all(devices.map(statusOf))).toEqual([401, 401, 401]);
+  });
+
+  test('a push token belongs to one account at a time', async () => {
+    const [first, second] = [await world.person(), await world.person()];
+    for (const person of [first, second]) {
+      await person.call('PUT /api/me/push-token', { body: { token: 'shared-phone' } });
+    }
+    const holders = await world.db
+      .selectFrom('sessions')
+      .select('userId')
+      .where('pushToken', '=', 'shared-phone')
+      .execute();
+    expect(holders).toEqual([{ userId: second.id }]);
+  });
+});

@@ -1,0 +1,73 @@
+// A server of its own on a fresh database, and the people who use it.
+
+import assert from 'node:assert';
+import { endpoints } from '@tuleruta/contract/api';
+import { createAccount, type AccountFields } from '../../../dev/server/accounts';
+import { ApiClient } from '../../../dev/server/api-client';
+import { temporaryDatabase } from '../../../dev/server/databases';
+import { startDevServer, type DevServerOptions } from '../../../dev/server/dev-server';
+import { settle } from '../../../dev/server/settle';
+
+/** Holds every answer to its schema exactly, so that a leaked field fails whichever test sees it. */
+export class CheckedClient extends ApiClient {
+  async send(endpoint, input?) {
+    const answer = await super.send(endpoint, input);
+    const schema = endpoints[endpoint]?.response;
+    if (schema && answer.status < 300)
+      assert.deepStrictEqual(answer.body, schema.parse(answer.body));
+    return answer;
+  }
+}
+
+/** Monday 2027-03-01, 06:00 in Stockton. */
+export const START = '2027-03-01T06:00:00-08:00';
+
+export async function startWorld(options: Partial<DevServerOptions> = {}) {
+  const database = await temporaryDatabase();
+  const server = await startDevServer({ databaseUrl: database.url, ...options });
+  const nobody = new CheckedClient(server.url);
+  let people = 0;
+  server.clock.set(new Date(START));
+
+  /** Moves the clock, and waits for the timed work that is then due. */
+  async function setClock(now: string | Date) {
+    const { status } = await nobody.send('POST /dev/clock', { body: { now } });
+    assert.equal(status, 200);
+  }
+
+  return {
+    ...server,
+    databaseUrl: database.url,
+    db: server.context.db,
+    nobody,
+    setClock,
+    advance: (ms: number) => setClock(new Date(server.clock.now().getTime() + ms)),
+    settle: () => settle(server.context),
+
+    async person({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
+      const number = ++people;
+      const profile = { displayName: `Person ${number}`, ...fields };
+      const address = contact ?? `person${number}@example.org`;
+      const { id, token } = await createAccount(server.context, address, profile);
+      const identity = { id, contact: address, displayName: profile.displayName };
+      return Object.assign(new CheckedClient(server.url, token), identity);
+    },
+
+    /** The long way in, by a delivered code. `contact` must be in its stored form. */
+    async signIn(contact: string) {
+      await nobody.call('POST /api/auth/code', { body: { contact } });
+      const body = { contact, code: server.outbox.latestCode(contact) };
+      const { token, user } = await nobody.call('POST /api/auth/session', { body });
+      const identity = { id: user.id, contact, displayName: user.displayName };
+      return Object.assign(new CheckedClient(server.url, token), identity);
+    },
+
+    async stop() {
+      await server.stop();
+      await database.release();
+    },
+  };
+}
+
+export type World = Awaited<ReturnType<typeof startWorld>>;
+export type TestPerson = Awaited<ReturnType<World['person']>>;

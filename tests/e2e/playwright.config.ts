@@ -1,0 +1,14 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { installedChromium } from '../../dev/server/chromium';
+
+export default defineConfig({
+  globalSetup: './support/export-apps.ts',
+  outputDir: '../../test-results',
+  fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { launchOptions: installedChromium(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+});
