@@ -1,10 +1,12 @@
 import type { Context } from '../infrastructure/context';
 import type { Api } from '../infrastructure/http/api';
 import { registerAuth } from './auth/controller';
+import { registerNotices } from './notices/controller';
 import { registerUsers } from './users/controller';
 
 /** Each adds its endpoints, jobs and sweeps to the server. */
 export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   registerUsers,
+  registerNotices,
   (api, context) => registerAuth(api, context, async () => undefined),
 ];

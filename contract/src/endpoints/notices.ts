@@ -15,6 +15,10 @@ export const noticeEndpoints = {
     access: 'user',
     body: z.object({ ids: z.array(id).min(1).max(200) }),
   },
+  'POST /api/notices/request-updates/seen': {
+    summary: "Mark as seen the answers to, and ends of, the person's own requests",
+    access: 'user',
+  },
   'GET /api/badges': {
     summary: 'The counts on the bell and the tabs',
     access: 'user',

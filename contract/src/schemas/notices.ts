@@ -53,9 +53,10 @@ export const badges = z.object({
 export type NoticeKind = z.infer<typeof noticeKind>;
 export type Notice = z.infer<typeof notice>;
 export type Badges = z.infer<typeof badges>;
+export type NoticeTarget = z.infer<typeof target> & { kind: NoticeKind | 'message' };
 
 export interface PushPayload {
   title: string;
   body: string;
-  data: z.infer<typeof target> & { kind: NoticeKind | 'message'; noticeId?: string };
+  data: NoticeTarget & { noticeId?: string };
 }

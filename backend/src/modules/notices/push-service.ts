@@ -1,0 +1,109 @@
+// The one place where a stored notice or message becomes a push.
+
+import type { NoticeTarget, PushPayload } from '@tuleruta/contract/schemas/notices';
+import type { Context } from '../../infrastructure/context';
+import type { Database } from '../../infrastructure/database/connection';
+import { enqueue, type Job } from '../../infrastructure/job-queue';
+import { toNotificationSettings } from '../users/views';
+import { findDevices, type Device } from './device-repository';
+import { cancelMail, findNotices } from './repository';
+import { isTooLate, wants } from './rules';
+import { cancelUnreadMail, findUnreadThreads } from './unread-repository';
+import { toMessagePush, toNoticePush } from './views';
+
+export interface Announcement {
+  userId: string;
+  kind: NoticeTarget['kind'];
+  /** The notice's, or for a message the conversation's. */
+  id: string;
+}
+
+interface QueuedPush extends Announcement {
+  sessionId: string;
+}
+
+const PUSHES_PER_JOB = 100;
+
+const isMessage = ({ kind }: Announcement): boolean => kind === 'message';
+const noticeIds = (pushes: QueuedPush[]): string[] =>
+  pushes.filter((push) => !isMessage(push)).map(({ id }) => id);
+const messageReaders = (pushes: QueuedPush[]): string[] =>
+  pushes.filter(isMessage).map(({ userId }) => userId);
+
+/** Leaves out what has lost its point since it was queued, as a message that has been read. */
+async function compose(
+  { db, clock }: Context,
+  pushes: QueuedPush[],
+): Promise<{ push: QueuedPush; payload: PushPayload & { token: string } }[]> {
+  const devices = await findDevices(
+    db,
+    'id',
+    pushes.map(({ sessionId }) => sessionId),
+  );
+  const notices = await findNotices(db, noticeIds(pushes));
+  const threads = await findUnreadThreads(db, messageReaders(pushes));
+
+  function word({ id, userId }: QueuedPush, { language }: Device): PushPayload | undefined {
+    const notice = notices.find((row) => row.id === id);
+    if (notice) return isTooLate(notice, clock.now()) ? undefined : toNoticePush(notice, language);
+    const thread = threads.find((row) => row.conversationId === id && row.userId === userId);
+    return thread && toMessagePush(thread, language);
+  }
+
+  return pushes.flatMap((push) => {
+    const device = devices.find(({ sessionId }) => sessionId === push.sessionId);
+    const payload = device && word(push, device);
+    return payload ? [{ push, payload: { ...payload, token: device.token } }] : [];
+  });
+}
+
+export const sendPushes: Job<{ pushes: QueuedPush[] }> = {
+  name: 'send_pushes',
+  async run(context, { pushes }) {
+    const { db, push: service } = context;
+    if (!service) return;
+    const sent: QueuedPush[] = [];
+    const failed: QueuedPush[] = [];
+    await Promise.all(
+      (await compose(context, pushes)).map(({ push, payload }) =>
+        service.send(push.userId, payload).then(
+          () => sent.push(push),
+          // The service's own error could quote the token.
+          () => failed.push(push),
+        ),
+      ),
+    );
+    await cancelMail(db, noticeIds(sent));
+    await cancelUnreadMail(db, messageReaders(sent));
+
+    if (failed.length > 0 && pushes.length === 1) throw new Error('A push was not delivered');
+    // Each failure is retried alone, so that no other device gets its push twice.
+    await enqueue(
+      db,
+      sendPushes,
+      failed.map((push) => ({ pushes: [push] })),
+    );
+  },
+};
+
+/** One push for each device of each person who wants it. */
+export async function queuePushes(db: Database, announcements: Announcement[]): Promise<void> {
+  const devicesOf = new Map<string, Device[]>();
+  for (const device of await findDevices(
+    db,
+    'userId',
+    announcements.map(({ userId }) => userId),
+  )) {
+    devicesOf.set(device.userId, [...(devicesOf.get(device.userId) ?? []), device]);
+  }
+  const pushes = announcements.flatMap((announcement) =>
+    (devicesOf.get(announcement.userId) ?? [])
+      .filter(({ notifications }) =>
+        wants(toNotificationSettings(notifications), announcement.kind),
+      )
+      .map(({ sessionId }) => ({ ...announcement, sessionId })),
+  );
+  const jobs = [];
+  while (pushes.length > 0) jobs.push({ pushes: pushes.splice(0, PUSHES_PER_JOB) });
+  await enqueue(db, sendPushes, jobs);
+}

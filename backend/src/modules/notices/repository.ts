@@ -1,0 +1,145 @@
+import type { Page } from '@tuleruta/contract/schemas/fields';
+import type { Badges, NoticeKind } from '@tuleruta/contract/schemas/notices';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import type { DB, Notices } from '../../infrastructure/database/schema';
+import type { NewNotice } from './rules';
+
+/** A notice with what it takes to word it. */
+export interface NoticeRow extends Selectable<Notices> {
+  kind: NoticeKind;
+  actorName: string | null;
+  originLabel: string | null;
+  destLabel: string | null;
+}
+
+type StoredNotice = Pick<NoticeRow, 'id' | 'userId' | 'kind'>;
+
+const REQUEST_UPDATES: NoticeKind[] = [
+  'request_accepted',
+  'request_declined',
+  'request_removed',
+  'route_deleted',
+];
+
+const selectNotices = (db: Database): SelectQueryBuilder<DB, 'notices', NoticeRow> =>
+  db
+    .selectFrom('notices')
+    .leftJoin('users', 'users.id', 'notices.actorId')
+    .leftJoin('routes', 'routes.id', 'notices.routeId')
+    .selectAll('notices')
+    .select(['users.displayName as actorName', 'routes.originLabel', 'routes.destLabel'])
+    .$narrowType<{ kind: NoticeKind }>() as SelectQueryBuilder<DB, 'notices', NoticeRow>;
+
+/** One parameter however many notices there are. */
+export async function insertNotices(
+  db: Database,
+  notices: NewNotice[],
+  times: { createdAt: Date; mailAt: Date },
+): Promise<StoredNotice[]> {
+  const { rows } = await sql<StoredNotice>`
+    INSERT INTO notices
+      (user_id, kind, role, actor_id, route_id, request_id, details, created_at, mail_at)
+    SELECT "userId", kind, role, "actorId", "routeId", "requestId", coalesce(details, '{}'),
+      ${times.createdAt}, ${times.mailAt}
+    FROM jsonb_to_recordset(${JSON.stringify(notices)}) AS given ("userId" uuid, kind text,
+      role role, "actorId" uuid, "routeId" uuid, "requestId" uuid, details jsonb)
+    RETURNING id, user_id, kind`.execute(db);
+  return rows;
+}
+
+export const findNotices = (db: Database, ids: string[]): Promise<NoticeRow[]> =>
+  selectNotices(db)
+    .where('notices.id', '=', sql<string>`ANY(${ids})`)
+    .execute();
+
+export const pageNotices = <Item>(
+  db: Database,
+  userId: string,
+  cursor: Cursor,
+  toItem: (row: NoticeRow) => Item,
+): Promise<Page<Item>> =>
+  newestFirst(
+    selectNotices(db).where('notices.userId', '=', userId),
+    ['notices.createdAt', 'notices.id'],
+    cursor,
+    toItem,
+  );
+
+export type SeenNotices = string[] | 'request updates';
+
+/** Gives those that had not been seen before. */
+export function setSeen(
+  db: Database,
+  userId: string,
+  which: SeenNotices,
+  now: Date,
+): Promise<{ kind: string; actorId: string | null }[]> {
+  return db
+    .updateTable('notices')
+    .set({ seenAt: now, mailAt: null })
+    .where('userId', '=', userId)
+    .where('seenAt', 'is', null)
+    .where((eb) =>
+      which === 'request updates' ? eb('kind', 'in', REQUEST_UPDATES) : eb('id', 'in', which),
+    )
+    .returning(['kind', 'actorId'])
+    .execute();
+}
+
+// Whoever else holds one of these rows is clearing the same column, so there is no need to wait.
+export async function cancelMail(db: Database, ids: string[]): Promise<void> {
+  await sql`
+    UPDATE notices SET mail_at = NULL WHERE id = ANY(ARRAY(
+      SELECT id FROM notices WHERE id = ANY(${ids}) FOR NO KEY UPDATE SKIP LOCKED
+    ))`.execute(db);
+}
+
+export const lockDueForMail = (
+  db: Database,
+  now: Date,
+  limit: number,
+): Promise<
+  { id: string; kind: NoticeKind; notifications: Selectable<DB['users']>['notifications'] }[]
+> =>
+  db
+    .selectFrom('notices')
+    .innerJoin('users', 'users.id', 'notices.userId')
+    .select(['notices.id', 'notices.kind', 'users.notifications'])
+    .where('mailAt', '<=', now)
+    .orderBy('mailAt')
+    .limit(limit)
+    .forNoKeyUpdate('notices')
+    .skipLocked()
+    .$narrowType<{ kind: NoticeKind }>()
+    .execute();
+
+export async function eraseTypedText(db: Database, actorId: string): Promise<void> {
+  await sql`
+    UPDATE notices
+    SET details = jsonb_set(details - 'reason' #- '{before,notes}' #- '{after,notes}',
+      '{place}', '""', create_if_missing => false)
+    WHERE actor_id = ${actorId}`.execute(db);
+}
+
+export async function deleteNoticesBefore(db: Database, before: Date): Promise<void> {
+  await db.deleteFrom('notices').where('createdAt', '<', before).execute();
+}
+
+export function countBadges(db: Database, userId: string): Promise<Badges> {
+  const unseen = sql`SELECT count(*)::int FROM notices WHERE user_id = ${userId} AND seen_at IS NULL`;
+  return db
+    .selectNoFrom([
+      sql<number>`(${unseen})`.as('notices'),
+      sql<number>`(${unseen} AND kind = ANY(${REQUEST_UPDATES}))`.as('requestUpdates'),
+      sql<number>`(
+        SELECT coalesce(sum(unread), 0)::int FROM unread_threads WHERE user_id = ${userId}
+      )`.as('messages'),
+      sql<number>`(
+        SELECT count(*)::int FROM routes JOIN seat_requests ON route_id = routes.id
+        WHERE driver_id = ${userId} AND seat_requests.status = 'pending'
+      )`.as('pendingRequests'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,93 @@
+// What each kind of notice holds, and who wants to hear of it by which channel.
+
+import { DAY_MS, HOUR_MS, MINUTE_MS, wallClock } from '@tuleruta/contract/calendar';
+import type { NoticeKind, NoticeTarget } from '@tuleruta/contract/schemas/notices';
+import type { RouteFields } from '@tuleruta/contract/schemas/routes';
+import type { NotificationSettings } from '@tuleruta/contract/schemas/users';
+
+export const MAIL_AFTER_MS = 2 * MINUTE_MS;
+export const UNREAD_MAIL_GAP_MS = HOUR_MS;
+// Longer than a date can be skipped ahead: the driver reads here who has seen a skip.
+export const KEPT_MS = 120 * DAY_MS;
+
+type Nothing = Record<never, never>;
+type Days = { days: number[] };
+type Reason = { reason?: string | null };
+
+export interface NoticeDetails {
+  request_created: Days;
+  request_accepted: Days;
+  request_declined: Reason;
+  request_cancelled: Reason;
+  request_removed: Reason;
+  /** The days that were dropped. */
+  request_days_dropped: Days;
+  request_unanswered: Nothing;
+  pickup_changed: { place: string; time: string | null };
+  /** Only the fields that changed. */
+  route_edited: { before: Partial<RouteFields>; after: Partial<RouteFields> };
+  route_paused: Nothing;
+  route_resumed: Nothing;
+  route_deleted: Nothing;
+  ride_skipped: { dates: string[] } & Reason;
+  ride_restored: { dates: string[] };
+  ride_reminder: { date: string; time: string; place: string };
+  alert_matched: Nothing;
+  pro_ending: { date: string };
+  pro_ended: { pausedRoutes: number };
+}
+
+type WithDetails<Kind extends NoticeKind> = Nothing extends NoticeDetails[Kind]
+  ? { kind: Kind; details?: NoticeDetails[Kind] }
+  : { kind: Kind; details: NoticeDetails[Kind] };
+
+export type NewNotice = { [Kind in NoticeKind]: WithDetails<Kind> }[NoticeKind] & {
+  userId: string;
+  /** The recipient's. */
+  role: NoticeTarget['role'];
+  actorId?: string | null;
+  routeId?: string | null;
+  requestId?: string | null;
+};
+
+const SWITCH_OF: Record<NoticeTarget['kind'], keyof NotificationSettings> = {
+  request_created: 'requests',
+  request_cancelled: 'requests',
+  request_days_dropped: 'requests',
+  request_unanswered: 'requests',
+  request_accepted: 'decisions',
+  request_declined: 'decisions',
+  request_removed: 'decisions',
+  pickup_changed: 'routeChanges',
+  route_edited: 'routeChanges',
+  route_paused: 'routeChanges',
+  route_resumed: 'routeChanges',
+  route_deleted: 'routeChanges',
+  ride_skipped: 'skips',
+  ride_restored: 'skips',
+  ride_reminder: 'reminders',
+  alert_matched: 'alerts',
+  pro_ending: 'pro',
+  pro_ended: 'pro',
+  message: 'messages',
+};
+
+export const wants = (settings: NotificationSettings, kind: NoticeTarget['kind']): boolean =>
+  settings[SWITCH_OF[kind]];
+
+export function wantsByMail(settings: NotificationSettings, kind: NoticeTarget['kind']): boolean {
+  if (!wants(settings, kind)) return false;
+  if (kind === 'message') return settings.messagesByMail;
+  return kind === 'ride_reminder' ? settings.remindersByMail : settings.noticesByMail;
+}
+
+/** A reminder that was held up until its ride had left would only mislead. */
+export function isTooLate(
+  { kind, details }: { kind: NoticeKind; details: unknown },
+  now: Date,
+): boolean {
+  if (kind !== 'ride_reminder') return false;
+  const ride = details as NoticeDetails[typeof kind];
+  const { date, time } = wallClock(now);
+  return `${ride.date} ${ride.time}` < `${date} ${time}`;
+}

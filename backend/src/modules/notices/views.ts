@@ -1,0 +1,34 @@
+import type { Language } from '@tuleruta/contract/language';
+import type { Notice, NoticeTarget, PushPayload } from '@tuleruta/contract/schemas/notices';
+import type { NoticeRow } from './repository';
+import type { UnreadThread } from './unread-repository';
+import { wordNotice, wordUnread } from './wording';
+
+function toTarget({ role, routeId, requestId, details }: NoticeRow): Omit<NoticeTarget, 'kind'> {
+  const { dates, date = dates?.[0] } = details as { date?: string; dates?: string[] };
+  return {
+    role,
+    ...(routeId && { routeId }),
+    ...(requestId && { requestId }),
+    ...(date && { date }),
+  };
+}
+
+export const toNotice = (row: NoticeRow, language: Language): Notice => ({
+  id: row.id,
+  kind: row.kind,
+  ...toTarget(row),
+  ...wordNotice(row, language),
+  seen: row.seenAt !== null,
+  createdAt: row.createdAt.toISOString(),
+});
+
+export const toNoticePush = (row: NoticeRow, language: Language): PushPayload => ({
+  ...wordNotice(row, language),
+  data: { ...toTarget(row), kind: row.kind, noticeId: row.id },
+});
+
+export const toMessagePush = (thread: UnreadThread, language: Language): PushPayload => ({
+  ...wordUnread([thread], language),
+  data: { kind: 'message', role: thread.role, conversationId: thread.conversationId },
+});

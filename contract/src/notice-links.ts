@@ -1,0 +1,45 @@
+// Where a notice leads: the same screen from the bell, a push and an e-mail.
+
+import type { NoticeTarget } from './schemas/notices';
+
+export interface NoticeLink {
+  path: string;
+  query: Record<string, string>;
+}
+
+const screen = (path: string): NoticeLink => ({ path, query: {} });
+
+export function noticeLink({ kind, routeId, conversationId, date }: NoticeTarget): NoticeLink {
+  switch (kind) {
+    case 'message':
+      return screen(conversationId ? `/chat/${conversationId}` : '/chats');
+    case 'request_created':
+    case 'request_accepted':
+    case 'request_declined':
+    case 'request_removed':
+    case 'request_unanswered':
+    case 'route_paused':
+    case 'route_deleted':
+      return screen('/requests');
+    case 'request_cancelled':
+    case 'request_days_dropped':
+      return screen(`/route/${routeId}/riders`);
+    case 'route_edited':
+    case 'route_resumed':
+    case 'alert_matched':
+      return screen(`/route/${routeId}`);
+    case 'pickup_changed':
+    case 'ride_skipped':
+    case 'ride_restored':
+    case 'ride_reminder':
+      return { path: '/week', query: { ...(date && { date }), ...(routeId && { routeId }) } };
+    case 'pro_ending':
+    case 'pro_ended':
+      return screen('/pro');
+  }
+}
+
+export function toHref({ path, query }: NoticeLink, more: Record<string, string> = {}): string {
+  const search = new URLSearchParams({ ...query, ...more }).toString();
+  return search ? `${path}?${search}` : path;
+}
