@@ -12,6 +12,12 @@ export class LocalPush extends EventEmitter<{ push: [SentPush] }> implements Pus
   isDown = false;
   private readonly sent: SentPush[] = [];
 
+  constructor() {
+    super();
+    // Each open app listens.
+    this.setMaxListeners(0);
+  }
+
   async send(userId: string, payload: PushPayload & { token: string }): Promise<void> {
     if (this.isDown) throw new Error('Push is out of order');
     const push = { ...payload, userId };

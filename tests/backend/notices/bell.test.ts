@@ -1,0 +1,79 @@
+import { DAY_MS } from '@tuleruta/contract/calendar';
+import { expect, test } from 'vitest';
+import { postRoute, requestSeat } from '../support/carpool';
+import { sharedWorld } from '../support/shared-world';
+import { carpool, PAUSE, REMINDER } from './support';
+
+const world = sharedWorld();
+const noticesOf = async (person, query = {}) =>
+  (await person.call('GET /api/notices', { query })).items;
+
+test("notices come newest first, in the account's language or the one asked for", async () => {
+  const { rider, route, tell } = await carpool(world, { language: 'es' });
+  await tell(REMINDER);
+  expect(await noticesOf(rider)).toMatchObject([
+    { kind: 'ride_reminder', role: 'rider', routeId: route.id, date: '2027-03-01', seen: false },
+    { kind: 'request_accepted', title: 'Marta aceptó tu solicitud', seen: true },
+  ]);
+  expect((await noticesOf(rider, { language: 'en' }))[1].title).toBe('Marta accepted your request');
+});
+
+test('pages neither repeat nor miss notices of the same instant', async () => {
+  const { rider, tell } = await carpool(world);
+  await tell(...Array(24).fill(PAUSE));
+  const first = await rider.call('GET /api/notices');
+  const rest = await noticesOf(rider, { cursor: first.nextCursor });
+  expect(first.items).toHaveLength(20);
+  expect(new Set([...first.items, ...rest].map(({ id }) => id)).size).toBe(25);
+});
+
+test('only its reader can mark a notice as seen', async () => {
+  const { driver, rider, tell } = await carpool(world);
+  await tell(PAUSE, REMINDER);
+  const body = { ids: [(await noticesOf(rider))[0].id] };
+  await driver.call('POST /api/notices/seen', { body });
+  expect((await rider.call('GET /api/badges')).notices).toBe(2);
+  await rider.call('POST /api/notices/seen', { body });
+  expect((await rider.call('GET /api/badges')).notices).toBe(1);
+});
+
+test('badges follow a request from the inbox to its answer being seen', async () => {
+  const [driver, rider] = [await world.person(), await world.person()];
+  const none = { notices: 0, messages: 0, pendingRequests: 0, requestUpdates: 0 };
+  const { id } = await requestSeat(rider, await postRoute(driver));
+  expect(await driver.call('GET /api/badges')).toEqual({ ...none, notices: 1, pendingRequests: 1 });
+
+  await driver.call('POST /api/requests/:id/accept', { params: { id } });
+  expect((await driver.call('GET /api/badges')).pendingRequests).toBe(0);
+  expect(await rider.call('GET /api/badges')).toEqual({ ...none, notices: 1, requestUpdates: 1 });
+
+  await rider.call('POST /api/notices/request-updates/seen');
+  expect(await rider.call('GET /api/badges')).toEqual(none);
+});
+
+test("a deleted account's name and words leave other people's notices", async () => {
+  const { driver, rider, tell } = await carpool(world);
+  await tell(
+    { kind: 'ride_skipped', details: { dates: ['2027-03-02'], reason: 'Call 209 555 0134' } },
+    { kind: 'pickup_changed', details: { place: 'My house, 209 555 0134', time: '07:20' } },
+  );
+  await driver.call('DELETE /api/me');
+  const notices = await noticesOf(rider);
+  expect(notices[0].title).toBe('Your driver deleted the route');
+  expect(JSON.stringify(notices)).not.toMatch(/Marta|555 0134/);
+});
+
+test('notices outlast the furthest skip, and are then dropped', async () => {
+  const { rider } = await carpool(world);
+  const stored = () =>
+    world.db
+      .selectFrom('notices')
+      .selectAll()
+      .where('userId', '=', rider.id)
+      .where('kind', '=', 'request_accepted')
+      .execute();
+  await world.advance(91 * DAY_MS);
+  expect(await stored()).toHaveLength(1);
+  await world.advance(30 * DAY_MS);
+  expect(await stored()).toEqual([]);
+});

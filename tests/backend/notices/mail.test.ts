@@ -1,0 +1,107 @@
+import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
+import { describe, expect, test } from 'vitest';
+import { sharedWorld } from '../support/shared-world';
+import { allowPush, carpool, mailTo, PAUSE, REMINDER, retryNow, setSwitches } from './support';
+
+describe('a notice that no push delivered', () => {
+  const world = sharedWorld();
+
+  test('goes by e-mail once, after two minutes, with a link to its screen', async () => {
+    const { rider, route, tell } = await carpool(world);
+    await tell({ kind: 'ride_skipped', details: { dates: ['2027-03-02'] } });
+    await world.advance(1.5 * MINUTE_MS);
+    expect(mailTo(world, rider)).toEqual([]);
+
+    await world.advance(0.5 * MINUTE_MS);
+    expect(mailTo(world, rider)).toMatchObject([{ subject: "Marta can't drive on Tue, Mar 2" }]);
+    expect(mailTo(world, rider)[0].text).toContain(
+      `${world.url}/week?date=2027-03-02&routeId=${route.id}&as=rider&notice=`,
+    );
+    await world.advance(HOUR_MS);
+    expect(mailTo(world, rider)).toHaveLength(1);
+  });
+
+  test.each([
+    ['it was pushed', allowPush],
+    ['mail is switched off', (rider) => setSwitches(rider, { noticesByMail: false })],
+    ['its kind is switched off', (rider) => setSwitches(rider, { routeChanges: false })],
+  ])('is not mailed when %s', async (_name, prepare) => {
+    const { rider, tell } = await carpool(world);
+    await prepare(rider);
+    await tell(PAUSE);
+    await world.advance(3 * MINUTE_MS);
+    expect(mailTo(world, rider)).toEqual([]);
+  });
+
+  test('is not mailed once it has been seen', async () => {
+    const { rider, tell } = await carpool(world);
+    await tell(PAUSE);
+    const [{ id }] = (await rider.call('GET /api/notices')).items;
+    await rider.call('POST /api/notices/seen', { body: { ids: [id] } });
+    await world.advance(3 * MINUTE_MS);
+    expect(mailTo(world, rider)).toEqual([]);
+  });
+
+  test('is mailed while the push service keeps failing', async () => {
+    const { rider, tell } = await carpool(world);
+    await allowPush(rider);
+    world.push.isDown = true;
+    await tell(PAUSE);
+    await world.advance(3 * MINUTE_MS);
+    world.push.isDown = false;
+    expect(mailTo(world, rider)).toHaveLength(1);
+  });
+
+  test('is mailed as a reminder only to someone who asked', async () => {
+    const [silent, asking] = [await carpool(world), await carpool(world)];
+    await setSwitches(asking.rider, { remindersByMail: true, noticesByMail: false });
+    await silent.tell(REMINDER);
+    await asking.tell(REMINDER);
+    await world.advance(3 * MINUTE_MS);
+    expect(mailTo(world, silent.rider)).toEqual([]);
+    expect(mailTo(world, asking.rider)[0].text).toContain('From The library');
+  });
+
+  test('goes later when the mail server is down', async () => {
+    const { rider, tell } = await carpool(world);
+    world.outbox.isDown = true;
+    await tell(PAUSE);
+    await world.advance(3 * MINUTE_MS);
+    expect(mailTo(world, rider)).toEqual([]);
+    world.outbox.isDown = false;
+    await retryNow(world);
+    expect(mailTo(world, rider)).toHaveLength(1);
+  });
+
+  test.each(['Zoë 🚗 <b>&amp;', 'Bcc: other@example.org', '=?utf-8?Q?Staff?='])(
+    'keeps the name %s as text in the subject',
+    async (displayName) => {
+      const { driver, rider, tell } = await carpool(world);
+      await driver.call('PATCH /api/me', { body: { displayName } });
+      await tell(PAUSE);
+      await world.advance(3 * MINUTE_MS);
+      const sent = world.outbox.items.filter(({ text }) => text.includes(displayName));
+      expect(sent).toMatchObject([
+        { to: rider.contact, subject: `${displayName} paused the route` },
+      ]);
+    },
+  );
+});
+
+describe('on a server without push', () => {
+  const world = sharedWorld({
+    services: { push: undefined, rateLimiter: undefined },
+    environment: { SMS_NOTICES_PER_DAY: '2' },
+  });
+
+  test('someone with no address is texted, within a daily cap that sign-in does not share', async () => {
+    const { rider, tell } = await carpool(world, { contact: '+12094650134', language: 'es' });
+    await allowPush(rider);
+    await tell(PAUSE, PAUSE, PAUSE);
+    await world.advance(3 * MINUTE_MS);
+    const text = expect.stringMatching(/^TuleRuta: Marta puso la ruta en pausa\n.+\nhttp/);
+    expect(mailTo(world, rider)).toMatchObject(Array(2).fill({ channel: 'sms', text }));
+
+    expect((await world.signIn(rider.contact)).id).toBe(rider.id);
+  });
+});

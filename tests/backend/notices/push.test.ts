@@ -1,0 +1,84 @@
+import { transact } from '@tuleruta/backend/infrastructure/transaction';
+import { notify } from '@tuleruta/backend/modules/notices/service';
+import { HOUR_MS } from '@tuleruta/contract/calendar';
+import { afterEach, expect, test, vi } from 'vitest';
+import { sharedWorld } from '../support/shared-world';
+import { allowPush, carpool, PAUSE, REMINDER, retryNow, setSwitches } from './support';
+
+const world = sharedWorld();
+const tokensReached = (person) => world.push.sentTo(person.id).map(({ token }) => token);
+afterEach(() => void vi.restoreAllMocks());
+
+test("a notice is pushed in the reader's language, with where it leads", async () => {
+  const { rider, route, tell } = await carpool(world, { language: 'es' });
+  await allowPush(rider);
+  await tell(PAUSE);
+  await world.settle();
+  const [notice] = (await rider.call('GET /api/notices')).items;
+  expect(world.push.sentTo(rider.id)).toMatchObject([
+    {
+      title: 'Marta puso la ruta en pausa',
+      body: notice.body,
+      data: { kind: 'route_paused', role: 'rider', routeId: route.id, noticeId: notice.id },
+    },
+  ]);
+});
+
+test('each device gets a push once, even when one of them needs another try', async () => {
+  const { rider, tell } = await carpool(world);
+  await allowPush(rider, 'phone');
+  await allowPush(await world.signIn(rider.contact), 'tablet');
+  const send = world.push.send.bind(world.push);
+  const outage = vi
+    .spyOn(world.push, 'send')
+    .mockImplementation((userId, payload) =>
+      payload.token === 'tablet' ? Promise.reject(new Error('Unreachable')) : send(userId, payload),
+    );
+  await tell(PAUSE);
+  await world.settle();
+  expect(tokensReached(rider)).toEqual(['phone']);
+
+  outage.mockRestore();
+  await retryNow(world);
+  expect(tokensReached(rider)).toEqual(['tablet', 'phone']);
+});
+
+test('a switch stops the push of its kind, and the notice stays under the bell', async () => {
+  const { rider, tell } = await carpool(world);
+  await allowPush(rider);
+  await setSwitches(rider, { routeChanges: false });
+  await tell(PAUSE, REMINDER);
+  await world.settle();
+  expect(world.push.sentTo(rider.id).map(({ data }) => data.kind)).toEqual(['ride_reminder']);
+  expect((await rider.call('GET /api/badges')).notices).toBe(2);
+});
+
+test('a cause that is undone leaves no notice and no push', async () => {
+  const person = await world.person();
+  await allowPush(person);
+  const undone = transact(world.context, async (work) => {
+    await notify(work, [
+      { userId: person.id, role: 'driver', kind: 'pro_ended', details: { pausedRoutes: 0 } },
+    ]);
+    throw new Error('Refused');
+  });
+  await expect(undone).rejects.toThrow('Refused');
+  await world.settle();
+  expect(tokensReached(person)).toEqual([]);
+  expect((await person.call('GET /api/badges')).notices).toBe(0);
+});
+
+test('a delayed push is dropped once the phone has changed hands or the ride has left', async () => {
+  const [sold, late] = [await carpool(world), await carpool(world)];
+  await allowPush(sold.rider, 'second-hand');
+  await allowPush(late.rider);
+  world.push.isDown = true;
+  await sold.tell(PAUSE);
+  await late.tell(REMINDER);
+  await world.advance(2 * HOUR_MS);
+  await allowPush(await world.person(), 'second-hand');
+
+  world.push.isDown = false;
+  await retryNow(world);
+  expect([...tokensReached(sold.rider), ...tokensReached(late.rider)]).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { transact } from '@tuleruta/backend/infrastructure/transaction';
+import { notify } from '@tuleruta/backend/modules/notices/service';
+import { postRoute, seatRider } from '../support/carpool';
+import type { TestPerson, World } from '../support/world';
+
+/** Marta drives Luis, who has already seen that she accepted. */
+export async function carpool(world: World, riderFields = {}) {
+  const driver = await world.person({ displayName: 'Marta' });
+  const rider = await world.person({ displayName: 'Luis', ...riderFields });
+  const route = await postRoute(driver);
+  const request = await seatRider(driver, rider, route);
+  await rider.call('POST /api/notices/request-updates/seen');
+  await world.settle();
+  const base = { userId: rider.id, role: 'rider', actorId: driver.id, routeId: route.id };
+  const tell = (...notices) =>
+    transact(world.context, (work) =>
+      notify(
+        work,
+        notices.map((notice) => ({ ...base, ...notice })),
+      ),
+    );
+  return { driver, rider, route, request, tell };
+}
+
+export const allowPush = (person: TestPerson, token = `phone-${person.id}`) =>
+  person.call('PUT /api/me/push-token', { body: { token } });
+
+export const setSwitches = (person: TestPerson, notifications) =>
+  person.call('PATCH /api/me', { body: { notifications } });
+
+export const mailTo = (world: World, person: TestPerson) =>
+  world.outbox.items.filter(({ to }) => to === person.contact);
+
+/** Skips the queue's backoff. */
+export async function retryNow(world: World) {
+  await world.context.pool.query(
+    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())',
+  );
+  await world.settle();
+}
+
+export const PAUSE = { kind: 'route_paused' };
+export const REMINDER = {
+  kind: 'ride_reminder',
+  details: { date: '2027-03-01', time: '07:30', place: 'The library' },
+};
