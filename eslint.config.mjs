@@ -4,13 +4,14 @@ import typescript from 'typescript-eslint';
 
 // A backend module may import only from the rows above its own in this list.
 const MODULE_ROWS = [
-  ['users', 'places', 'pages'],
+  ['users', 'places'],
   ['auth', 'notices', 'search'],
   ['chat', 'rides', 'alerts'],
   ['requests'],
   ['routes'],
-  ['account', 'safety', 'subscriptions'],
-  ['staff'],
+  ['safety', 'subscriptions'],
+  ['account', 'staff'],
+  ['pages'],
 ];
 const APP_LAYERS = ['utils', 'services', 'contexts', 'hooks', 'components', 'app'];
 

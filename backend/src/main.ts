@@ -1,7 +1,7 @@
 // The production entry. To offer push or store billing, hand their services in here.
 
 import closeWithGrace from 'close-with-grace';
-import { backendPath } from './infrastructure/paths';
+import { WEB_APP_PATH } from './infrastructure/paths';
 import type { Services } from './infrastructure/services';
 import { readSettings } from './infrastructure/settings';
 import { runProgram } from './infrastructure/program';
@@ -13,7 +13,7 @@ const services: Services = { clock: { now: () => new Date() } };
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
-  const { app } = await buildServer(settings, services, backendPath('..', 'frontend', 'dist'));
+  const { app } = await buildServer(settings, services, WEB_APP_PATH);
   await app.listen({ host: settings.HOST, port: settings.PORT });
 
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {

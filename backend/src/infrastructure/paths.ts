@@ -5,3 +5,5 @@ import path from 'node:path';
 const root = path.dirname(createRequire(import.meta.url).resolve('@tuleruta/backend/package.json'));
 
 export const backendPath = (...segments: string[]): string => path.join(root, ...segments);
+
+export const WEB_APP_PATH = backendPath('..', 'frontend', 'dist');

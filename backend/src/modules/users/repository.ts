@@ -1,16 +1,23 @@
-import { sql, type Selectable, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { Users } from '../../infrastructure/database/schema';
 import { refuse } from '../../infrastructure/refusal';
 import type { Contact } from './contact';
 
 export type UserRow = Selectable<Users>;
+export type PersonRow = Pick<UserRow, 'id' | 'displayName' | 'photoId'>;
 
 const COLUMN_OF = { email: 'email', sms: 'phone' } as const;
 
 export const asColumns = ({ channel, value }: Contact): Updateable<Users> => ({
   [COLUMN_OF[channel]]: value,
 });
+
+/** A column for any query: what `toPerson` needs of the user whose id is in `idColumn`. */
+export const personWithId = (idColumn: string): RawBuilder<PersonRow | null> => sql`(
+  SELECT json_build_object('id', person.id, 'displayName', display_name, 'photoId', photo_id)
+  FROM users AS person WHERE person.id = ${sql.ref(idColumn)}
+)`;
 
 export const findUser = (db: Database, id: string): Promise<UserRow | undefined> =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
@@ -89,6 +96,11 @@ export async function findPhoto(db: Database, id: string): Promise<Buffer | unde
     .where('id', '=', id)
     .executeTakeFirst();
   return photo?.image;
+}
+
+export async function findPhotoAsDataUrl(db: Database, id: string | null): Promise<string | null> {
+  const image = id ? await findPhoto(db, id) : undefined;
+  return image ? `data:image/webp;base64,${image.toString('base64')}` : null;
 }
 
 /** Foreign keys take the person's own rows with it, and unlink those shared with others. */

@@ -1,11 +1,63 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import {
+  DataSet,
+  englishDataset,
+  englishRecommendedTransformers,
+  parseRawPattern,
+  RegExpMatcher,
+} from 'obscenity';
 import { refuseField } from '../../infrastructure/refusal';
 
-const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
+// In the library's list, but also names and everyday words here: Kike is Enrique, "carro negro".
+const ORDINARY = new Set([
+  'abo',
+  'abeed',
+  'anal',
+  'cock',
+  'cum',
+  'dick',
+  'dyke',
+  'hooker',
+  'kike',
+  'negro',
+  'semen',
+  'sex',
+  'tit',
+]);
+// Slurs heard in California that the list lacks, as the library's transformers spell them.
+const ADDED = [
+  'wetback',
+  'beaner',
+  'spic',
+  'raghead',
+  'towelhead',
+  'maricon',
+  'joto',
+  'mayate',
+  'puta',
+  'puto',
+];
+// Names that its looser patterns take for a misspelt slur.
+const LOOKALIKES = ['bich', 'bích', 'spicer', 'spices', 'spiced', 'nigar', 'negar', 'niger', 'fuk'];
+const ENDINGS = /^(s|z|h|es|ed|er|ers|ing|got|gots)?(?![\p{L}\p{M}])/iu;
+
+const dataset = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .removePhrasesIf(({ metadata }) => ORDINARY.has(metadata?.originalWord ?? ''));
+for (const word of ADDED) dataset.addPhrase((phrase) => phrase.addPattern(parseRawPattern(word)));
+
+const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTransformers });
+
+/** Only whole words count, since the library also finds them inside Fagundes and Yamashita. */
+const hasSlur = (text: string): boolean =>
+  matcher.getAllMatches(text).some(({ startIndex, endIndex }) => {
+    const ending = ENDINGS.exec(text.slice(endIndex + 1))?.[0];
+    if (ending === undefined || /\p{L}$/u.test(text.slice(0, startIndex))) return false;
+    return !LOOKALIKES.includes((text.slice(startIndex, endIndex + 1) + ending).toLowerCase());
+  });
 
 /** Screens text that strangers will read, given as field name to value. */
 export function refuseSlurs(fields: Record<string, string | undefined>): void {
   for (const [field, text] of Object.entries(fields)) {
-    if (text && matcher.hasMatch(text)) refuseField(field, 'OFFENSIVE');
+    if (text && hasSlur(text)) refuseField(field, 'OFFENSIVE');
   }
 }

@@ -1,7 +1,7 @@
 // What the API shows of a user's row: to that person, and to everybody else.
 
 import type { Car, NotificationSettings, Person, User } from '@tuleruta/contract/schemas/users';
-import type { UserRow } from './repository';
+import type { PersonRow, UserRow } from './repository';
 
 const DEFAULT_NOTIFICATIONS: NotificationSettings = {
   requests: true,
@@ -22,7 +22,7 @@ export const toNotificationSettings = (stored: UserRow['notifications']): Notifi
   ...(stored as Partial<NotificationSettings>),
 });
 
-export const toPerson = (row: Pick<UserRow, 'id' | 'displayName' | 'photoId'>): Person => ({
+export const toPerson = (row: PersonRow): Person => ({
   id: row.id,
   displayName: row.displayName,
   photoUrl: row.photoId && `/api/photos/${row.photoId}`,

@@ -1,0 +1,109 @@
+import { migrate } from '@tuleruta/backend/infrastructure/database/migrate';
+import { endpoints } from '@tuleruta/contract/api';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { ApiClient } from '../../../dev/server/api-client';
+import { temporaryDatabase } from '../../../dev/server/databases';
+import { startDevServer } from '../../../dev/server/dev-server';
+import { sharedWorld } from '../support/shared-world';
+
+const METRICS_TOKEN = 'sixteen-characters';
+const AS_IN_PRODUCTION = {
+  rateLimiter: undefined,
+  sms: undefined,
+  push: undefined,
+  verifier: undefined,
+};
+
+describe('with no optional service', () => {
+  const world = sharedWorld({ services: AS_IN_PRODUCTION, environment: { METRICS_TOKEN } });
+
+  test('the app is told so, and nothing falls back to a stand-in', async () => {
+    const person = await world.person();
+    expect(await person.call('GET /api/features')).toMatchObject({
+      sms: false,
+      push: false,
+      billing: false,
+    });
+    await expect(
+      person.call('POST /api/auth/code', { body: { contact: '209 555 0142' } }),
+    ).rejects.toMatchObject({ code: 'SMS_UNAVAILABLE' });
+    await expect(
+      person.call('POST /api/subscription', { body: { receipt: 'any' } }),
+    ).rejects.toMatchObject({ code: 'BILLING_UNAVAILABLE' });
+  });
+
+  test('a rate limit holds across two servers, for that account alone', async () => {
+    const second = await startDevServer({
+      databaseUrl: world.databaseUrl,
+      services: AS_IN_PRODUCTION,
+    });
+    onTestFinished(second.stop);
+    second.clock.set(world.clock.now());
+    const person = await world.person();
+    const clients = [person, new ApiClient(second.url, person.token)];
+    const answers = await Promise.all(
+      Array.from({ length: 14 }, (_, n) => clients[n % 2].send('GET /api/me/export')),
+    );
+    expect(answers.filter(({ status }) => status === 429)).toHaveLength(4);
+    expect((await (await world.person()).send('GET /api/me/export')).status).toBe(200);
+  });
+
+  test('the OpenAPI document holds every endpoint of the contract', async () => {
+    const { body } = await world.nobody.send('GET /api/openapi.json');
+    const documented = Object.entries(body.paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map(
+        (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
+      ),
+    );
+    expect(documented).toEqual(expect.arrayContaining(Object.keys(endpoints)));
+  });
+
+  test('metrics need their token', async () => {
+    expect((await (await world.person({ isStaff: true })).send('GET /metrics')).status).toBe(404);
+    const { body } = await new ApiClient(world.url, METRICS_TOKEN).send('GET /metrics');
+    expect(body).toContain('tuleruta_http_seconds_count');
+    expect(body).toContain('tuleruta_jobs_queued 0');
+  });
+
+  test.each([
+    ['broken JSON', '{"contact":', 400, 'INVALID_INPUT'],
+    [
+      'nine levels of nesting',
+      `{"contact":"a@example.org","x":${'['.repeat(8)}${']'.repeat(8)}}`,
+      400,
+      'INVALID_INPUT',
+    ],
+    ['over 64 KB', JSON.stringify({ contact: 'a'.repeat(70_000) }), 413, 'TOO_LARGE'],
+  ])('a body of %s is refused', async (_, payload, status, code) => {
+    const headers = { 'content-type': 'application/json' };
+    const answer = await world.app.inject({
+      method: 'POST',
+      url: '/api/auth/code',
+      headers,
+      payload,
+    });
+    expect([answer.statusCode, answer.json()]).toEqual([status, { code }]);
+  });
+});
+
+describe('with an e-mail-to-SMS gateway', () => {
+  const world = sharedWorld({
+    services: AS_IN_PRODUCTION,
+    environment: { SMS_GATEWAY_ADDRESS: '{number}@sms.example.org', SMS_CODES_PER_DAY: '1' },
+  });
+  const ask = (contact) => world.nobody.send('POST /api/auth/code', { body: { contact } });
+
+  test('texts go to it by SMTP, up to the daily cap', async () => {
+    await ask('(209) 555-0142');
+    expect(world.outbox.items).toMatchObject([{ to: '2095550142@sms.example.org' }]);
+    expect((await ask('(209) 555-0143')).status).toBe(429);
+    expect((await ask('still@example.org')).status).toBe(200);
+  });
+});
+
+test('servers that start together migrate a new database once', async () => {
+  const database = await temporaryDatabase();
+  onTestFinished(database.release);
+  const starts = await Promise.allSettled([1, 2, 3].map(() => migrate(database.url)));
+  expect(starts.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);
+});

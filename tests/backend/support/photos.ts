@@ -1,0 +1,12 @@
+import sharp from 'sharp';
+
+export const blankImage = (width = 600, height = 400) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' }, limitInputPixels: false });
+
+export async function uploadPhoto(person, bytes) {
+  const body = new FormData();
+  body.set('photo', new Blob([bytes]), 'photo.jpg');
+  const headers = { authorization: `Bearer ${person.token}` };
+  const response = await fetch(`${person.url}/api/me/photo`, { method: 'PUT', headers, body });
+  return { status: response.status, ...(await response.json()) };
+}

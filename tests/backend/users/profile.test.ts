@@ -1,0 +1,86 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { postRoute } from '../support/carpool';
+import { blankImage, uploadPhoto } from '../support/photos';
+import { sharedWorld } from '../support/shared-world';
+
+const world = sharedWorld();
+const patch = (person, body) => person.call('PATCH /api/me', { body });
+
+describe('profile', () => {
+  test("an account can't post until it has a name and has accepted the terms", async () => {
+    const person = await world.signIn('new@example.org');
+    await patch(person, { displayName: '  María   José ' });
+    await expect(postRoute(person)).rejects.toMatchObject({ code: 'PROFILE_INCOMPLETE' });
+    await patch(person, { acceptTerms: true });
+    expect((await postRoute(person)).driver.displayName).toBe('María José');
+  });
+
+  test.each([
+    ['李', 'TOO_SHORT'],
+    ['\u200b\u200b\u200b', 'REQUIRED'],
+    ['🚗'.repeat(41), 'TOO_LONG'],
+    ['a\u0000b', 'BAD_CHARACTERS'],
+    ['a\ud800b', 'BAD_CHARACTERS'],
+  ])('the name %j is refused as %s, and nothing changes', async (displayName, problem) => {
+    const person = await world.person();
+    await expect(patch(person, { displayName, language: 'es' })).rejects.toMatchObject({
+      status: 400,
+      fields: { displayName: problem },
+    });
+    expect(await person.call('GET /api/me')).toMatchObject({ language: 'en' });
+  });
+
+  test('forty emoji are forty characters', async () => {
+    const displayName = '🚗'.repeat(40);
+    expect(await patch(await world.person(), { displayName })).toMatchObject({ displayName });
+  });
+
+  test("a client can't give itself Pro, points or staff rights", async () => {
+    const user = await patch(await world.person(), { isPro: true, points: 900, isStaff: true });
+    expect(user).toMatchObject({ isPro: false, points: 0, isStaff: false });
+  });
+
+  test('changing one switch leaves the others', async () => {
+    const person = await world.person();
+    await patch(person, { notifications: { alerts: false } });
+    const { notifications } = await patch(person, { notifications: { remindersByMail: true } });
+    expect(notifications).toMatchObject({ alerts: false, remindersByMail: true, messages: true });
+  });
+});
+
+describe('photo', () => {
+  test('is stored without its EXIF data, and is gone once replaced', async () => {
+    const person = await world.person();
+    const taken = await blankImage()
+      .withExif({ IFD0: { Artist: 'At home' } })
+      .jpeg()
+      .toBuffer();
+    const { photoUrl } = await uploadPhoto(person, taken);
+    const served = await (await fetch(world.url + photoUrl)).arrayBuffer();
+    const { width, height, exif } = await sharp(served).metadata();
+    expect({ width, height, exif }).toEqual({ width: 256, height: 256, exif: undefined });
+
+    await uploadPhoto(person, taken);
+    expect((await fetch(world.url + photoUrl)).status).toBe(404);
+  });
+
+  test.each([
+    ['text', () => Buffer.from('not a picture'), 'INVALID_PHOTO'],
+    [
+      'an SVG',
+      () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+      'INVALID_PHOTO',
+    ],
+    [
+      'a small file of huge dimensions',
+      () => blankImage(9000, 9000).png().toBuffer(),
+      'INVALID_PHOTO',
+    ],
+    ['over 5 MB', () => Buffer.alloc(5 * 1024 * 1024 + 1), 'TOO_LARGE'],
+  ])('is refused when it is %s', async (_, makeFile, code) => {
+    const person = await world.person();
+    expect(await uploadPhoto(person, await makeFile())).toMatchObject({ code });
+    expect(await person.call('GET /api/me')).toMatchObject({ photoUrl: null });
+  });
+});
