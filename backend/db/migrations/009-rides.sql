@@ -11,6 +11,7 @@ CREATE TABLE ride_completions (
 );
 CREATE INDEX ON ride_completions (driver_id, date, id);
 CREATE INDEX ON ride_completions (rider_id, date, id);
+CREATE INDEX ON ride_completions (driver_id, client_id) WHERE client_id IS NOT NULL;
 
 -- A driver's skip is for the whole car, a rider's for themselves.
 CREATE TABLE skips (
@@ -24,3 +25,56 @@ CREATE TABLE skips (
   PRIMARY KEY (route_id, date, user_id)
 );
 CREATE INDEX ON skips (user_id, date);
+
+-- The feed's token is derived from `seed` and the server's key, so this table gives away no address.
+CREATE TABLE calendar_feeds (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  seed text NOT NULL,
+  token_hash text NOT NULL UNIQUE
+);
+
+CREATE TABLE sent_reminders (
+  date date NOT NULL,
+  route_id uuid NOT NULL REFERENCES routes,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (date, route_id, user_id)
+);
+CREATE INDEX ON sent_reminders (user_id);
+
+-- When to look at a route's reminders next. A spare row is harmless, so writers only ever append
+-- and never wait for the sweep or for each other.
+CREATE TABLE reminder_checks (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  route_id uuid NOT NULL REFERENCES routes,
+  due_at timestamptz NOT NULL DEFAULT '-infinity'
+);
+CREATE INDEX ON reminder_checks (due_at, route_id);
+
+-- Its argument names the column that holds the route's id.
+CREATE FUNCTION check_reminders_now() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO reminder_checks (route_id) VALUES ((to_jsonb(NEW) ->> TG_ARGV[0])::uuid);
+  RETURN NULL;
+END $$;
+
+-- Triggers, so that no way of changing a schedule can forget its reminders.
+CREATE TRIGGER check_reminders AFTER UPDATE OF days, depart_time, status ON routes
+  FOR EACH ROW WHEN (NEW.status = 'active') EXECUTE FUNCTION check_reminders_now('id');
+CREATE TRIGGER check_reminders AFTER INSERT OR UPDATE OF days, pickup_time, status ON seat_requests
+  FOR EACH ROW WHEN (NEW.status = 'accepted') EXECUTE FUNCTION check_reminders_now('route_id');
+
+-- A request stays here for its first day. If it is still pending then, its driver is nudged.
+CREATE TABLE fresh_requests (
+  request_id uuid PRIMARY KEY REFERENCES seat_requests ON DELETE CASCADE,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON fresh_requests (created_at);
+
+CREATE FUNCTION watch_request() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO fresh_requests VALUES (NEW.id, NEW.created_at);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER watch_request AFTER INSERT ON seat_requests
+  FOR EACH ROW WHEN (NEW.status = 'pending') EXECUTE FUNCTION watch_request();

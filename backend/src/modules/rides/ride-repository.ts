@@ -1,0 +1,122 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../infrastructure/database/connection';
+import type { RouteStatus } from '../../infrastructure/database/schema';
+import { toCar, toPerson } from '../users/views';
+import type { Schedule, Span } from './ride-rules';
+
+export interface RouteHead {
+  driverId: string | null;
+  status: RouteStatus;
+}
+
+/** The lock also holds the route's seats, skips and completions still. */
+export const findRoute = (
+  db: Database,
+  id: string,
+  { lock }: { lock: boolean },
+): Promise<RouteHead | undefined> =>
+  db
+    .selectFrom('routes')
+    .select(['driverId', 'status'])
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .executeTakeFirst();
+
+// A skip that was undone and made again has to be seen again.
+const seenBy = sql<string[]>`ARRAY(
+  SELECT user_id FROM notices
+  WHERE skips.role = 'driver' AND kind = 'ride_skipped' AND notices.role = 'rider'
+    AND notices.route_id = skips.route_id AND notices.created_at >= skips.created_at
+    AND seen_at IS NOT NULL AND details -> 'dates' ? skips.date::text)`;
+
+async function readSchedules(
+  db: Database,
+  which: Expression<SqlBool>,
+  span: Span,
+): Promise<Schedule[]> {
+  const inSpan = sql<boolean>`date BETWEEN ${span.from} AND ${span.to}`;
+  const rows = await db
+    .selectFrom('routes')
+    .innerJoin('users as driver', 'driver.id', 'routes.driverId')
+    .where(which)
+    .where('routes.status', '=', 'active')
+    .where('routes.deletedAt', 'is', null)
+    .select(['driver.id', 'driver.displayName', 'driver.photoId', 'driver.car'])
+    .select(['routes.id as routeId', 'routes.days', 'routes.createdAt', 'priceCents'])
+    .select(['originLabel', 'destLabel', 'departTime', 'returnTime'])
+    .select(({ selectFrom }) => [
+      jsonArrayFrom(
+        selectFrom('seatRequests as seat')
+          .innerJoin('users as rider', 'rider.id', 'seat.riderId')
+          .innerJoin('conversations as chat', (join) =>
+            join
+              .onRef('chat.routeId', '=', 'seat.routeId')
+              .onRef('chat.riderId', '=', 'seat.riderId'),
+          )
+          .select(['rider.id', 'rider.displayName', 'rider.photoId', 'chat.id as conversationId'])
+          .select(['seat.id as requestId', 'seat.days', 'seat.pickupPlace', 'seat.pickupTime'])
+          .select(sql<string>`seat.decided_at`.as('acceptedAt'))
+          .whereRef('seat.routeId', '=', 'routes.id')
+          .where('seat.status', '=', 'accepted')
+          .orderBy('seat.decidedAt'),
+      ).as('seats'),
+      jsonArrayFrom(
+        selectFrom('skips')
+          .select(['skips.date', 'skips.userId', seenBy.as('seenBy')])
+          .whereRef('skips.routeId', '=', 'routes.id')
+          .where(inSpan),
+      ).as('skips'),
+      jsonArrayFrom(
+        selectFrom('rideCompletions as done')
+          .select(['done.date', 'done.riderId'])
+          .whereRef('done.routeId', '=', 'routes.id')
+          .where(inSpan),
+      ).as('completions'),
+    ])
+    .execute();
+
+  return rows.map(({ id, displayName, photoId, car, priceCents, ...row }) => {
+    const { days, createdAt, seats, skips, completions, ...trip } = row;
+    return {
+      trip: {
+        ...trip,
+        pricePerSeat: priceCents / 100,
+        driver: toPerson({ id, displayName, photoId }),
+        car: toCar(car, { withPlate: true }),
+      },
+      seats: seats.map((seat) => ({
+        requestId: seat.requestId,
+        conversationId: seat.conversationId,
+        rider: toPerson(seat),
+        pickup: { place: seat.pickupPlace, time: seat.pickupTime },
+        days: seat.days,
+        acceptedAt: new Date(seat.acceptedAt),
+      })),
+      days,
+      createdAt,
+      span,
+      skips,
+      completions,
+    };
+  });
+}
+
+/** Paused and deleted routes have no schedule. */
+export const schedulesOfRoutes = (
+  db: Database,
+  routeIds: string[],
+  span: Span,
+): Promise<Schedule[]> => readSchedules(db, sql`routes.id = ANY(${routeIds})`, span);
+
+/** The routes that a person drives or holds a seat on. */
+export const schedulesOfPerson = (db: Database, userId: string, span: Span): Promise<Schedule[]> =>
+  readSchedules(
+    db,
+    sql`routes.id = ANY(ARRAY(
+      SELECT id FROM routes WHERE driver_id = ${userId}
+      UNION ALL
+      SELECT route_id FROM seat_requests WHERE rider_id = ${userId} AND status = 'accepted'))`,
+    span,
+  );

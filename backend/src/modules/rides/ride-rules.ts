@@ -1,0 +1,86 @@
+// Expands a weekly route and its standing seats into dated rides. Everything that lists, completes,
+// skips, reminds of or exports a ride goes through here.
+
+import { datesBetween, stocktonDate, TIME_ZONE, weekdayOf } from '@tuleruta/contract/calendar';
+import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
+import { DateTime } from 'luxon';
+
+/** Both ends included. */
+export interface Span {
+  from: string;
+  to: string;
+}
+
+export interface StandingSeat extends Omit<RideSeat, 'skipped' | 'completed' | 'sawSkip'> {
+  days: number[];
+  acceptedAt: Date;
+}
+
+/** An active route, with what happened on the dates that it was read for. */
+export interface Schedule {
+  trip: Omit<Ride, 'date' | 'role' | 'skipped' | 'skippedBy' | 'seats'>;
+  days: number[];
+  createdAt: Date;
+  seats: StandingSeat[];
+  span: Span;
+  skips: { date: string; userId: string; seenBy: string[] }[];
+  completions: { date: string; riderId: string | null }[];
+}
+
+export const inStockton = (date: string, time: string = '00:00'): DateTime =>
+  DateTime.fromISO(`${date}T${time}`, { zone: TIME_ZONE });
+
+function runsOn(days: number[], since: Date): (date: string) => boolean {
+  const firstDate = stocktonDate(since);
+  return (date) => date >= firstDate && days.includes(weekdayOf(date));
+}
+
+function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ride[] {
+  const skipBy = (userId: string, date: string): Schedule['skips'][number] | undefined =>
+    skips.find((skip) => skip.userId === userId && skip.date === date);
+  const seats = route.seats.map(({ days, acceptedAt, ...seat }) => ({
+    seat,
+    isHeldOn: runsOn(days, acceptedAt),
+  }));
+
+  return datesBetween(span.from, span.to)
+    .filter(runsOn(route.days, route.createdAt))
+    .map((date) => {
+      const cancellation = skipBy(trip.driver.id, date);
+      return {
+        ...trip,
+        date,
+        role: 'driver',
+        skipped: cancellation !== undefined,
+        skippedBy: cancellation ? 'driver' : null,
+        seats: seats
+          .filter(({ isHeldOn }) => isHeldOn(date))
+          .map(({ seat }) => ({
+            ...seat,
+            skipped: skipBy(seat.rider.id, date) !== undefined,
+            completed: completions.some(
+              (done) => done.date === date && done.riderId === seat.rider.id,
+            ),
+            sawSkip: cancellation?.seenBy.includes(seat.rider.id) ?? null,
+          })),
+      };
+    });
+}
+
+/** A driver's ride as the rider in one of its seats may see it. */
+export const fromSeat = (ride: Ride, seat: RideSeat): Ride => ({
+  ...ride,
+  role: 'rider',
+  skipped: ride.skipped || seat.skipped,
+  skippedBy: ride.skippedBy ?? (seat.skipped ? 'rider' : null),
+  seats: [seat],
+});
+
+/** In date order. Someone with no part in the route has none. */
+export function ridesOf(schedule: Schedule, viewerId: string): Ride[] {
+  const rides = driverRides(schedule);
+  if (viewerId === schedule.trip.driver.id) return rides;
+  return rides.flatMap((ride) =>
+    ride.seats.filter((seat) => seat.rider.id === viewerId).map((seat) => fromSeat(ride, seat)),
+  );
+}

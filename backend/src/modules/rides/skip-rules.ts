@@ -1,0 +1,49 @@
+import { daysBetween, HOUR_MS } from '@tuleruta/contract/calendar';
+import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
+import { goingSeats, isCompleted, isOwnSkip, LATE_SKIP_HOURS } from '@tuleruta/contract/rides';
+import type { Role } from '@tuleruta/contract/schemas/fields';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
+import { refuse, refuseField } from '../../infrastructure/refusal';
+import { inStockton, type Span } from './ride-rules';
+
+export interface Affected {
+  userId: string;
+  role: Role;
+  routeId: string;
+  requestId: string;
+  dates: string[];
+}
+
+export function requireSkippable({ from, to }: Span, today: string): void {
+  if (to < from) refuseField('until', 'OUT_OF_RANGE');
+  if (from < today) refuse('DATE_IN_PAST');
+  if (daysBetween(today, to) > SKIP_AHEAD_DAYS) refuse('DATE_TOO_FAR');
+}
+
+/** A holiday may start on a day whose ride is already behind the person. */
+export function newlySkipped(rides: Ride[]): Ride[] {
+  if (rides.length === 0) refuse('NO_RIDE_ON_DATE');
+  if (rides.every(isCompleted)) refuse('ALREADY_COMPLETED');
+  return rides.filter((ride) => !isCompleted(ride) && !isOwnSkip(ride));
+}
+
+export const isLate = (ride: Ride, now: Date): boolean =>
+  ride.role === 'driver' &&
+  goingSeats(ride).length > 0 &&
+  inStockton(ride.date, ride.departTime).toMillis() - now.getTime() < LATE_SKIP_HOURS * HOUR_MS;
+
+/** Everyone on the other side of these rides, each with only the dates that are theirs. */
+export function otherSide(rides: Ride[]): Affected[] {
+  const bySeat = new Map<string, Affected>();
+  for (const { role, driver, routeId, date, seats } of rides) {
+    for (const { requestId, rider } of seats) {
+      const other: Pick<Affected, 'userId' | 'role'> =
+        role === 'driver'
+          ? { userId: rider.id, role: 'rider' }
+          : { userId: driver.id, role: 'driver' };
+      const dates = [...(bySeat.get(requestId)?.dates ?? []), date];
+      bySeat.set(requestId, { ...other, routeId, requestId, dates });
+    }
+  }
+  return [...bySeat.values()];
+}

@@ -1,0 +1,87 @@
+import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
+import { isOwnSkip } from '@tuleruta/contract/rides';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
+import type { Context } from '../../infrastructure/context';
+import { refuse } from '../../infrastructure/refusal';
+import { transact, type Work } from '../../infrastructure/transaction';
+import { notify } from '../notices/service';
+import { planChecks } from './reminder-repository';
+import { findRoute, schedulesOfRoutes } from './ride-repository';
+import { ridesOf, type Span } from './ride-rules';
+import { deleteSkips, insertSkips } from './skip-repository';
+import { isLate, newlySkipped, otherSide, requireSkippable, type Affected } from './skip-rules';
+
+export interface SkipTarget extends Span {
+  userId: string;
+  routeId: string;
+}
+
+async function lockOwnRides(work: Work, { userId, routeId, ...span }: SkipTarget): Promise<Ride[]> {
+  if (!(await findRoute(work.db, routeId, { lock: true }))) refuse('NOT_FOUND');
+  requireSkippable(span, stocktonDate(work.now));
+  const schedule = (await schedulesOfRoutes(work.db, [routeId], span))[0] ?? refuse('ROUTE_PAUSED');
+  const people = [schedule.trip.driver, ...schedule.seats.map((seat) => seat.rider)];
+  if (!people.some(({ id }) => id === userId)) refuse('FORBIDDEN');
+  return ridesOf(schedule, userId);
+}
+
+function tell(
+  work: Work,
+  kind: 'ride_skipped' | 'ride_restored',
+  actorId: string,
+  affected: Affected[],
+  reason?: string,
+): Promise<void> {
+  work.changed([actorId, ...affected.map(({ userId }) => userId)], 'rides');
+  return notify(
+    work,
+    affected.map(({ dates, ...to }) => ({ ...to, kind, actorId, details: { dates, reason } })),
+  );
+}
+
+export function skipDates(context: Context, target: SkipTarget, reason?: string): Promise<void> {
+  const { userId, routeId } = target;
+  return transact(context, async (work) => {
+    const rides = newlySkipped(await lockOwnRides(work, target));
+    const row = { routeId, userId, createdAt: work.now };
+    await insertSkips(
+      work.db,
+      rides.map((ride) => ({
+        ...row,
+        date: ride.date,
+        role: ride.role,
+        late: isLate(ride, work.now),
+      })),
+    );
+    await tell(work, 'ride_skipped', userId, otherSide(rides), reason);
+  });
+}
+
+export function undoSkips(context: Context, target: SkipTarget): Promise<void> {
+  const { userId, routeId } = target;
+  return transact(context, async (work) => {
+    const rides = (await lockOwnRides(work, target)).filter(isOwnSkip);
+    await deleteSkips(work.db, routeId, userId, target);
+    await planChecks(work.db, [{ routeId, dueAt: work.now }]);
+    await tell(work, 'ride_restored', userId, otherSide(rides));
+  });
+}
+
+/** Tells a rider who has just been accepted of the dates that the driver had already cancelled. */
+export async function announceSkips(work: Work, routeId: string, riderId: string): Promise<void> {
+  const from = stocktonDate(work.now);
+  const [schedule] = await schedulesOfRoutes(work.db, [routeId], {
+    from,
+    to: addDays(from, SKIP_AHEAD_DAYS),
+  });
+  if (!schedule?.skips.length) return;
+  const driverId = schedule.trip.driver.id;
+  const affected = otherSide(ridesOf(schedule, driverId).filter(isOwnSkip));
+  await tell(
+    work,
+    'ride_skipped',
+    driverId,
+    affected.filter(({ userId }) => userId === riderId),
+  );
+}
