@@ -11,6 +11,7 @@ import { routeEndpoints } from './endpoints/routes';
 import { safetyEndpoints } from './endpoints/safety';
 import { searchEndpoints } from './endpoints/search';
 import { serviceEndpoints } from './endpoints/service';
+import { staffEndpoints } from './endpoints/staff';
 import { subscriptionEndpoints } from './endpoints/subscriptions';
 import { userEndpoints } from './endpoints/users';
 
@@ -27,6 +28,7 @@ export const endpoints = {
   ...noticeEndpoints,
   ...subscriptionEndpoints,
   ...safetyEndpoints,
+  ...staffEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -1,0 +1,95 @@
+import type { Evidence } from '@tuleruta/contract/schemas/staff';
+import type { Insertable, Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import type { Reports } from '../../infrastructure/database/schema';
+
+type ReportRow = Selectable<Reports>;
+
+export interface Parties {
+  reporterId: string;
+  subjectId: string;
+}
+
+export const findReport = (db: Database, id: string): Promise<ReportRow | undefined> =>
+  db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findRepeat = (
+  db: Database,
+  reporterId: string,
+  clientId: string,
+): Promise<{ id: string } | undefined> =>
+  db
+    .selectFrom('reports')
+    .select('id')
+    .where('reporterId', '=', reporterId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+
+export const insertReport = (db: Database, report: Insertable<Reports>): Promise<{ id: string }> =>
+  db.insertInto('reports').values(report).returning('id').executeTakeFirstOrThrow();
+
+/** Gives nothing unless it was open. */
+export const markClosed = (
+  db: Database,
+  id: string,
+  closing: Pick<ReportRow, 'outcome' | 'closedAt'>,
+): Promise<Pick<ReportRow, 'subjectId'> | undefined> =>
+  db
+    .updateTable('reports')
+    .set(closing)
+    .where('id', '=', id)
+    .where('closedAt', 'is', null)
+    .returning('subjectId')
+    .executeTakeFirst();
+
+export const copyRoute = (
+  db: Database,
+  id: string,
+  { subjectId }: Parties,
+): Promise<Evidence['route']> =>
+  db
+    .selectFrom('routes')
+    .select(['originLabel', 'destLabel', 'notes'])
+    .where('id', '=', id)
+    .where('driverId', '=', subjectId)
+    .executeTakeFirst();
+
+/** Only a message that the subject sent to the reporter. */
+export async function copyMessage(
+  db: Database,
+  id: string,
+  { reporterId, subjectId }: Parties,
+): Promise<Evidence['message']> {
+  const message = await db
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+    .select(['body', 'sentAt'])
+    .where('messages.id', '=', id)
+    .where('senderId', '=', subjectId)
+    .where(({ or }) => or({ driverId: reporterId, riderId: reporterId }))
+    .executeTakeFirst();
+  return message && { body: message.body, sentAt: message.sentAt.toISOString() };
+}
+
+/** A rider writes a request's note and its reason for cancelling; a driver, any other reason. */
+export async function copyRequestNote(
+  db: Database,
+  { reporterId, subjectId }: Parties,
+): Promise<string | undefined> {
+  const request = await db
+    .selectFrom('seatRequests as request')
+    .innerJoin('routes', 'routes.id', 'request.routeId')
+    .select(['riderId', 'note', 'declineReason', 'request.status'])
+    .where('riderId', 'in', [reporterId, subjectId])
+    .where('routes.driverId', 'in', [reporterId, subjectId])
+    .orderBy('request.createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!request) return undefined;
+  const isRider = request.riderId === subjectId;
+  const wroteReason = isRider === (request.status === 'cancelled');
+  return (
+    [isRider && request.note, wroteReason && request.declineReason].filter(Boolean).join('\n') ||
+    undefined
+  );
+}

@@ -1,0 +1,53 @@
+// What outlives a deleted account, so that signing up again sheds no suspension and no block.
+
+import { DAY_MS, shifted } from '@tuleruta/contract/calendar';
+import { keyedHash } from '../../infrastructure/hashing';
+import { refuse } from '../../infrastructure/refusal';
+import type { Sweep } from '../../infrastructure/scheduler';
+import type { Settings } from '../../infrastructure/settings';
+import { transact, type Work } from '../../infrastructure/transaction';
+import type { OnContactClaimed } from '../auth/service';
+import { contactsOf } from '../users/contact';
+import type { UserRow } from '../users/repository';
+import { insertBlock, listBlocksAgainst } from './block-repository';
+import * as retention from './retention-repository';
+
+const KEPT_MS = 365 * DAY_MS;
+
+export async function retainSafetyRecord(
+  { db, now }: Work,
+  settings: Settings,
+  user: UserRow,
+): Promise<void> {
+  const expiresAt = shifted(now, KEPT_MS);
+  await retention.expireReportsAbout(db, user.id, expiresAt);
+  const suspended = user.suspendedAt !== null;
+  if (!suspended && (await listBlocksAgainst(db, user.id)).length === 0) return;
+  await retention.retainContacts(
+    db,
+    contactsOf(user).map(({ value }) => ({
+      contactHash: keyedHash(settings, value),
+      formerUserId: user.id,
+      suspended,
+      expiresAt,
+    })),
+  );
+}
+
+export const restoreSafetyRecord: OnContactClaimed = async ({ db, now }, userId, contactHash) => {
+  const retained = await retention.takeRetainedContact(db, contactHash);
+  if (!retained) return;
+  if (retained.expiresAt > now) {
+    if (retained.suspended) refuse('SUSPENDED');
+    for (const block of await listBlocksAgainst(db, retained.formerUserId)) {
+      await insertBlock(db, { ...block, blockedId: userId });
+    }
+  }
+  await retention.dropOrphanedBlocks(db, retained.formerUserId);
+};
+
+export const forgetOldSafetyRecords: Sweep = {
+  name: 'forget the safety records of accounts deleted a year ago',
+  everySeconds: 3600,
+  run: (context) => transact(context, ({ db, now }) => retention.deleteExpired(db, now)),
+};

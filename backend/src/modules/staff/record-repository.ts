@@ -1,0 +1,63 @@
+// The report queue, and the record of what staff did.
+
+import type { ParsedInput } from '@tuleruta/contract/api';
+import type { Page } from '@tuleruta/contract/schemas/fields';
+import type { Evidence, Report, StaffAction } from '@tuleruta/contract/schemas/staff';
+import type { Insertable } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import { newestFirst } from '../../infrastructure/database/paging';
+import type { StaffActions } from '../../infrastructure/database/schema';
+import { personWithId } from '../users/repository';
+import { toPerson } from '../users/views';
+
+export type NewAction = Insertable<StaffActions>;
+
+export function listReports(
+  db: Database,
+  { status, userId, cursor }: ParsedInput<'GET /api/staff/reports'>['query'],
+): Promise<Page<Report>> {
+  let query = db
+    .selectFrom('reports')
+    .leftJoin('users', 'users.id', 'reports.subjectId')
+    .selectAll('reports')
+    .select([
+      'suspendedAt',
+      personWithId('reporterId').as('reporter'),
+      personWithId('subjectId').as('subject'),
+    ]);
+  if (status) query = query.where('closedAt', status === 'open' ? 'is' : 'is not', null);
+  if (userId) query = query.where('subjectId', '=', userId);
+  return newestFirst(query, ['reports.createdAt', 'reports.id'], cursor, (row) => ({
+    id: row.id,
+    reason: row.reason,
+    details: row.details,
+    evidence: row.evidence as Evidence,
+    reporter: row.reporter && toPerson(row.reporter),
+    subject: row.subject && toPerson(row.subject),
+    subjectSuspended: row.suspendedAt !== null,
+    outcome: row.outcome,
+    createdAt: row.createdAt.toISOString(),
+    closedAt: row.closedAt?.toISOString() ?? null,
+  }));
+}
+
+export async function insertAction(db: Database, action: NewAction): Promise<void> {
+  await db.insertInto('staffActions').values(action).execute();
+}
+
+export function listActions(
+  db: Database,
+  { userId, cursor }: ParsedInput<'GET /api/staff/actions'>['query'],
+): Promise<Page<StaffAction>> {
+  const all = db
+    .selectFrom('staffActions')
+    .select(['id', 'kind', 'note', 'until', 'createdAt'])
+    .select([personWithId('staffId').as('staff'), personWithId('subjectId').as('subject')]);
+  const query = userId ? all.where('subjectId', '=', userId) : all;
+  return newestFirst(query, ['createdAt', 'id'], cursor, (row) => ({
+    ...row,
+    staff: row.staff && toPerson(row.staff),
+    subject: row.subject && toPerson(row.subject),
+    createdAt: row.createdAt.toISOString(),
+  }));
+}

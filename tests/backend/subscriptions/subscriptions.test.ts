@@ -1,0 +1,102 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
+import { expect, test, vi } from 'vitest';
+import { postRoute, storeEvent, subscribe } from '../support/carpool';
+import { sharedWorld } from '../support/shared-world';
+
+const world = sharedWorld({ environment: { LOG_LEVEL: 'silent' } });
+
+const me = (person) => person.call('GET /api/me');
+const statusOf = async (person) => (await person.call('GET /api/subscription')).subscription.status;
+const noticeKinds = async (person) =>
+  (await person.call('GET /api/notices')).items.map(({ kind }) => kind);
+const redeem = (person, receipt) => person.call('POST /api/subscription', { body: { receipt } });
+
+async function proDriver() {
+  const driver = await world.person();
+  return { driver, receipt: await subscribe(driver) };
+}
+
+test('a subscription renews without the driver opening the app', async () => {
+  const { driver } = await proDriver();
+  await world.advance(45 * DAY_MS);
+  expect(await me(driver)).toMatchObject({
+    isPro: true,
+    proExpiresAt: expect.stringMatching(/^2027-05-01/),
+  });
+  expect(await noticeKinds(driver)).toEqual([]);
+});
+
+test('a cancelled one stays Pro to its end, which is announced once, seven days ahead', async () => {
+  const { driver, receipt } = await proDriver();
+  await storeEvent(driver, receipt, 'cancel');
+  await world.advance(23 * DAY_MS);
+  expect(await noticeKinds(driver)).toEqual([]);
+
+  await world.advance(2 * DAY_MS);
+  await world.advance(DAY_MS);
+  expect(await noticeKinds(driver)).toEqual(['pro_ending']);
+  expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'cancelled']);
+
+  await world.advance(6 * DAY_MS);
+  expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([false, 'expired']);
+});
+
+test('grace stays Pro past the renewal date', async () => {
+  const { driver, receipt } = await proDriver();
+  await storeEvent(driver, receipt, 'grace');
+  await world.advance(33 * DAY_MS);
+  expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'grace']);
+});
+
+test('a refund ends Pro at once and pauses the newest routes', async () => {
+  const { driver, receipt } = await proDriver();
+  for (const notes of ['first', 'second', 'third', 'fourth']) await postRoute(driver, { notes });
+  await storeEvent(driver, receipt, 'refund');
+
+  const { items } = await driver.call('GET /api/routes/mine');
+  expect(items.map(({ notes, status }) => `${notes} ${status}`)).toEqual([
+    'fourth paused',
+    'third paused',
+    'second active',
+    'first active',
+  ]);
+  expect(await me(driver)).toMatchObject({ isPro: false, mustChooseRoutes: true });
+  expect(await redeem(driver, receipt)).toMatchObject({ status: 'expired' });
+  expect((await me(driver)).isPro).toBe(false);
+
+  await subscribe(driver, 'yearly');
+  expect(await me(driver)).toMatchObject({ isPro: true, mustChooseRoutes: false });
+});
+
+test('a refund that the store never announced is found within the hour', async () => {
+  const { driver, receipt } = await proDriver();
+  await world.store.apply(receipt, 'refund');
+  await world.advance(HOUR_MS);
+  expect((await me(driver)).isPro).toBe(false);
+});
+
+test("nobody loses Pro because the store can't be asked", async () => {
+  const { driver } = await proDriver();
+  const outage = vi.spyOn(world.store, 'verify').mockRejectedValue(new Error('store down'));
+  await world.advance(32 * DAY_MS);
+  outage.mockRestore();
+  expect((await me(driver)).isPro).toBe(true);
+  await world.advance(2 * MINUTE_MS);
+  expect((await me(driver)).proExpiresAt).toMatch(/^2027-05-01/);
+});
+
+test("restoring an old, expired receipt doesn't end a newer subscription", async () => {
+  const { driver, receipt } = await proDriver();
+  await storeEvent(driver, receipt, 'expire');
+  await subscribe(driver);
+  await redeem(driver, receipt);
+  expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'active']);
+});
+
+test('a receipt serves one account, and a made-up one none', async () => {
+  const { receipt } = await proDriver();
+  const other = await world.person();
+  await expect(redeem(other, receipt)).rejects.toMatchObject({ code: 'RECEIPT_IN_USE' });
+  await expect(redeem(other, 'made-up')).rejects.toMatchObject({ code: 'INVALID_RECEIPT' });
+  expect((await me(other)).isPro).toBe(false);
+});
