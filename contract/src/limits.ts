@@ -25,6 +25,7 @@ export const REQUESTS_PER_ROUTE_PER_WEEK = 3;
 export const UPCOMING_DAYS = 14;
 export const SKIP_AHEAD_DAYS = 90;
 export const PAGE_SIZE = 20;
+export const MESSAGE_PAGE_SIZE = 50;
 
 export interface Range {
   readonly min: number;

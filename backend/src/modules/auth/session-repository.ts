@@ -64,3 +64,12 @@ export async function deleteSessions(db: Database, userId: string, onlyId?: stri
 export async function deleteSessionsUnusedSince(db: Database, since: Date): Promise<void> {
   await db.deleteFrom('sessions').where('lastUsedAt', '<', since).execute();
 }
+
+export async function findExistingSessionIds(db: Database, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sql<string>`ANY(${ids})`)
+    .execute();
+  return rows.map(({ id }) => id);
+}
