@@ -1,6 +1,7 @@
 import type { Context } from '../infrastructure/context';
 import type { Api } from '../infrastructure/http/api';
 import { registerAuth } from './auth/controller';
+import { registerChat } from './chat/controller';
 import { registerNotices } from './notices/controller';
 import { registerUsers } from './users/controller';
 
@@ -8,5 +9,6 @@ import { registerUsers } from './users/controller';
 export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   registerUsers,
   registerNotices,
+  registerChat,
   (api, context) => registerAuth(api, context, async () => undefined),
 ];

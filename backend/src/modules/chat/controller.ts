@@ -1,3 +1,4 @@
+import type { Message } from '@tuleruta/contract/schemas/chat';
 import type { ServerFrame } from '@tuleruta/contract/socket';
 import { Batcher } from '../../infrastructure/batcher';
 import type { Context } from '../../infrastructure/context';
@@ -7,14 +8,21 @@ import { serveSockets } from '../../infrastructure/socket/route';
 import { findExistingSessionIds } from '../auth/session-repository';
 import { authenticate } from '../auth/session-service';
 import { markMessagesRead, sendMessages } from './delivery-service';
-import type { MessageDraft, ReadRequest } from './rules';
+import type { MessageDraft, ReadReceipt, ReadRequest } from './rules';
 import { getConversation, listConversations, listMessages } from './service';
 
 export async function registerChat(api: Api, context: Context): Promise<void> {
-  const messageBatcher = new Batcher((drafts: MessageDraft[]) => sendMessages(context, drafts));
-  const readBatcher = new Batcher((requests: ReadRequest[]) => markMessagesRead(context, requests));
+  const messageBatcher = new Batcher<MessageDraft, Message>((drafts) =>
+    sendMessages(context, drafts),
+  );
+  const readBatcher = new Batcher<ReadRequest, ReadReceipt>((requests) =>
+    markMessagesRead(context, requests),
+  );
 
-  async function handleCommand({ userId }: Caller, frame: CommandFrame): Promise<ServerFrame | undefined> {
+  async function handleCommand(
+    { userId }: Caller,
+    frame: CommandFrame,
+  ): Promise<ServerFrame | undefined> {
     const { conversationId } = frame;
     if (frame.type === 'read') {
       await readBatcher.submit({ conversationId, userId, seq: frame.seq });
@@ -34,8 +42,12 @@ export async function registerChat(api: Api, context: Context): Promise<void> {
     await Promise.all([messageBatcher.waitUntilIdle(), readBatcher.waitUntilIdle()]);
   });
 
-  api.route('GET /api/conversations', ({ userId, query }) => listConversations(context, userId, query.cursor));
-  api.route('GET /api/conversations/:id', ({ userId, params }) => getConversation(context, userId, params.id));
+  api.route('GET /api/conversations', ({ userId, query }) =>
+    listConversations(context, userId, query.cursor),
+  );
+  api.route('GET /api/conversations/:id', ({ userId, params }) =>
+    getConversation(context, userId, params.id),
+  );
   api.route('GET /api/conversations/:id/messages', ({ userId, params, query }) =>
     listMessages(context, userId, params.id, query),
   );
