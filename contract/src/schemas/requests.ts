@@ -12,7 +12,7 @@ export const newSeatRequest = z.object({ days, note: note.nullish() });
 export const seatRequest = z.object({
   id,
   routeId: id,
-  /** Null, like `rider`, once the rider has deleted their account. */
+  /** Null, like `rider` and `conversationId`, once the rider has deleted their account. */
   riderId: id.nullable(),
   rider: person.extend({ record: trackRecord }).nullable(),
   days,
@@ -21,7 +21,7 @@ export const seatRequest = z.object({
   /** The reason given for a decline, a cancellation or a removal. */
   declineReason: z.string().nullable(),
   pickup,
-  conversationId: id,
+  conversationId: id.nullable(),
   route,
   createdAt: instant,
   decidedAt: instant.nullable(),

@@ -1,0 +1,44 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isInServiceArea } from '@tuleruta/contract/geo';
+import { FREE_ROUTES } from '@tuleruta/contract/limits';
+import type { RouteFields, RouteStatus, TripEnds } from '@tuleruta/contract/schemas/routes';
+import type { NoticeDetails } from '../notices/rules';
+
+/** Riders are notified when one of these changes. */
+const NOTIFIED_FIELDS = [
+  'originLabel',
+  'originLat',
+  'originLng',
+  'destLabel',
+  'destLat',
+  'destLng',
+  'days',
+  'departTime',
+  'returnTime',
+  'pricePerSeat',
+] as const;
+
+export function diffNotifiedFields(
+  before: RouteFields,
+  after: RouteFields,
+): NoticeDetails['route_edited'] {
+  const changedFields = NOTIFIED_FIELDS.filter(
+    (field) => !isDeepStrictEqual(before[field], after[field]),
+  );
+  const pickChanged = (route: RouteFields): Partial<RouteFields> =>
+    Object.fromEntries(changedFields.map((field) => [field, route[field]]));
+  return { before: pickChanged(before), after: pickChanged(after) };
+}
+
+export const isTripInServiceArea = (trip: TripEnds): boolean =>
+  isInServiceArea({ lat: trip.originLat, lng: trip.originLng }) &&
+  isInServiceArea({ lat: trip.destLat, lng: trip.destLng });
+
+/** The active routes that a driver without Pro cannot keep: all but the oldest FREE_ROUTES. */
+export const findExcessRoutes = <Route extends { status: RouteStatus; createdAt: Date }>(
+  routes: Route[],
+): Route[] =>
+  routes
+    .filter(({ status }) => status === 'active')
+    .sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime())
+    .slice(FREE_ROUTES);
