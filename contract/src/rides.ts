@@ -1,6 +1,6 @@
 // What a dated ride means to the person who sees it: on screen, in reminders and in calendars.
 
-import { addDays, MINUTES_PER_DAY, toMinutes } from './calendar';
+import { addDays, MINUTE_MS, MINUTES_PER_DAY, shifted, toMinutes, wallClock } from './calendar';
 import type { Ride, RideSeat } from './schemas/rides';
 
 export interface Meeting {
@@ -33,6 +33,15 @@ export const isOwnSkip = (ride: Ride): boolean => (ownSeat(ride) ?? ride).skippe
 export const goingSeats = (ride: Ride): RideSeat[] => ride.seats.filter((seat) => !seat.skipped);
 
 export const isCompleted = (ride: Ride): boolean => ride.seats.some((seat) => seat.completed);
+
+/** A ride stays current this long after its last pickup, since cars run late. */
+const DEPARTURE_GRACE_MS = 30 * MINUTE_MS;
+
+export function hasDeparted(ride: Ride, now: Date): boolean {
+  const cutoff = wallClock(shifted(now, -DEPARTURE_GRACE_MS));
+  const stops = [pickupOf(ride), ...ride.seats.map((seat) => pickupOf(ride, seat))];
+  return stops.every(({ date, time }) => `${date} ${time}` < `${cutoff.date} ${cutoff.time}`);
+}
 
 /** A driver who cancels on riders with less notice than this has it counted in their record. */
 export const LATE_SKIP_HOURS = 12;

@@ -26,6 +26,17 @@ CREATE TABLE skips (
 );
 CREATE INDEX ON skips (user_id, date);
 
+-- A rider confirmed a driver's skip on the ride itself. Opening the skip's notice counts as well.
+CREATE TABLE skip_acknowledgements (
+  route_id uuid NOT NULL,
+  date date NOT NULL,
+  driver_id uuid NOT NULL,
+  rider_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (route_id, date, driver_id, rider_id),
+  FOREIGN KEY (route_id, date, driver_id) REFERENCES skips ON DELETE CASCADE
+);
+CREATE INDEX ON skip_acknowledgements (rider_id);
+
 -- The feed's token is derived from `seed` and the server's key, so this table gives away no address.
 CREATE TABLE calendar_feeds (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

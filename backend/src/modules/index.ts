@@ -3,6 +3,7 @@ import type { Api } from '../infrastructure/http/api';
 import { registerAuth } from './auth/controller';
 import { registerChat } from './chat/controller';
 import { registerNotices } from './notices/controller';
+import { registerRides } from './rides/controller';
 import { registerUsers } from './users/controller';
 
 /** Each adds its endpoints, jobs and sweeps to the server. */
@@ -10,5 +11,6 @@ export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] =
   registerUsers,
   registerNotices,
   registerChat,
+  registerRides,
   (api, context) => registerAuth(api, context, async () => undefined),
 ];

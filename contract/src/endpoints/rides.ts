@@ -39,6 +39,11 @@ export const rideEndpoints = {
     body: until.extend({ reason: note.nullish() }),
   },
   'DELETE /api/routes/:id/skips/:date': { summary: 'Undo a skip', ...onDates, query: until },
+  'PUT /api/routes/:id/skips/:date/seen': {
+    summary: "As a rider, acknowledge the driver's skip of a date or a range",
+    ...onDates,
+    body: until,
+  },
   'GET /api/skips': {
     summary: "The person's own skips from today on, soonest first",
     access: 'user',

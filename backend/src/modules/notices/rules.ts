@@ -31,7 +31,8 @@ export interface NoticeDetails {
   route_deleted: Nothing;
   ride_skipped: { dates: string[] } & Reason;
   ride_restored: { dates: string[] };
-  ride_reminder: { date: string; time: string; place: string };
+  /** `date` and `time` are the pickup's, which can fall across midnight from `rideDate`. */
+  ride_reminder: { date: string; time: string; place: string; rideDate: string };
   alert_matched: Nothing;
   pro_ending: { date: string };
   pro_ended: { pausedRoutes: number };

@@ -5,7 +5,8 @@ import type { UnreadThread } from './unread-repository';
 import { wordNotice, wordUnread } from './wording';
 
 function toTarget({ role, routeId, requestId, details }: NoticeRow): Omit<NoticeTarget, 'kind'> {
-  const { dates, date = dates?.[0] } = details as { date?: string; dates?: string[] };
+  const dated = details as { rideDate?: string; date?: string; dates?: string[] };
+  const date = dated.rideDate ?? dated.date ?? dated.dates?.[0];
   return {
     role,
     ...(routeId && { routeId }),

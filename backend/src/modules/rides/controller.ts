@@ -6,7 +6,7 @@ import { listCompletions } from './completion-repository';
 import { completeRide } from './completion-service';
 import { forgetOldReminders, nudgeDrivers, sendReminders } from './reminder-service';
 import { listOwnSkips, listRecent, listUpcoming } from './ride-service';
-import { skipDates, undoSkips, type SkipTarget } from './skip-service';
+import { acknowledgeSkips, skipDates, undoSkips, type SkipTarget } from './skip-service';
 import { toCompletion } from './views';
 
 const toTarget = (
@@ -36,6 +36,9 @@ export function registerRides(api: Api, context: Context): void {
   );
   api.route('DELETE /api/routes/:id/skips/:date', ({ userId, params, query }) =>
     undoSkips(context, toTarget(userId, params, query.until)),
+  );
+  api.route('PUT /api/routes/:id/skips/:date/seen', ({ userId, params, body }) =>
+    acknowledgeSkips(context, toTarget(userId, params, body.until)),
   );
   api.route('GET /api/skips', ({ userId, query }) => listOwnSkips(context, userId, query.cursor));
 

@@ -25,8 +25,7 @@ const inBatches =
   };
 
 function toNotice({ userId, ride }: Reminder): NewNotice {
-  const { role, routeId, date } = ride;
-  const { time, place } = meetingOf(ride);
+  const { role, routeId } = ride;
   const seat = ownSeat(ride);
   const withDriver = seat && { actorId: ride.driver.id, requestId: seat.requestId };
   return {
@@ -35,7 +34,7 @@ function toNotice({ userId, ride }: Reminder): NewNotice {
     role,
     routeId,
     ...withDriver,
-    details: { date, time, place },
+    details: { ...meetingOf(ride), rideDate: ride.date },
   };
 }
 

@@ -29,7 +29,10 @@ const seenBy = sql<string[]>`ARRAY(
   SELECT user_id FROM notices
   WHERE skips.role = 'driver' AND kind = 'ride_skipped' AND notices.role = 'rider'
     AND notices.route_id = skips.route_id AND notices.created_at >= skips.created_at
-    AND seen_at IS NOT NULL AND details -> 'dates' ? skips.date::text)`;
+    AND seen_at IS NOT NULL AND details -> 'dates' ? skips.date::text
+  UNION
+  SELECT rider_id FROM skip_acknowledgements AS ack
+  WHERE (ack.route_id, ack.date, ack.driver_id) = (skips.route_id, skips.date, skips.user_id))`;
 
 async function readSchedules(
   db: Database,

@@ -1,5 +1,5 @@
 import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
-import { isOwnSkip } from '@tuleruta/contract/rides';
+import { hasDeparted, isOwnSkip, pickupOf } from '@tuleruta/contract/rides';
 import { SKIP_AHEAD_DAYS, UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
@@ -8,7 +8,7 @@ import type { Context } from '../../infrastructure/context';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
 import { findRoute, schedulesOfPerson, schedulesOfRoutes, type RouteHead } from './ride-repository';
-import { ridesOf } from './ride-rules';
+import { ridesOf, type Span } from './ride-rules';
 import { toSkip } from './views';
 
 // Two weeks of thirty daily routes: the app keeps My week offline, so it wants all of it at once.
@@ -23,25 +23,28 @@ function soonestFirst(rides: Ride[], cursor: Cursor): Page<Ride> {
   return toPage(rest, orderKey, RIDES_PER_PAGE);
 }
 
-async function ridesAhead(
-  context: Context,
-  userId: string,
-  daysAfterToday: number,
-): Promise<Ride[]> {
-  const from = stocktonDate(context.clock.now());
-  const schedules = await schedulesOfPerson(context.db, userId, {
-    from,
-    to: addDays(from, daysAfterToday),
-  });
+async function listRides(context: Context, userId: string, span: Span): Promise<Ride[]> {
+  const schedules = await schedulesOfPerson(context.db, userId, span);
   return schedules.flatMap((schedule) => ridesOf(schedule, userId));
 }
 
-export const listUpcoming = async (
+/** Yesterday's ride stays listed until its pickups after midnight have passed. */
+export async function listUpcoming(
   context: Context,
   userId: string,
   cursor: Cursor,
-): Promise<Page<Ride>> =>
-  soonestFirst(await ridesAhead(context, userId, UPCOMING_DAYS - 1), cursor);
+): Promise<Page<Ride>> {
+  const now = context.clock.now();
+  const today = stocktonDate(now);
+  const span = { from: addDays(today, -1), to: addDays(today, UPCOMING_DAYS - 1) };
+  const rides = await listRides(context, userId, span);
+  const hasPickupToday = (ride: Ride): boolean =>
+    ride.seats.some((seat) => pickupOf(ride, seat).date === today);
+  return soonestFirst(
+    rides.filter((ride) => ride.date >= today || (hasPickupToday(ride) && !hasDeparted(ride, now))),
+    cursor,
+  );
+}
 
 /** Leaves out a skip whose ride is gone, as after a day was dropped. */
 export async function listOwnSkips(
@@ -49,7 +52,8 @@ export async function listOwnSkips(
   userId: string,
   cursor: Cursor,
 ): Promise<Page<Skip>> {
-  const rides = await ridesAhead(context, userId, SKIP_AHEAD_DAYS);
+  const from = stocktonDate(context.clock.now());
+  const rides = await listRides(context, userId, { from, to: addDays(from, SKIP_AHEAD_DAYS) });
   const page = soonestFirst(rides.filter(isOwnSkip), cursor);
   return { ...page, items: page.items.map(toSkip) };
 }

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { Skips } from '../../infrastructure/database/schema';
 import type { Span } from './ride-rules';
@@ -19,4 +19,18 @@ export async function deleteSkips(
     .where('userId', '=', userId)
     .where((eb) => eb.between('date', span.from, span.to))
     .execute();
+}
+
+/** Records that `riderId` has seen every driver's skip of `routeId` within `span`. */
+export async function insertAcknowledgements(
+  db: Database,
+  routeId: string,
+  riderId: string,
+  span: Span,
+): Promise<void> {
+  await sql`
+    INSERT INTO skip_acknowledgements (route_id, date, driver_id, rider_id)
+    SELECT route_id, date, user_id, ${riderId} FROM skips
+    WHERE route_id = ${routeId} AND role = 'driver' AND date BETWEEN ${span.from} AND ${span.to}
+    ON CONFLICT DO NOTHING`.execute(db);
 }

@@ -27,6 +27,13 @@ export function newlySkipped(rides: Ride[]): Ride[] {
   return rides.filter((ride) => !isCompleted(ride) && !isOwnSkip(ride));
 }
 
+/** The part of `ownSkips` that an undo puts back on: the other side's own skips still hold. */
+export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
+  ownSkips.flatMap((ride) => {
+    if (ride.role === 'driver') return { ...ride, seats: goingSeats(ride) };
+    return ride.skippedBy === 'driver' ? [] : ride;
+  });
+
 export const isLate = (ride: Ride, now: Date): boolean =>
   ride.role === 'driver' &&
   goingSeats(ride).length > 0 &&

@@ -9,8 +9,15 @@ import { notify } from '../notices/service';
 import { planChecks } from './reminder-repository';
 import { findRoute, schedulesOfRoutes } from './ride-repository';
 import { ridesOf, type Span } from './ride-rules';
-import { deleteSkips, insertSkips } from './skip-repository';
-import { isLate, newlySkipped, otherSide, requireSkippable, type Affected } from './skip-rules';
+import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
+import {
+  isLate,
+  listRestoredRides,
+  newlySkipped,
+  otherSide,
+  requireSkippable,
+  type Affected,
+} from './skip-rules';
 
 export interface SkipTarget extends Span {
   userId: string;
@@ -40,6 +47,13 @@ function tell(
   );
 }
 
+function refreshOtherSide(work: Work, rides: Ride[]): void {
+  work.changed(
+    otherSide(rides).map(({ userId }) => userId),
+    'rides',
+  );
+}
+
 export function skipDates(context: Context, target: SkipTarget, reason?: string): Promise<void> {
   const { userId, routeId } = target;
   return transact(context, async (work) => {
@@ -64,7 +78,19 @@ export function undoSkips(context: Context, target: SkipTarget): Promise<void> {
     const rides = (await lockOwnRides(work, target)).filter(isOwnSkip);
     await deleteSkips(work.db, routeId, userId, target);
     await planChecks(work.db, [{ routeId, dueAt: work.now }]);
-    await tell(work, 'ride_restored', userId, otherSide(rides));
+    await tell(work, 'ride_restored', userId, otherSide(listRestoredRides(rides)));
+    refreshOtherSide(work, rides);
+  });
+}
+
+export function acknowledgeSkips(context: Context, target: SkipTarget): Promise<void> {
+  const { userId, routeId } = target;
+  return transact(context, async (work) => {
+    const rides = await lockOwnRides(work, target);
+    if (rides.some((ride) => ride.role === 'driver')) refuse('FORBIDDEN');
+    await insertAcknowledgements(work.db, routeId, userId, target);
+    work.changed([userId], 'rides');
+    refreshOtherSide(work, rides);
   });
 }
 

@@ -1,0 +1,112 @@
+import { describe, expect, test } from 'vitest';
+import { postRoute, requestSeat } from '../support/carpool';
+import { sharedWorld } from '../support/shared-world';
+import {
+  createCarpool,
+  editRoute,
+  EVERY_DAY,
+  findRide,
+  listRides,
+  removeRider,
+  setPickup,
+} from './support';
+
+const world = sharedWorld();
+const listDates = async (person) => (await listRides(person)).map((ride) => ride.date);
+
+test('a driver gets every scheduled date of the next 14 days', async () => {
+  const { driver } = await createCarpool(world, { days: [0, 1] });
+  expect(await listDates(driver)).toEqual(['2027-03-01', '2027-03-07', '2027-03-08', '2027-03-14']);
+});
+
+test('a rider gets only the weekdays of their seat', async () => {
+  const { addRider } = await createCarpool(world);
+  expect(await listDates(await addRider({ days: [3] }))).toEqual(['2027-03-03', '2027-03-10']);
+});
+
+test('rides in both roles are sorted by date and time', async () => {
+  const { rider } = await createCarpool(world, { days: [2] });
+  await postRoute(rider, { days: [2], departTime: '05:00' });
+  expect(await listRides(rider)).toMatchObject([
+    { date: '2027-03-02', departTime: '05:00', role: 'driver' },
+    { date: '2027-03-02', departTime: '07:30', role: 'rider' },
+    { date: '2027-03-09', role: 'driver' },
+    { date: '2027-03-09', role: 'rider' },
+  ]);
+});
+
+test('a ride carries the driver, the car with its plate, the price and the conversation', async () => {
+  const { driver, rider } = await createCarpool(world);
+  const car = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
+  await driver.call('PATCH /api/me', { body: { car } });
+  expect(await findRide(rider, '2027-03-01')).toMatchObject({
+    driver: { displayName: 'Marta' },
+    car,
+    pricePerSeat: 3.5,
+    seats: [{ conversationId: rider.request.conversationId }],
+  });
+});
+
+test('a pickup is visible only to the driver and its rider', async () => {
+  const { driver, rider, addRider } = await createCarpool(world);
+  const otherRider = await addRider();
+  const pickup = { place: '12 Elm St', time: '07:20' };
+  await setPickup(driver, rider, pickup);
+
+  expect((await findRide(rider, '2027-03-02')).seats).toMatchObject([{ pickup }]);
+  expect((await findRide(driver, '2027-03-02')).seats[0].pickup).toEqual(pickup);
+  expect(JSON.stringify(await listRides(otherRider))).not.toMatch(/Elm|Luis/);
+});
+
+test('a pending request gives no rides', async () => {
+  const { route } = await createCarpool(world);
+  const applicant = await world.person();
+  await requestSeat(applicant, route);
+  expect(await listRides(applicant)).toEqual([]);
+});
+
+test('a removed rider has no rides', async () => {
+  const { driver, rider } = await createCarpool(world);
+  await removeRider(driver, rider);
+  expect(await listRides(rider)).toEqual([]);
+});
+
+test('a paused route has no rides until it resumes', async () => {
+  const { driver, rider, route } = await createCarpool(world);
+  await editRoute(driver, route, { status: 'paused' });
+  expect([await listRides(driver), await listRides(rider)]).toEqual([[], []]);
+  await editRoute(driver, route, { status: 'active' });
+  expect(await listRides(rider)).toHaveLength(10);
+});
+
+describe('with the server in another time zone', () => {
+  test.each([
+    ['a Pacific evening', '2027-03-01T20:00:00-08:00', '2027-03-01', '2027-03-14'],
+    ['a minute before midnight', '2027-03-01T23:59:00-08:00', '2027-03-01', '2027-03-14'],
+    ['midnight', '2027-03-02T00:00:00-08:00', '2027-03-02', '2027-03-15'],
+    ['the eve of daylight time', '2027-03-13T23:30:00-08:00', '2027-03-13', '2027-03-26'],
+    [
+      'the first midnight of daylight time',
+      '2027-03-15T00:10:00-07:00',
+      '2027-03-15',
+      '2027-03-28',
+    ],
+    ['the start of the 25-hour day', '2027-11-07T00:10:00-07:00', '2027-11-07', '2027-11-20'],
+    ['the end of the 25-hour day', '2027-11-07T23:30:00-08:00', '2027-11-07', '2027-11-20'],
+  ])('the list covers 14 Stockton dates at %s', async (_name, now, firstDate, lastDate) => {
+    world.clock.set(new Date(now));
+    const { rider } = await createCarpool(world, { days: EVERY_DAY });
+    const dates = await listDates(rider);
+    expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, firstDate, lastDate]);
+  });
+
+  test("yesterday's ride stays listed until its pickup after midnight has passed", async () => {
+    const { driver, rider } = await createCarpool(world, { days: [1], departTime: '23:50' });
+    await setPickup(driver, rider, { place: '', time: '00:05' });
+
+    world.clock.set(new Date('2027-03-02T00:02:00-08:00'));
+    expect((await listDates(rider))[0]).toBe('2027-03-01');
+    world.clock.set(new Date('2027-03-02T00:40:00-08:00'));
+    expect((await listDates(rider))[0]).toBe('2027-03-08');
+  });
+});
