@@ -8,11 +8,13 @@ import { registerRides } from './rides/controller';
 import { registerRequests } from './requests/controller';
 import { registerRoutes } from './routes/controller';
 import { registerSearch } from './search/controller';
+import { registerPlaces } from './places/controller';
 import { registerUsers } from './users/controller';
 
 /** Each adds its endpoints, jobs and sweeps to the server. */
 export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   registerUsers,
+  registerPlaces,
   registerNotices,
   registerChat,
   registerRides,

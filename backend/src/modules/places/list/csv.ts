@@ -1,0 +1,101 @@
+// Reads a CSV file as a spreadsheet may have saved it. Errors name the file, row and cause.
+
+import { readFile } from 'node:fs/promises';
+import { CsvError, parse } from 'csv-parse/sync';
+import type * as z from 'zod';
+
+const DELIMITERS = [',', ';', '\t'];
+/** Leaves room for a title and notes above the header. */
+const MAX_HEADER_ROW = 20;
+const LINE_BREAK = /\r\n|\n|\r/;
+
+interface Header {
+  rowNumber: number;
+  delimiter: string;
+  columns: string[];
+}
+
+class CsvRowError extends Error {
+  constructor(file: string, rowNumber: number, cause: string) {
+    super(`${file}, row ${rowNumber}: ${cause}.`);
+  }
+}
+
+const toColumnName = (cell: string): string =>
+  cell
+    .replaceAll('"', '')
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
+
+async function readUtf8(file: string): Promise<string> {
+  const text = await readFile(file, 'utf8');
+  const invalidIndex = text.indexOf('\uFFFD');
+  if (invalidIndex === -1) return text;
+  const rowNumber = text.slice(0, invalidIndex).split(LINE_BREAK).length;
+  throw new CsvRowError(file, rowNumber, 'the text is not UTF-8; save the file as "CSV UTF-8"');
+}
+
+function findHeader(file: string, text: string, requiredColumns: string[]): Header {
+  const listMissing = ({ columns }: Header): string[] =>
+    requiredColumns.filter((name) => !columns.includes(name));
+  const header = text
+    .split(LINE_BREAK, MAX_HEADER_ROW)
+    .flatMap((line, index) =>
+      DELIMITERS.map((delimiter) => ({
+        rowNumber: index + 1,
+        delimiter,
+        columns: line.split(delimiter).map(toColumnName),
+      })),
+    )
+    .reduce((best, next) => (listMissing(next).length < listMissing(best).length ? next : best));
+  const missing = listMissing(header);
+  if (missing.length === 0) return header;
+  throw new CsvRowError(file, header.rowNumber, `the header has no column ${missing.join(', ')}`);
+}
+
+function parseRecords(file: string, text: string, header: Header): string[][] {
+  try {
+    return parse(text, {
+      bom: true,
+      delimiter: header.delimiter,
+      record_delimiter: ['\n', '\r\n', '\r'],
+      from: header.rowNumber + 1,
+      relax_column_count: true,
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new CsvRowError(file, Number(error.records) + 1, error.message);
+  }
+}
+
+export async function readCsv<Schema extends z.ZodObject>(
+  file: string,
+  schema: Schema,
+): Promise<z.infer<Schema>[]> {
+  const text = await readUtf8(file);
+  const fields = Object.keys(schema.shape);
+  const requiredColumns = fields.filter((name) => !schema.shape[name].safeParse(undefined).success);
+  const header = findHeader(file, text, requiredColumns);
+  const columnIndexes = fields.map((name) => [name, header.columns.indexOf(name)] as const);
+  const hasText = (cell: string): boolean => cell.trim() !== '';
+
+  return parseRecords(file, text.normalize('NFC'), header).flatMap((cells, index) => {
+    if (!cells.some(hasText)) return [];
+    const rowNumber = header.rowNumber + index + 1;
+    if (cells.findLastIndex(hasText) >= header.columns.length) {
+      const cause = `more cells than the header's ${header.columns.length}; quote any value that contains the delimiter`;
+      throw new CsvRowError(file, rowNumber, cause);
+    }
+    const record: Record<string, string> = {};
+    for (const [name, columnIndex] of columnIndexes) {
+      record[name] = (cells[columnIndex] ?? '').trim().replace(/\s{2,}|[^\S ]/g, ' ');
+    }
+    const result = schema.safeParse(record);
+    if (result.success) return [result.data];
+    const causes = result.error.issues.map(
+      ({ path, message }) => `${path.join()} "${record[path.join()]}" ${message}`,
+    );
+    throw new CsvRowError(file, rowNumber, causes.join('; '));
+  });
+}
