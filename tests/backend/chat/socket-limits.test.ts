@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@tuleruta/contract/calendar';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { SocketClient } from '../../../dev/server/socket-client';
+import { sharedWorld } from '../support/shared-world';
+import { startWorld } from '../support/world';
+import {
+  connectSocket,
+  createBodies,
+  createConnectedConversation,
+  getAllMessages,
+  getBodies,
+  pingServer,
+} from './support';
+
+describe('with the production rate limiter', () => {
+  const world = sharedWorld({ services: { rateLimiter: undefined } });
+
+  async function floodConversation() {
+    const chat = await createConnectedConversation(world);
+    for (const body of createBodies(2000)) {
+      chat.riderSocket.sendFrame({
+        type: 'message:send',
+        clientId: randomUUID(),
+        conversationId: chat.id,
+        body,
+      });
+    }
+    await chat.riderSocket.closed;
+    return chat;
+  }
+
+  test('a flood is stored up to the rate limit, and then closes the socket', async () => {
+    const { id, driver, riderSocket } = await floodConversation();
+    expect(riderSocket.frames.at(-1)).toEqual({ type: 'error', code: 'RATE_LIMITED' });
+    // The auth frame is one of the 300.
+    await expect
+      .poll(async () => getBodies(await getAllMessages(driver, id)))
+      .toEqual(createBodies(299));
+  });
+
+  test('a flood does not limit the other party', async () => {
+    const { id, driverSocket } = await floodConversation();
+    expect(await driverSocket.sendMessage(id, 'hello')).toMatchObject({ body: 'hello' });
+  });
+
+  test('a user who flooded can reconnect only after a minute', async () => {
+    const { rider } = await floodConversation();
+    await expect(connectSocket(rider)).rejects.toThrow('RATE_LIMITED');
+    await world.advance(MINUTE_MS);
+    expect(await pingServer(await connectSocket(rider))).toEqual({ type: 'pong' });
+  });
+
+  test('a socket that never reads is terminated', async () => {
+    const person = await world.person();
+    const client = await connectSocket(person);
+    const serverSocket = [...world.app.websocketServer.clients].at(-1);
+    client.socket.pause();
+    // 50 MB in all, which exceeds the kernel's buffers as well as the server's.
+    const frame = { type: 'changed', topics: ['a'.repeat(100_000)] };
+    for (let count = 0; count < 500; count++)
+      world.context.events.emit('event', { to: [person.id], frame });
+    await expect.poll(() => serverSocket.readyState).toBe(serverSocket.CLOSED);
+  });
+
+  test('a socket that never authenticates is closed without a sign-out', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const client = await SocketClient.openUnauthenticated(world.url);
+    vi.advanceTimersByTime(15_000);
+    await client.closed;
+    expect(client.frames).toEqual([]);
+  });
+});
+
+test('a socket that misses a heartbeat is terminated', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const world = await startWorld();
+  onTestFinished(async () => {
+    await world.stop();
+    vi.useRealTimers();
+  });
+  const client = await connectSocket(await world.person());
+  client.socket.pause();
+  vi.advanceTimersByTime(MINUTE_MS);
+  vi.useRealTimers();
+  await expect.poll(() => world.app.websocketServer.clients.size).toBe(0);
+});
