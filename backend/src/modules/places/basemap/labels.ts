@@ -72,7 +72,8 @@ export function labelLines(features: MapFeature[]): MapLabel[] {
         if (written.findWithin(anchor, spacingKm / 2).some((other) => other.text === text))
           continue;
         written.insert({ ...anchor, text });
-        labels.push({ text, at: [anchor.lat, anchor.lng], kind, angle: anchor.angle, minZoom });
+        const angle = kind === 'highway' ? 0 : anchor.angle;
+        labels.push({ text, at: [anchor.lat, anchor.lng], kind, angle, minZoom });
       }
     }
   }
