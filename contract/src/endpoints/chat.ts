@@ -3,6 +3,8 @@ import { conversation, message } from '../schemas/chat';
 import { byId, pageOf, pageQuery } from '../schemas/fields';
 import type { EndpointTable } from './definition';
 
+const seqBound = z.coerce.number<number>().pipe(z.int32().min(0)).optional();
+
 export const chatEndpoints = {
   'GET /api/conversations': {
     summary: 'Threads, by last message',
@@ -17,10 +19,10 @@ export const chatEndpoints = {
     response: conversation,
   },
   'GET /api/conversations/:id/messages': {
-    summary: 'Messages, newest first; `after` leaves out those up to that number',
+    summary: 'Messages, newest first; `after` and `before` are exclusive bounds on `seq`',
     access: 'user',
     params: byId,
-    query: pageQuery.extend({ after: z.coerce.number<number>().pipe(z.int32().min(0)).optional() }),
+    query: pageQuery.extend({ after: seqBound, before: seqBound }),
     response: pageOf(message),
   },
 } as const satisfies EndpointTable;

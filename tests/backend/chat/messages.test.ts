@@ -66,6 +66,16 @@ test('`after` returns exactly the later messages, across pages', async () => {
   expect(getBodies(await getAllMessages(driver, id, 30))).toEqual(bodies.slice(30));
 });
 
+test('`before` returns the earlier messages, newest first', async () => {
+  const { id, driver, riderSocket } = await createConnectedConversation(world);
+  await sendAll(riderSocket, id, createBodies(4));
+  const { items } = await driver.call('GET /api/conversations/:id/messages', {
+    params: { id },
+    query: { before: 3 },
+  });
+  expect(getBodies(items)).toEqual(['message 2', 'message 1']);
+});
+
 describe('a resent clientId', () => {
   test('is acknowledged with the first message, and is stored and counted once', async () => {
     const { id, driver, riderSocket } = await createConnectedConversation(world);

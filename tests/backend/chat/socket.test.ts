@@ -81,9 +81,9 @@ describe('invalid input', () => {
   test.each([
     ['blank', ' \n\u200b'],
     ['over-long', 'a'.repeat(1001)],
-    ['NUL', 'a\u0000b'],
-    ['lone surrogate', 'a\ud83d'],
-  ])('a %s body gets an error with its clientId', async (_name, body) => {
+    ['broken by a NUL', 'a\u0000b'],
+    ['broken by a lone surrogate', 'a\ud83d'],
+  ])('a body that is %s gets an error with its clientId', async (_name, body) => {
     const { id, riderSocket } = await createConnectedConversation(world);
     const clientId = randomUUID();
     await expect(riderSocket.sendMessage(id, body, { clientId })).rejects.toMatchObject({

@@ -35,7 +35,10 @@ export async function openConversation(
 /** Has everyone who shares a conversation with `userId` refetch it. */
 export async function refreshChatPartners(work: Work, userId: string): Promise<void> {
   const conversations = await listParties(work.db, userId);
-  work.changed(conversations.map((parties) => getOtherPartyId(parties, userId)), 'conversations');
+  work.changed(
+    conversations.map((parties) => getOtherPartyId(parties, userId)),
+    'conversations',
+  );
 }
 
 /** Runs before the user's row is deleted, which then unlinks the messages by foreign key. */
@@ -56,7 +59,11 @@ export const listConversations = (
 ): Promise<Page<Conversation>> =>
   pageConversations(db, userId, cursor, (row) => toConversation(row, userId));
 
-export async function getConversation({ db }: Context, userId: string, id: string): Promise<Conversation> {
+export async function getConversation(
+  { db }: Context,
+  userId: string,
+  id: string,
+): Promise<Conversation> {
   return toConversation((await findConversation(db, userId, id)) ?? refuse('NOT_FOUND'), userId);
 }
 
@@ -64,12 +71,12 @@ export async function listMessages(
   { db }: Context,
   userId: string,
   conversationId: string,
-  query: { cursor?: Cursor; after?: number },
+  query: { cursor?: Cursor; after?: number; before?: number },
 ): Promise<Page<Message>> {
   if (!(await isConversationParty(db, userId, conversationId))) refuse('NOT_FOUND');
   const rows = await findMessages(db, conversationId, {
     afterSeq: query.after,
-    beforeSeq: readCursor(query.cursor, seqCursor),
+    beforeSeq: readCursor(query.cursor, seqCursor) ?? query.before,
     limit: MESSAGE_PAGE_SIZE + 1,
   });
   return toPage(rows.map(toMessage), ({ seq }) => seq, MESSAGE_PAGE_SIZE);
