@@ -11,6 +11,8 @@ CREATE TABLE seat_requests (
   decline_reason text,
   pickup_place text NOT NULL DEFAULT '',
   pickup_time text,
+  -- The route's columns when the parties first blocked each other. Shown while the block lasts.
+  route_snapshot jsonb,
   created_at timestamptz NOT NULL,
   -- When the status last changed: for an accepted request, when it was accepted.
   decided_at timestamptz,

@@ -2,6 +2,7 @@
 
 import type { ParsedInput } from '@tuleruta/contract/api';
 import type { Page } from '@tuleruta/contract/schemas/fields';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
 import { newestFirst } from '../../infrastructure/database/paging';
@@ -15,6 +16,7 @@ export type RequestFilter = ParsedInput<'GET /api/requests'>['query'];
 export interface RequestCardRow extends RequestRow {
   rider: (PersonRow & { record: TrackRecordRow }) | null;
   conversationId: string | null;
+  isBlocked: boolean;
 }
 
 const STATUSES_BY_FILTER = {
@@ -36,6 +38,9 @@ const selectRequestCards = (db: Database, now: Date): RequestQuery<RequestCardRo
       .whereRef('conversations.routeId', '=', 'seatRequests.routeId')
       .whereRef('conversations.riderId', '=', 'seatRequests.riderId')
       .as('conversationId'),
+    sql<boolean>`route_snapshot IS NOT NULL AND EXISTS (
+      SELECT FROM blocked_pairs
+      WHERE user_id = seat_requests.rider_id AND other_id = routes.driver_id)`.as('isBlocked'),
   ]);
 
 export const getRequestCard = (db: Database, id: string, now: Date): Promise<RequestCardRow> =>

@@ -6,12 +6,12 @@ import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { Context } from '../../infrastructure/context';
 import type { Work } from '../../infrastructure/transaction';
 import { getRequestCard, pageRequestCards, type RequestFilter } from './card-repository';
-import { findRouteCards } from './route-repository';
+import { findRouteViews } from './route-repository';
 import { toSeatRequest } from './views';
 
 export async function getSeatRequest({ db, now }: Work, id: string): Promise<SeatRequest> {
   const row = await getRequestCard(db, id, now);
-  const [route] = await findRouteCards(db, [row.routeId]);
+  const [route] = await findRouteViews(db, [row.routeId]);
   assert(route, `Route ${row.routeId} of request ${id} does not exist`);
   return toSeatRequest(row, route);
 }
@@ -22,7 +22,7 @@ export async function listSeatRequests(
   filter: RequestFilter,
 ): Promise<Page<SeatRequest>> {
   const page = await pageRequestCards(db, userId, filter, clock.now());
-  const routes = await findRouteCards(
+  const routes = await findRouteViews(
     db,
     page.items.map(({ routeId }) => routeId),
   );

@@ -123,6 +123,19 @@ export async function trimOpenRequests(
     .execute();
 }
 
+/** Never overwrites a snapshot, or the blocked user could refresh it by blocking in return. */
+export async function snapshotRoutesBetween(db: Database, userIds: string[]): Promise<void> {
+  await sql`
+    UPDATE seat_requests
+    SET route_snapshot = to_jsonb(routes)
+      - ARRAY['id', 'driver_id', 'client_id', 'created_at', 'updated_at', 'deleted_at']
+      || jsonb_build_object('notes', '', 'seats_left',
+        (SELECT jsonb_object_agg(day, seats_left) FROM count_seats_left(routes)))
+    FROM routes
+    WHERE routes.id = route_id AND route_snapshot IS NULL
+      AND rider_id = ANY(${userIds}) AND driver_id = ANY(${userIds})`.execute(db);
+}
+
 /** Clears the free text of every request that the user sent or received: it can hold contacts. */
 export async function eraseRequestText(db: Database, userId: string): Promise<void> {
   const erase = db

@@ -1,39 +1,18 @@
 // Reads and locks of routes, shared with the routes module, which owns the writes.
 
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
 import type { DB, Routes } from '../../infrastructure/database/schema';
-import type { PersonRow } from '../users/repository';
-
-export type RouteRow = Selectable<Routes>;
+import { ROUTE_EXTRAS, type RouteViewRow } from '../search/route-view';
 
 /** A route that is not deleted, and therefore has a driver. */
-export type LiveRoute = RouteRow & { driverId: string };
+export type LiveRoute = Selectable<Routes> & { driverId: string };
 
-export interface RouteCardRow extends RouteRow {
-  driver: (PersonRow & { isPro: boolean; points: number }) | null;
-  /** The days of every accepted request, concatenated: one element for each occupied seat. */
-  occupiedDays: number[];
-}
+export const selectRouteViews = (db: Database): SelectQueryBuilder<DB, 'routes', RouteViewRow> =>
+  db.selectFrom('routes').selectAll('routes').select(ROUTE_EXTRAS);
 
-export const selectRouteCards = (db: Database): SelectQueryBuilder<DB, 'routes', RouteCardRow> =>
-  db
-    .selectFrom('routes')
-    .selectAll('routes')
-    .select(({ selectFrom }) => [
-      jsonObjectFrom(
-        selectFrom('users')
-          .select(['users.id', 'displayName', 'photoId', 'users.isPro', 'points'])
-          .whereRef('users.id', '=', 'routes.driverId'),
-      ).as('driver'),
-      sql<number[]>`ARRAY(
-        SELECT unnest(seat.days) FROM seat_requests AS seat
-        WHERE seat.route_id = routes.id AND seat.status = 'accepted')`.as('occupiedDays'),
-    ]);
-
-export const findRouteCards = (db: Database, ids: string[]): Promise<RouteCardRow[]> =>
-  selectRouteCards(db)
+export const findRouteViews = (db: Database, ids: string[]): Promise<RouteViewRow[]> =>
+  selectRouteViews(db)
     .where('routes.id', '=', sql<string>`ANY(${ids})`)
     .execute();
 

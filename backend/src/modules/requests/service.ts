@@ -187,6 +187,7 @@ export async function endRequestsBetween(
 ): Promise<void> {
   const userIds = [blockerId, blockedId];
   await lockRoutesOfDrivers(work.db, userIds);
+  await requests.snapshotRoutesBetween(work.db, userIds);
   const openRequests = await requests.findOpenRequestsOfRiders(work.db, userIds);
   await applyTransitions(
     work,

@@ -1,38 +1,39 @@
 import type { Page } from '@tuleruta/contract/schemas/fields';
-import type { RequestStatus, RouteDetail, RouteFields } from '@tuleruta/contract/schemas/routes';
+import type {
+  RequestStatus,
+  RouteChanges,
+  RouteDetail,
+  RouteFields,
+} from '@tuleruta/contract/schemas/routes';
 import { sql, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
 import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { DB, Routes } from '../../infrastructure/database/schema';
-import { selectRouteCards, type RouteCardRow } from '../requests/route-repository';
+import { selectRouteViews } from '../requests/route-repository';
 import { OPEN_STATUSES } from '../requests/rules';
 import { selectTrackRecord, type TrackRecordRow } from '../requests/track-record';
+import type { RouteViewRow } from '../search/route-view';
 import type { UserRow } from '../users/repository';
 
-export interface OwnRouteRow extends RouteCardRow {
+export interface OwnRouteRow extends RouteViewRow {
   pendingCount: number;
   riderCount: number;
 }
 
-export interface RouteDetailRow extends RouteCardRow, Pick<UserRow, 'car' | 'suspendedAt'> {
+export interface RouteDetailRow extends RouteViewRow, Pick<UserRow, 'car' | 'suspendedAt'> {
   record: TrackRecordRow;
   myRequest: RouteDetail['myRequest'];
 }
 
-type RouteColumns = Omit<RouteFields, 'pricePerSeat'> & { priceCents: number };
-
-export const toRouteColumns = ({ pricePerSeat, ...fields }: RouteFields): RouteColumns => ({
-  ...fields,
-  priceCents: Math.round(pricePerSeat * 100),
-});
+const toCents = (dollars: number): number => Math.round(dollars * 100);
 
 const countRequests = (status: RequestStatus): RawBuilder<number> => sql`(
   SELECT count(*)::integer FROM seat_requests
   WHERE route_id = routes.id AND seat_requests.status = ${status})`;
 
 const selectOwnRoutes = (db: Database): SelectQueryBuilder<DB, 'routes', OwnRouteRow> =>
-  selectRouteCards(db).select([
+  selectRouteViews(db).select([
     countRequests('pending').as('pendingCount'),
     countRequests('accepted').as('riderCount'),
   ]);
@@ -70,7 +71,7 @@ export const findRouteDetail = (
   viewerId: string,
   now: Date,
 ): Promise<RouteDetailRow | undefined> =>
-  selectRouteCards(db)
+  selectRouteViews(db)
     .innerJoin('users', 'users.id', 'routes.driverId')
     .select(['users.car', 'users.suspendedAt', selectTrackRecord(now).as('record')])
     .select(({ selectFrom }) =>
@@ -114,12 +115,17 @@ export const countRoutes = (
 
 export const insertRoute = (
   db: Database,
-  fields: RouteFields,
+  { pricePerSeat, ...fields }: RouteFields,
   metadata: { driverId: string; clientId?: string; createdAt: Date },
 ): Promise<{ id: string }> =>
   db
     .insertInto('routes')
-    .values({ ...toRouteColumns(fields), ...metadata, updatedAt: metadata.createdAt })
+    .values({
+      ...fields,
+      ...metadata,
+      priceCents: toCents(pricePerSeat),
+      updatedAt: metadata.createdAt,
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
 
@@ -133,6 +139,16 @@ export async function updateRoutes(
     .set(changes)
     .where('id', '=', sql<string>`ANY(${ids})`)
     .execute();
+}
+
+export function updateRouteFields(
+  db: Database,
+  id: string,
+  { pricePerSeat, ...fields }: RouteChanges,
+  updatedAt: Date,
+): Promise<void> {
+  const priceCents = pricePerSeat === undefined ? undefined : toCents(pricePerSeat);
+  return updateRoutes(db, [id], { ...fields, priceCents, updatedAt });
 }
 
 /** Includes routes deleted earlier: notes can hold the driver's contacts. */

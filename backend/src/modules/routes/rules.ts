@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isInServiceArea } from '@tuleruta/contract/geo';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
-import type { RouteFields, RouteStatus, TripEnds } from '@tuleruta/contract/schemas/routes';
+import type { RouteFields, RouteStatus } from '@tuleruta/contract/schemas/routes';
 import type { NoticeDetails } from '../notices/rules';
 
 /** Riders are notified when one of these changes. */
@@ -29,10 +28,6 @@ export function diffNotifiedFields(
     Object.fromEntries(changedFields.map((field) => [field, route[field]]));
   return { before: pickChanged(before), after: pickChanged(after) };
 }
-
-export const isTripInServiceArea = (trip: TripEnds): boolean =>
-  isInServiceArea({ lat: trip.originLat, lng: trip.originLng }) &&
-  isInServiceArea({ lat: trip.destLat, lng: trip.destLng });
 
 /** The active routes that a driver without Pro cannot keep: all but the oldest FREE_ROUTES. */
 export const findExcessRoutes = <Route extends { status: RouteStatus; createdAt: Date }>(

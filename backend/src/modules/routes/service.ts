@@ -25,13 +25,13 @@ import {
   type LiveRoute,
 } from '../requests/route-repository';
 import { countPeakRiders } from '../requests/rules';
-import { toRouteFields } from '../requests/views';
+import { requireServiceArea } from '../search/rules';
 import { refreshSearch } from '../search/service';
 import { lockCaller, type UserRow } from '../users/repository';
 import { changeUser } from '../users/service';
 import { refuseSlurs } from '../users/slurs';
 import * as repository from './repository';
-import { diffNotifiedFields, findExcessRoutes, isTripInServiceArea } from './rules';
+import { diffNotifiedFields, findExcessRoutes } from './rules';
 import { toOwnRoute, toRouteDetail } from './views';
 
 interface RouteTarget {
@@ -68,7 +68,7 @@ export function createRoute(
 ): Promise<OwnRoute> {
   const fields: RouteFields = { returnTime: null, notes: '', status: 'active', ...input };
   refuseSlurs({ notes: fields.notes });
-  if (!isTripInServiceArea(fields)) refuse('OUTSIDE_SERVICE_AREA');
+  requireServiceArea(fields);
   return transact(context, async (work) => {
     const { db, now } = work;
     const driver = await lockCaller(db, driverId);
@@ -103,20 +103,18 @@ export function editRoute(
   return transact(context, async (work) => {
     const { db, now } = work;
     const driver = await lockOwner(work, target);
-    const before = toRouteFields((await lockRoute(db, routeId)) ?? refuse('NOT_FOUND'));
+    const route = (await lockRoute(db, routeId)) ?? refuse('NOT_FOUND');
+    const before = { ...route, pricePerSeat: route.priceCents / 100 };
     const after = { ...before, ...changes };
     const isStatusChanged = after.status !== before.status;
 
-    if (!isTripInServiceArea(after)) refuse('OUTSIDE_SERVICE_AREA');
+    requireServiceArea(after);
     if (isStatusChanged && after.status === 'active')
       await requireRouteQuota(work, driver, 'activeCount');
     const openRequests = await findOpenRequestsOnRoutes(db, [routeId]);
     if (after.seats < countPeakRiders(openRequests, after.days)) refuse('SEATS_BELOW_RIDERS');
 
-    await repository.updateRoutes(db, [routeId], {
-      ...repository.toRouteColumns(after),
-      updatedAt: now,
-    });
+    await repository.updateRouteFields(db, routeId, changes, now);
     await cascadeRouteEdit(work, routeId, diffNotifiedFields(before, after));
     if (isStatusChanged) await cascadeRouteStatus(work, [routeId], after.status);
     await publishRoutes(work, driver.id, [routeId]);

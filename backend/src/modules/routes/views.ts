@@ -1,6 +1,6 @@
 import type { OwnRoute, RouteDetail } from '@tuleruta/contract/schemas/routes';
 import { toTrackRecord } from '../requests/track-record';
-import { toRoute } from '../requests/views';
+import { toRoute } from '../search/route-view';
 import { toCar } from '../users/views';
 import type { OwnRouteRow, RouteDetailRow } from './repository';
 

@@ -39,14 +39,15 @@ export const lockUsers = (db: Database, ids: string[]): Promise<UserRow[]> =>
     .forNoKeyUpdate()
     .execute();
 
-/** Locks the caller, and any others, refusing if the caller's account has just been deleted. */
+/** Locks the caller, and any others, refusing a caller deleted or suspended since authentication. */
 export async function lockCaller(
   db: Database,
   id: string,
   others: string[] = [],
 ): Promise<UserRow> {
   const users = await lockUsers(db, [id, ...others]);
-  return users.find((user) => user.id === id) ?? refuse('UNAUTHENTICATED');
+  const caller = users.find((user) => user.id === id) ?? refuse('UNAUTHENTICATED');
+  return caller.suspendedAt ? refuse('SUSPENDED') : caller;
 }
 
 export const insertUser = (
