@@ -10,7 +10,8 @@ const MODULE_ROWS = [
   ['requests'],
   ['routes'],
   ['safety', 'subscriptions'],
-  ['account', 'staff'],
+  ['staff'],
+  ['account'],
   ['pages'],
 ];
 const APP_LAYERS = ['utils', 'services', 'contexts', 'hooks', 'components', 'app'];

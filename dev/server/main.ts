@@ -4,6 +4,8 @@ import { networkInterfaces } from 'node:os';
 import { runProgram } from '@tuleruta/backend/infrastructure/program';
 import closeWithGrace from 'close-with-grace';
 import { namedDatabase, temporaryDatabase } from './databases';
+import { installDemoCity } from './demo/install';
+import { listDemoLogins, type DemoKind, type DemoLogin } from './demo/logins';
 import { startDevServer } from './dev-server';
 import { runExpo } from './expo';
 import { requireFreePort } from './ports';
@@ -24,12 +26,27 @@ function reachableHost(): string {
   return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? host;
 }
 
+const KIND_LABELS: Record<DemoKind, string> = {
+  rider: 'Rider',
+  driver: 'Driver',
+  proDriver: 'Pro driver',
+  staff: 'Staff',
+};
+
+function printLogins(logins: DemoLogin[]): void {
+  console.log('\nSign in with any e-mail address or US phone number. The code is printed here.');
+  for (const { kind, contact, displayName } of logins) {
+    console.log(`  ${KIND_LABELS[kind].padEnd(12)}${contact.padEnd(26)}${displayName}`);
+  }
+}
+
 await runProgram(async () => {
   await requireFreePort(host, port, 'PORT');
   if (withApp) await requireFreePort(host, appPort, 'APP_PORT');
   const database = await (databaseName === 'temporary'
     ? temporaryDatabase()
     : namedDatabase(databaseName));
+  if (env.DEMO_DATA !== 'off') await installDemoCity(database.url);
 
   const server = await startDevServer({
     databaseUrl: database.url,
@@ -56,4 +73,5 @@ await runProgram(async () => {
   server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));
   console.log(`\nTuleRuta's API is at ${apiUrl}`);
   if (withApp) console.log(`Open the app at http://${reachableHost()}:${appPort}`);
+  printLogins(await listDemoLogins(server.context.db));
 });

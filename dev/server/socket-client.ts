@@ -93,3 +93,13 @@ export class SocketClient extends EventEmitter<{ frame: [ServerFrame] }> {
     this.socket.terminate();
   }
 }
+
+/** Sends one message over a socket that is opened for it alone. */
+export async function sendSingleMessage(
+  sender: Pick<ApiClient, 'url' | 'token'>,
+  conversationId: string,
+  body: string,
+): Promise<Message> {
+  const client = await SocketClient.connect(sender);
+  return client.sendMessage(conversationId, body).finally(() => client.close());
+}

@@ -1,26 +1,37 @@
 import type { Context } from '../infrastructure/context';
 import type { Api } from '../infrastructure/http/api';
+import { registerAccount } from './account/controller';
 import { registerAlerts } from './alerts/controller';
 import { registerAuth } from './auth/controller';
 import { registerChat } from './chat/controller';
 import { registerNotices } from './notices/controller';
-import { registerRides } from './rides/controller';
-import { registerRequests } from './requests/controller';
-import { registerRoutes } from './routes/controller';
-import { registerSearch } from './search/controller';
+import { registerPages } from './pages/controller';
 import { registerPlaces } from './places/controller';
+import { registerRequests } from './requests/controller';
+import { registerRides } from './rides/controller';
+import { registerRoutes } from './routes/controller';
+import { registerSafety } from './safety/controller';
+import { restoreSafetyRecord } from './safety/retention-service';
+import { registerSearch } from './search/controller';
+import { registerStaff } from './staff/controller';
+import { registerSubscriptions } from './subscriptions/controller';
 import { registerUsers } from './users/controller';
 
 /** Each adds its endpoints, jobs and sweeps to the server. */
 export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   registerUsers,
   registerPlaces,
+  (api, context) => registerAuth(api, context, restoreSafetyRecord),
   registerNotices,
+  registerSearch,
   registerChat,
   registerRides,
-  registerSearch,
   registerAlerts,
   registerRequests,
   registerRoutes,
-  (api, context) => registerAuth(api, context, async () => undefined),
+  registerSafety,
+  registerSubscriptions,
+  registerStaff,
+  registerAccount,
+  registerPages,
 ];

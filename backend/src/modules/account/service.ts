@@ -5,8 +5,11 @@ import { transact, transactAlone } from '../../infrastructure/transaction';
 import { checkCode, sendCode, spendCode, type Challenge } from '../auth/code-service';
 import { endSessions } from '../auth/session-service';
 import { anonymizeMessages } from '../chat/service';
+import { anonymizeNotices } from '../notices/service';
 import { withdrawPerson } from '../routes/service';
+import { anonymizeReports } from '../safety/report-service';
 import { retainSafetyRecord } from '../safety/retention-service';
+import { anonymizeStaffNotes } from '../staff/service';
 import { readContact } from '../users/contact';
 import { deleteUser, findUser, findUserByContact } from '../users/repository';
 
@@ -16,6 +19,9 @@ export const deleteAccount = (context: Context, userId: string): Promise<void> =
     if (!user) return;
     await withdrawPerson(work, userId, 'delete');
     await anonymizeMessages(work, userId);
+    await anonymizeNotices(work, userId);
+    await anonymizeReports(work, userId);
+    await anonymizeStaffNotes(work, userId);
     await retainSafetyRecord(work, context.settings, user);
     await endSessions(work, userId);
     await deleteUser(work.db, userId);

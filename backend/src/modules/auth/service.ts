@@ -43,7 +43,6 @@ export async function signIn(
     const user = await (known
       ? users.lockCaller(work.db, known.id)
       : users.insertUser(work.db, challenge.contact, fields));
-    if (user.suspendedAt) refuse('SUSPENDED');
     if (!known) await onContactClaimed(work, user.id, code.contactHash);
     return { token: await startSession(work, user.id), user: toUser(user) };
   });

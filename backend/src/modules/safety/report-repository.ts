@@ -4,6 +4,7 @@ import type { Database } from '../../infrastructure/database/connection';
 import type { Reports } from '../../infrastructure/database/schema';
 
 type ReportRow = Selectable<Reports>;
+type ReportText = Pick<ReportRow, 'id' | 'details' | 'outcome'>;
 
 export interface Parties {
   reporterId: string;
@@ -41,6 +42,17 @@ export const markClosed = (
     .where('closedAt', 'is', null)
     .returning('subjectId')
     .executeTakeFirst();
+
+export const findReportTexts = (db: Database, userId: string): Promise<ReportText[]> =>
+  db
+    .selectFrom('reports')
+    .select(['id', 'details', 'outcome'])
+    .where(({ or }) => or({ reporterId: userId, subjectId: userId }))
+    .execute();
+
+export async function updateReportText(db: Database, { id, ...text }: ReportText): Promise<void> {
+  await db.updateTable('reports').set(text).where('id', '=', id).execute();
+}
 
 export const copyRoute = (
   db: Database,

@@ -4,7 +4,8 @@ import type { Context } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connection';
 import { enqueue, type Job } from '../../infrastructure/job-queue';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import { transact } from '../../infrastructure/transaction';
+import { transact, type Work } from '../../infrastructure/transaction';
+import { maskContacts } from '../chat/contact-masking';
 import { findPhotoAsDataUrl, findUser, lockCaller } from '../users/repository';
 import * as reports from './report-repository';
 
@@ -64,4 +65,12 @@ export function fileReport(
     await enqueue(db, mailReport, [filed]);
     return filed;
   });
+}
+
+/** Masks contact details in the reports by or about `userId`. The evidence stays as it was copied. */
+export async function anonymizeReports({ db }: Work, userId: string): Promise<void> {
+  for (const { id, details, outcome } of await reports.findReportTexts(db, userId)) {
+    const maskedText = { details: maskContacts(details), outcome: maskContacts(outcome) };
+    await reports.updateReportText(db, { id, ...maskedText });
+  }
 }

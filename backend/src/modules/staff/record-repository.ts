@@ -45,6 +45,16 @@ export async function insertAction(db: Database, action: NewAction): Promise<voi
   await db.insertInto('staffActions').values(action).execute();
 }
 
+export const findNotesAbout = (
+  db: Database,
+  subjectId: string,
+): Promise<{ id: string; note: string }[]> =>
+  db.selectFrom('staffActions').select(['id', 'note']).where('subjectId', '=', subjectId).execute();
+
+export async function updateNote(db: Database, id: string, note: string): Promise<void> {
+  await db.updateTable('staffActions').set({ note }).where('id', '=', id).execute();
+}
+
 export function listActions(
   db: Database,
   { userId, cursor }: ParsedInput<'GET /api/staff/actions'>['query'],

@@ -11,13 +11,15 @@ import { onlyPage } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
 import { transact, transactAlone, type Work } from '../../infrastructure/transaction';
 import { endSessions } from '../auth/session-service';
+import { maskContacts } from '../chat/contact-masking';
+import { refreshChatPartners } from '../chat/service';
 import { withdrawPerson } from '../routes/service';
 import { findReport, markClosed } from '../safety/report-repository';
 import { grantPro } from '../subscriptions/pro-service';
 import { readContact } from '../users/contact';
 import { findUserByContact, lockUsers, updateUser, type UserRow } from '../users/repository';
 import { listMembers } from './member-repository';
-import { insertAction, type NewAction } from './record-repository';
+import { findNotesAbout, insertAction, updateNote, type NewAction } from './record-repository';
 
 interface Action {
   staffId: string;
@@ -56,6 +58,7 @@ export const suspend = (context: Context, action: Action): Promise<Member> =>
       await updateUser(work.db, id, { suspendedAt: work.now });
       await withdrawPerson(work, id, 'pause');
       await endSessions(work, id);
+      await refreshChatPartners(work, id);
       await record(work, { ...action, kind: 'suspend' });
     }
     return readMember(work.db, id);
@@ -66,6 +69,7 @@ export const reinstate = (context: Context, action: Action): Promise<Member> =>
     const { id, suspendedAt } = await lockSubject(work, action);
     if (suspendedAt) {
       await updateUser(work.db, id, { suspendedAt: null });
+      await refreshChatPartners(work, id);
       await record(work, { ...action, kind: 'reinstate' });
     }
     return readMember(work.db, id);
@@ -94,6 +98,13 @@ export const closeReport = (
     const closed = await markClosed(work.db, id, { outcome: note, closedAt: work.now });
     if (closed) await record(work, { ...closed, staffId, note, kind: 'close_report' });
   });
+
+/** Masks contact details in staff notes about a user whose account is being deleted. */
+export async function anonymizeStaffNotes({ db }: Work, subjectId: string): Promise<void> {
+  for (const { id, note } of await findNotesAbout(db, subjectId)) {
+    await updateNote(db, id, maskContacts(note));
+  }
+}
 
 /** For the command on the server. False when the contact has no account. */
 export const setStaff = (

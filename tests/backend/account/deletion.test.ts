@@ -1,0 +1,140 @@
+import { MINUTE_MS } from '@tuleruta/contract/calendar';
+import { expect, onTestFinished, test } from 'vitest';
+import { sendSingleMessage } from '../../../dev/server/socket-client';
+import { postRoute, requestSeat, SEARCH, seatRider, subscribe } from '../support/carpool';
+import { tablesHolding } from '../support/database-scan';
+import { blankImage, uploadPhoto } from '../support/photos';
+import { createScenario, PRIVATE_TEXT } from '../support/scenario';
+import { sharedWorld } from '../support/shared-world';
+
+// The production rate limiter, because it writes user ids to a table.
+const world = sharedWorld({
+  services: { rateLimiter: undefined },
+  environment: { LOG_LEVEL: 'error' },
+});
+
+const listItems = async (user, endpoint, input?) => (await user.call(endpoint, input)).items;
+
+const completeRide = (driver, rider, route) =>
+  driver.call('POST /api/routes/:id/completions', {
+    params: { id: route.id },
+    body: { date: '2027-03-01', riderIds: [rider.id] },
+  });
+
+const skipRide = (user, route, reason) =>
+  user.call('PUT /api/routes/:id/skips/:date', {
+    params: { id: route.id, date: '2027-03-03' },
+    body: { reason },
+  });
+
+async function useDriverFeatures(driver, rider, text) {
+  const route = await postRoute(driver, { notes: text });
+  const request = await seatRider(driver, rider, route);
+  await driver.call('PUT /api/requests/:id/pickup', {
+    params: { id: request.id },
+    body: { place: text, time: null },
+  });
+  await sendSingleMessage(driver, request.conversationId, text);
+  await completeRide(driver, rider, route);
+  await skipRide(driver, route, text);
+  const { id } = await requestSeat(await world.person(), route);
+  await driver.call('POST /api/requests/:id/decline', { params: { id }, body: { reason: text } });
+  await subscribe(driver);
+}
+
+async function useRiderFeatures(rider, driver, text) {
+  await rider.call('POST /api/alerts', { body: { ...SEARCH, originLabel: text } });
+  const route = await postRoute(driver);
+  const { id, conversationId } = await seatRider(driver, rider, route, { note: text });
+  await sendSingleMessage(rider, conversationId, text);
+  await sendSingleMessage(driver, conversationId, 'See you there');
+  await completeRide(driver, rider, route);
+  await skipRide(rider, route, text);
+  await rider.call('POST /api/requests/:id/cancel', { params: { id }, body: { reason: text } });
+  await rider.call('POST /api/reports', {
+    body: { userId: driver.id, reason: 'other', details: text },
+  });
+}
+
+test("no table, queued jobs included, keeps a deleted user's name, contacts or tokens", async () => {
+  const [email, displayName] = ['xiomara@example.org', 'Xiomara Quetzal'];
+  const user = await world.person({ contact: email, phone: '+12095550177', displayName });
+  const otherUser = await world.person();
+  await world.signIn(email);
+  await uploadPhoto(user, await blankImage().jpeg().toBuffer());
+  await user.call('PUT /api/me/push-token', { body: { token: 'deleted-device' } });
+  await otherUser.call('PUT /api/me/push-token', { body: { token: 'other-device' } });
+
+  // Failed deliveries stay in the job queue.
+  world.outbox.isDown = world.push.isDown = true;
+  onTestFinished(() => void (world.outbox.isDown = world.push.isDown = false));
+  const text = `Call (209) 555-0177 or write to ${email}`;
+  await useDriverFeatures(user, otherUser, text);
+  await useRiderFeatures(user, otherUser, text);
+  const staff = await world.person({ isStaff: true });
+  await staff.call('PUT /api/staff/people/:id/pro', {
+    params: { id: user.id },
+    body: { until: '2027-06-01', note: text },
+  });
+  await world.advance(3 * MINUTE_MS);
+  expect(await tablesHolding(world, 'mail_notice failed')).toEqual(['_private_jobs']);
+
+  await user.call('DELETE /api/me');
+
+  for (const value of [email, '2095550177', '555-0177', displayName, 'deleted-device']) {
+    expect.soft(await tablesHolding(world, value), value).toEqual([]);
+  }
+});
+
+test("a deleted user's token and photo URL stop working", async () => {
+  const user = await world.person();
+  const { photoUrl } = await uploadPhoto(user, await blankImage().jpeg().toBuffer());
+  await user.call('DELETE /api/me');
+  expect((await user.send('GET /api/me')).status).toBe(401);
+  expect((await world.nobody.send(`GET ${photoUrl}`)).status).toBe(404);
+});
+
+test("deleting a driver cancels the riders' requests and notifies them", async () => {
+  const { driver, rider, route } = await createScenario(world);
+  await driver.call('DELETE /api/me');
+
+  expect(await listItems(rider, 'GET /api/requests', { query: { as: 'rider' } })).toMatchObject([
+    { status: 'cancelled', route: { driver: null, deleted: true, destLabel: route.destLabel } },
+  ]);
+  expect((await listItems(rider, 'GET /api/notices'))[0].kind).toBe('route_deleted');
+});
+
+test('deleting a rider frees the seat and notifies the driver', async () => {
+  const { driver, rider } = await createScenario(world);
+  await rider.call('DELETE /api/me');
+
+  expect(await listItems(driver, 'GET /api/routes/mine')).toMatchObject([{ seatsLeft: { 1: 6 } }]);
+  expect((await listItems(driver, 'GET /api/notices'))[0].kind).toBe('request_cancelled');
+});
+
+test("a driver keeps the points from a deleted rider's rides", async () => {
+  const { driver, rider, route } = await createScenario(world);
+  await completeRide(driver, rider, route);
+  await rider.call('DELETE /api/me');
+
+  expect((await driver.call('GET /api/me')).points).toBe(10);
+  expect(await listItems(driver, 'GET /api/completions')).toMatchObject([{ other: null }]);
+});
+
+test("a deleted user's messages stay in a read-only conversation, without a sender", async () => {
+  const { driver, rider } = await createScenario(world);
+  await rider.call('DELETE /api/me');
+
+  expect(await listItems(driver, 'GET /api/conversations')).toMatchObject([
+    { other: null, readOnly: true, lastMessage: { senderId: null, body: PRIVATE_TEXT.message } },
+  ]);
+});
+
+test("signing in with a deleted user's contact creates an empty account", async () => {
+  const { driver } = await createScenario(world);
+  await driver.call('DELETE /api/me');
+
+  const newUser = await world.signIn(driver.contact);
+  expect(newUser.id).not.toBe(driver.id);
+  expect(await listItems(newUser, 'GET /api/conversations')).toEqual([]);
+});

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { subscribe } from '../support/carpool';
+import { blankImage, uploadPhoto } from '../support/photos';
+import { createScenario, PRIVATE_TEXT } from '../support/scenario';
+import { sharedWorld } from '../support/shared-world';
+
+const world = sharedWorld();
+
+test("a rider's export holds their profile and what they wrote", async () => {
+  const { driver, rider } = await createScenario(world);
+  await uploadPhoto(rider, await blankImage().jpeg().toBuffer());
+  await rider.call('POST /api/reports', {
+    body: { userId: driver.id, reason: 'other', details: 'Speeding' },
+  });
+  await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
+
+  expect(await rider.call('GET /api/me/export')).toMatchObject({
+    profile: { email: rider.contact, photoUrl: expect.stringMatching(/^data:image\/webp/) },
+    sessions: [{ pushToken: PRIVATE_TEXT.pushToken }],
+    requestsSent: [{ note: PRIVATE_TEXT.requestNote }],
+    messagesSent: [{ body: PRIVATE_TEXT.message }],
+    alerts: [{ originLabel: PRIVATE_TEXT.alertLabel }],
+    reportsFiled: [{ details: 'Speeding' }],
+    blocks: [{ blockedId: driver.id }],
+    routes: [],
+  });
+});
+
+test("a driver's export holds their routes, rides and purchases", async () => {
+  const { driver, rider, route } = await createScenario(world);
+  await subscribe(driver);
+  await driver.call('POST /api/routes/:id/completions', {
+    params: { id: route.id },
+    body: { date: '2027-03-01', riderIds: [rider.id] },
+  });
+  await driver.call('PUT /api/routes/:id/skips/:date', {
+    params: { id: route.id, date: '2027-03-03' },
+  });
+
+  expect(await driver.call('GET /api/me/export')).toMatchObject({
+    profile: { points: 20, car: { plate: PRIVATE_TEXT.plate } },
+    routes: [{ id: route.id, priceCents: 350 }],
+    requestsReceived: [{ pickupPlace: PRIVATE_TEXT.pickupPlace }],
+    completions: [{ date: '2027-03-01', pointsAwarded: 20 }],
+    skips: [{ date: '2027-03-03' }],
+    subscriptions: [{ plan: 'monthly' }],
+    proPeriods: [{ source: 'store' }],
+  });
+});
+
+test("an export holds no credential and none of another user's private data", async () => {
+  const { driver, rider } = await createScenario(world);
+  const json = JSON.stringify(await driver.call('GET /api/me/export'));
+  const { pushToken, alertLabel } = PRIVATE_TEXT;
+  for (const text of [driver.token, 'Hash', rider.contact, pushToken, alertLabel]) {
+    expect(json).not.toContain(text);
+  }
+});
+
+test('an export does not reveal who blocked or reported the user', async () => {
+  const [user, reporter] = [await world.person(), await world.person()];
+  await reporter.call('POST /api/reports', { body: { userId: user.id, reason: 'scam' } });
+  await reporter.call('PUT /api/blocks/:userId', { params: { userId: user.id } });
+  expect(JSON.stringify(await user.call('GET /api/me/export'))).not.toContain(reporter.id);
+});
