@@ -221,6 +221,6 @@ describe('late cancellations', () => {
     const { driver, rider, route } = await createCarpool(world, { days: EVERY_DAY });
     await skipDate(driver, route, date);
     const detail = await rider.call('GET /api/routes/:id', { params: { id: route.id } });
-    expect(detail.driver.record.lateCancellations).toBe(expectedCount);
+    expect(detail.record.lateCancellations).toBe(expectedCount);
   });
 });
