@@ -1,5 +1,7 @@
 // Group commit: calls that arrive while one batch is running are processed together in the next.
 
+import { setTimeout as sleep } from 'node:timers/promises';
+
 const MAX_BATCH_SIZE = 500;
 
 interface QueuedCall<Input, Output> {
@@ -16,7 +18,11 @@ export class Batcher<Input, Output> {
   private readonly queue: QueuedCall<Input, Output>[] = [];
   private processing?: Promise<void>;
 
-  constructor(private readonly processBatch: BatchProcessor<Input, Output>) {}
+  /** `intervalMs` separates consecutive batches: under load they are then fewer and larger. */
+  constructor(
+    private readonly processBatch: BatchProcessor<Input, Output>,
+    private readonly intervalMs = 0,
+  ) {}
 
   submit(input: Input): Promise<Output> {
     return new Promise((resolve, reject) => {
@@ -30,7 +36,10 @@ export class Batcher<Input, Output> {
   }
 
   private async processQueue(): Promise<void> {
-    while (this.queue.length > 0) await this.settleCalls(this.queue.splice(0, MAX_BATCH_SIZE));
+    while (this.queue.length > 0) {
+      await this.settleCalls(this.queue.splice(0, MAX_BATCH_SIZE));
+      if (this.intervalMs > 0) await sleep(this.intervalMs);
+    }
     this.processing = undefined;
   }
 

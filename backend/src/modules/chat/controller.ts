@@ -11,12 +11,16 @@ import { markMessagesRead, sendMessages } from './delivery-service';
 import type { MessageDraft, ReadReceipt, ReadRequest } from './rules';
 import { getConversation, listConversations, listMessages } from './service';
 
+// Read receipts are less urgent than messages, and would otherwise take as many transactions.
+const READ_BATCH_INTERVAL_MS = 50;
+
 export async function registerChat(api: Api, context: Context): Promise<void> {
   const messageBatcher = new Batcher<MessageDraft, Message>((drafts) =>
     sendMessages(context, drafts),
   );
-  const readBatcher = new Batcher<ReadRequest, ReadReceipt>((requests) =>
-    markMessagesRead(context, requests),
+  const readBatcher = new Batcher<ReadRequest, ReadReceipt>(
+    (requests) => markMessagesRead(context, requests),
+    READ_BATCH_INTERVAL_MS,
   );
 
   async function handleCommand(
