@@ -73,6 +73,14 @@ describe('editing', () => {
     expect(await listNotices(rider, `request_${status}`)).toHaveLength(1);
   });
 
+  test('a rider removed by a dropped day is notified of the new days', async () => {
+    const { driver, rider, route } = await createAcceptedRequest(world, { days: [1] });
+    await editRoute(driver, route, { days: [2] });
+    expect(await listNotices(rider, 'route_edited')).toMatchObject([
+      { body: expect.stringMatching(/Tue.*Mon/) },
+    ]);
+  });
+
   test('a new departure time clears the agreed pickup time', async () => {
     const { driver, rider, route, request } = await createAcceptedRequest(world);
     await setPickup(driver, request, { place: 'The library', time: '07:40' });

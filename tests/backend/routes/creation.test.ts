@@ -54,6 +54,7 @@ test.each([
   ['days', [], 'NO_DAYS'],
   ['notes', 'x'.repeat(301), 'TOO_LONG'],
   ['notes', 'No wetbacks', 'OFFENSIVE'],
+  ['destLabel', 'No wetbacks', 'OFFENSIVE'],
 ])('invalid %s (case %#) is refused and stores nothing', async (field, value, problem) => {
   const driver = await world.person();
   await expectFieldError(postRoute(driver, { [field]: value }), { [field]: problem });

@@ -35,11 +35,11 @@ export async function cascadeRouteEdit(
   routeId: string,
   diff: NoticeDetails['route_edited'],
 ): Promise<void> {
-  if (diff.after.days) await restrictRequestDays(work, routeId, diff.after.days);
   const requests = await findOpenRequestsOnRoutes(work.db, [routeId]);
   invalidateParties(work, requests);
   if (Object.keys(diff.after).length === 0) return;
 
+  if (diff.after.days) await restrictRequestDays(work, routeId, diff.after.days);
   if (diff.after.departTime) {
     // A pickup time agreed for the old departure would override the new one in reminders.
     await updateRequests(

@@ -45,6 +45,9 @@ async function publishRoutes(work: Work, driverId: string, routeIds: string[]): 
   work.changed([driverId], 'routes', 'rides');
 }
 
+const screenPublicText = ({ notes, originLabel, destLabel }: RouteChanges): void =>
+  refuseSlurs({ notes, originLabel, destLabel });
+
 async function requireRouteQuota(
   { db }: Work,
   driver: UserRow,
@@ -67,7 +70,7 @@ export function createRoute(
   { clientId, ...input }: NewRoute & { clientId?: string },
 ): Promise<OwnRoute> {
   const fields: RouteFields = { returnTime: null, notes: '', status: 'active', ...input };
-  refuseSlurs({ notes: fields.notes });
+  screenPublicText(fields);
   requireServiceArea(fields);
   return transact(context, async (work) => {
     const { db, now } = work;
@@ -88,7 +91,7 @@ export async function getRouteDetail(
 ): Promise<RouteDetail> {
   const row =
     (await repository.findRouteDetail(db, routeId, callerId, clock.now())) ?? refuse('NOT_FOUND');
-  // A suspended driver's route stays visible only to its riders, whose notice links to it.
+  // A suspended driver's route stays visible only to users who have requested it.
   if (row.suspendedAt && !row.myRequest) refuse('NOT_FOUND');
   return toRouteDetail(row, callerId);
 }
@@ -99,7 +102,7 @@ export function editRoute(
   changes: RouteChanges,
 ): Promise<OwnRoute> {
   const { routeId } = target;
-  refuseSlurs({ notes: changes.notes });
+  screenPublicText(changes);
   return transact(context, async (work) => {
     const { db, now } = work;
     const driver = await lockOwner(work, target);
