@@ -12,7 +12,7 @@ import { toNameKey } from './text/tokenizer';
 
 export interface Town {
   name: string;
-  coverage: 'inside' | 'partial' | 'outside';
+  /** Absent for a town centred outside the service area. */
   center?: Point;
   /** Bundled towns are well known, so their bare name means the town even if a street shares it. */
   isBundled: boolean;
@@ -36,12 +36,8 @@ function collectTowns(lists: PlaceList[]): Map<string, Town> {
     return [
       ...list.places
         .filter(({ kind }) => kind === 'town')
-        .map((row): Town => ({ name: row.name, coverage: 'inside', center: row, isBundled })),
-      ...list.outsideTowns.map((row): Town => ({
-        name: row.name,
-        coverage: row.partly_inside ? 'partial' : 'outside',
-        isBundled,
-      })),
+        .map((row): Town => ({ name: row.name, center: row, isBundled })),
+      ...list.outsideTowns.map((row): Town => ({ name: row.name, isBundled })),
     ];
   });
   // Reversed, so that the first row of a name wins.

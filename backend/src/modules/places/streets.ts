@@ -39,15 +39,18 @@ function findDirection([first = '', ...rest]: string[]): string | undefined {
   return DIRECTIONS.has(first) && hasOwnName ? first : undefined;
 }
 
+/** The name key of a street without its compass prefix. */
+export const getRoadName = (terms: string[]): string =>
+  terms.slice(findDirection(terms) ? 1 : 0).join(' ');
+
 function createStreet(name: string, row: Point & { city: string }): Street {
   const terms = toTerms(name);
-  const direction = findDirection(terms);
   return {
     name,
     town: row.city,
     position: { lat: row.lat, lng: row.lng },
-    direction,
-    roadKey: `${terms.slice(direction ? 1 : 0).join(' ')},${toNameKey(row.city)}`,
+    direction: findDirection(terms),
+    roadKey: `${getRoadName(terms)},${toNameKey(row.city)}`,
     aliases: [],
     baseCost: BASE_COST.residential,
     houseNumbers: [],

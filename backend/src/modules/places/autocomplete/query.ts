@@ -43,9 +43,11 @@ export function parseQuery(text: string): Query {
   const name = withoutZip.replace(STATE_AFTER_COMMA, '');
   const segments = name.split(',').map(toNameKey).filter(Boolean);
   const hasState = name !== withoutZip;
+  const words = splitWords(name).slice(0, MAX_WORDS);
+  const zip = ZIP.exec(address)?.[1];
   return {
-    words: splitWords(name).slice(0, MAX_WORDS),
-    zip: ZIP.exec(address)?.[1],
+    words: words.length === 0 && zip ? [zip] : words,
+    zip,
     explicitTownKey: segments.length > 1 || hasState ? segments.at(-1) : undefined,
   };
 }

@@ -9,11 +9,15 @@ const COST = { otherTown: 1.7, perKmFromTown: 0.05, perKmFromZip: 0.4 };
 /** A typical urban ZIP code's radius, within which distance from its centre says nothing. */
 const ZIP_RADIUS_KM = 2;
 
-/** A postal town is often not the town of the list, so a mismatch demotes and doesn't exclude. */
+/**
+ * A postal town is often not the town of the list, so another local town only demotes a candidate.
+ * A town centred outside the service area admits nothing but its own rows.
+ */
 export function getLocationCost(candidate: Candidate, town?: Town, zipCenter?: Point): number {
   let cost = 0;
   if (town && town.name !== candidate.town) {
-    const distanceKm = town.center ? haversineKm(town.center, candidate.place) : 0;
+    if (!town.center) return Infinity;
+    const distanceKm = haversineKm(town.center, candidate.place);
     cost += COST.otherTown + COST.perKmFromTown * distanceKm;
   }
   if (zipCenter) {
@@ -27,7 +31,7 @@ export function getLocationCost(candidate: Candidate, town?: Town, zipCenter?: P
 export function rankCandidates(candidates: Candidate[]): Candidate[] {
   const bestCost = candidates.reduce((best, { cost }) => Math.min(best, cost), Infinity);
   return candidates
-    .filter(({ cost }) => cost <= bestCost + COST_MARGIN)
+    .filter(({ cost }) => cost < bestCost + COST_MARGIN)
     .sort((a, b) => a.cost - b.cost);
 }
 

@@ -1,46 +1,32 @@
 import type { PlaceMatches } from '@tuleruta/contract/schemas/places';
 import type { Gazetteer } from '../gazetteer';
 import { findCandidates, findUnjoinedCorners, type Candidate } from './candidates';
-import {
-  dropTrailingState,
-  listInterpretations,
-  parseQuery,
-  type Interpretation,
-  type Query,
-} from './query';
+import { dropTrailingState, listInterpretations, parseQuery, type Interpretation } from './query';
 import { getLocationCost, rankCandidates, selectSuggestions } from './ranking';
 
 /** The digits of a ZIP code that name its mail-sorting region. */
 const ZIP_REGION_LENGTH = 3;
 /** A match beyond the service area is reported only when it beats every local one by this much. */
 const OUTSIDE_COST_MARGIN = 0.45;
+const OUTSIDE: PlaceMatches = { items: [], nextCursor: null, code: 'OUTSIDE_SERVICE_AREA' };
 
-function isExplicitlyOutside(gazetteer: Gazetteer, { zip, explicitTownKey = '' }: Query): boolean {
-  const town = gazetteer.townsByNameKey.get(explicitTownKey);
-  if (town) return town.coverage === 'outside';
-  if (!zip) return false;
-  // Post-office boxes have local ZIP codes that no list holds, so only the region is compared.
+/** Post-office boxes have local ZIP codes that no list holds, so only the region is compared. */
+function isLocalZip(gazetteer: Gazetteer, zip: string): boolean {
   const region = zip.slice(0, ZIP_REGION_LENGTH);
-  return ![...gazetteer.zipCenters.keys()].some((listed) => listed.startsWith(region));
+  return [...gazetteer.zipCenters.keys()].some((listed) => listed.startsWith(region));
 }
 
-function toMatches(ranked: Candidate[], namesOutsideTown = false): PlaceMatches {
+function toMatches(ranked: Candidate[]): PlaceMatches {
   const suggestions = selectSuggestions(ranked);
+  const items = suggestions.map(({ place }) => place);
   const isBestOutside =
     (ranked[0]?.cost ?? Infinity) + OUTSIDE_COST_MARGIN < (suggestions[0]?.cost ?? Infinity);
-  return {
-    items: suggestions.map(({ place }) => place),
-    nextCursor: null,
-    ...((namesOutsideTown || isBestOutside) && { code: 'OUTSIDE_SERVICE_AREA' }),
-  };
+  return isBestOutside ? { ...OUTSIDE, items } : { items, nextCursor: null };
 }
 
 export function suggestPlaces(gazetteer: Gazetteer, text: string): PlaceMatches {
-  const query = parseQuery(text);
-  if (isExplicitlyOutside(gazetteer, query)) return toMatches([], true);
-
-  const words = query.words.length === 0 && query.zip ? [query.zip] : query.words;
-  const zipCenter = gazetteer.zipCenters.get(query.zip ?? '');
+  const { words, zip, explicitTownKey } = parseQuery(text);
+  const zipCenter = gazetteer.zipCenters.get(zip ?? '');
   const search = (interpretations: Interpretation[], find = findCandidates): Candidate[] =>
     rankCandidates(
       interpretations.flatMap(({ tokens, town }) =>
@@ -52,16 +38,25 @@ export function suggestPlaces(gazetteer: Gazetteer, text: string): PlaceMatches 
     );
 
   const interpretations = listInterpretations(gazetteer, words);
-  const isLocal = ({ town }: Interpretation): boolean => town?.coverage !== 'outside';
-  const ranked = search(interpretations.filter(isLocal));
-  const outside = interpretations.find(({ town }) => town && town.coverage !== 'inside');
-  if (ranked.length > 0) {
-    return toMatches(ranked, outside?.tokens.length === 0 && outside.town?.isBundled);
+  const hasLocalTown = interpretations.some(({ town }) => town?.center);
+  if (zip && !hasLocalTown && !isLocalZip(gazetteer, zip)) return OUTSIDE;
+
+  const outside = interpretations.find(({ town }) => town && !town.center);
+  if (outside) {
+    // Unless punctuation marks it as the town, "Sacramento" may also be Lower Sacramento Road.
+    const isExplicit = outside.town === gazetteer.townsByNameKey.get(explicitTownKey ?? '');
+    const matches = toMatches(search(isExplicit ? [outside] : interpretations));
+    const isWellKnownName = outside.tokens.length === 0 && outside.town?.isBundled;
+    return isWellKnownName || matches.items.length === 0
+      ? { ...OUTSIDE, items: matches.items }
+      : matches;
   }
-  if (outside) return toMatches([], true);
+
+  const ranked = search(interpretations);
+  if (ranked.length > 0) return toMatches(ranked);
 
   const repairedWords = gazetteer.lexicon.repairSpacing(dropTrailingState(words));
-  const repaired = listInterpretations(gazetteer, repairedWords).filter(isLocal);
+  const repaired = listInterpretations(gazetteer, repairedWords);
   const repairedRanked = search(repaired);
   return toMatches(
     repairedRanked.length > 0 ? repairedRanked : search(repaired, findUnjoinedCorners),

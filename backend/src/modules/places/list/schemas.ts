@@ -75,7 +75,7 @@ export const placeRow = z.object({
   approximate: flag,
 });
 
-export const outsideTownRow = z.object({ name: requiredText, partly_inside: flag });
+export const outsideTownRow = z.object({ name: requiredText });
 
 export type StreetRow = z.infer<typeof streetRow>;
 export type AddressRow = z.infer<typeof addressRow>;
