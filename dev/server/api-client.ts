@@ -1,6 +1,7 @@
 // Calls the API as the app does: for demo data, tests and benchmarks.
 
 import type { Endpoint, Input, Output } from '@tuleruta/contract/api';
+import { resolveEndpoint } from '@tuleruta/contract/endpoint-path';
 import type { ErrorBody } from '@tuleruta/contract/errors';
 
 export interface Answer {
@@ -30,10 +31,7 @@ export function toRequest(
   endpoint: string,
   { params = {}, query = {} }: LooseInput,
 ): { method: string; path: string } {
-  const [method = '', pattern = ''] = endpoint.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
+  const { method, path } = resolveEndpoint(endpoint, params);
   const search = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value !== undefined && value !== null) search.set(name, String(value));

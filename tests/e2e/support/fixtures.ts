@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startWorld, type TestPerson, type World } from '../../backend/support/world';
 import { DEV_APP } from './export-apps';
-import { signedInStorage } from './signed-in-storage';
+import { getSignedInStorage } from './signed-in-storage';
 
 type OpenApp = (
   person: TestPerson | null,
@@ -27,7 +27,7 @@ export const test = base.extend<{ world: World; openApp: OpenApp }>({
     const complaints = [];
     await use(async (person, path = '/', device = {}) => {
       const localStorage = person
-        ? signedInStorage(person.token, await person.call('GET /api/me'))
+        ? getSignedInStorage(person.token, await person.call('GET /api/me'))
         : [];
       const phone = await browser.newContext({
         ...PHONE,

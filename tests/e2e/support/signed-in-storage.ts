@@ -1,5 +1,9 @@
-/** What the app leaves in localStorage after a sign-in. */
-export const signedInStorage = (token, user) => [
-  { name: 'tuleruta.token', value: token },
-  { name: 'tuleruta.user', value: JSON.stringify(user) },
-];
+/** The items that the app stores on sign-in. */
+export function getSignedInStorage(token, user) {
+  const serializeStore = (state) => JSON.stringify({ state, version: 1 });
+  return [
+    { name: 'tuleruta.token', value: token },
+    { name: 'tuleruta.account.session', value: serializeStore({ user, role: user.defaultRole }) },
+    { name: 'tuleruta.language', value: serializeStore({ language: user.language }) },
+  ];
+}

@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { TabBar } from '@/components/tabs/tab-bar';
+
+export default function TabsLayout(): ReactNode {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName, TextVariant } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+import { useStyles } from './styles/app-text.styles';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.base,
+        styles[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './app-text';
+import { DiscardDialog } from './discard-dialog';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Overlay } from './overlay';
+import { useStyles } from './styles/bottom-sheet.styles';
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Fills the screen and leaves scrolling and margins to `children`, such as a `PagedList`. */
+  fullHeight?: boolean;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+}
+
+export function BottomSheet({
+  title,
+  onClose,
+  footer,
+  fullHeight,
+  hasUnsavedChanges,
+  children,
+}: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = (): void => (hasUnsavedChanges ? setIsConfirmingClose(true) : onClose());
+
+  return (
+    <Overlay label={title} position="bottom" onClose={requestClose} closesOnBackdropPress>
+      <View
+        style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.handle} />
+        <Row spaceBetween style={styles.header}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+        </Row>
+        {fullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+      {isConfirmingClose && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingClose(false)} />
+      )}
+    </Overlay>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import type { FieldProps } from '@/hooks/use-form-field';
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { LiveText } from './live-text';
+import { useStyles } from './styles/choice-row.styles';
+import { Touchable } from './touchable';
+
+const ICONS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+} as const;
+
+interface ChoiceRowProps extends FieldProps<boolean> {
+  role: keyof typeof ICONS;
+  label: string;
+  description?: string;
+  /** Shown before the label, such as an avatar. */
+  leading?: ReactNode;
+  disabled?: boolean;
+}
+
+export function ChoiceRow({
+  role,
+  label,
+  description,
+  leading,
+  value,
+  onChange,
+  error,
+  disabled,
+}: ChoiceRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Touchable
+        role={role}
+        aria-checked={value}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, value && styles.selected]}
+      >
+        <Icon name={ICONS[role][value ? 'on' : 'off']} size={24} />
+        {leading}
+        <Column grow>
+          <AppText>{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="muted">
+              {description}
+            </AppText>
+          )}
+        </Column>
+      </Touchable>
+      <LiveText role="alert" variant="label" color="error">
+        {error}
+      </LiveText>
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { AppText } from './app-text';
+import { ErrorBanner } from './banner';
+import { Button, type ButtonProps } from './button';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Column } from './layout';
+import { Overlay } from './overlay';
+import { useStyles } from './styles/dialog.styles';
+
+interface DialogProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  confirmButton: ButtonProps;
+  cancelLabel?: string;
+  error?: unknown;
+  onClose: () => void;
+}
+
+export function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  confirmButton,
+  cancelLabel,
+  error,
+  onClose,
+  children,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay label={title} position="center" onClose={onClose} closesOnBackdropPress={false}>
+      <ScrollView
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Column gap="sm" centered>
+          <IconTile icon={icon} tone={tone} size={64} />
+          <AppText role="heading" variant="title" centered>
+            {title}
+          </AppText>
+          <AppText color="muted" centered>
+            {message}
+          </AppText>
+        </Column>
+        {children}
+        <ErrorBanner error={error} />
+        <Column gap="xs">
+          <Button variant={tone === 'error' ? 'danger' : 'primary'} {...confirmButton} />
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        </Column>
+      </ScrollView>
+    </Overlay>
+  );
+}

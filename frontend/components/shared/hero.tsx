@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { DeltaScene } from '@/components/artwork/delta-scene';
+import { useTheme } from '@/contexts/theme';
+import { AppText } from './app-text';
+import { Column, Row } from './layout';
+import { useStyles } from './styles/hero.styles';
+
+export interface HeroProps extends PropsWithChildren {
+  eyebrow: string;
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The illustrated header, with the rounded top of the sheet. `children` float over its lower edge. */
+export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps): ReactNode {
+  const { scheme } = useTheme();
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.banner}>
+        <DeltaScene scheme={scheme} />
+        <Row gap="md" style={styles.heading}>
+          {leading}
+          <Column grow>
+            <AppText variant="label" color="onHeaderMuted" numberOfLines={1}>
+              {eyebrow}
+            </AppText>
+            <AppText role="heading" variant="hero" color="onHeader" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+          </Column>
+          {trailing}
+        </Row>
+        <View style={styles.sheetEdge} />
+      </View>
+      {children && <View style={styles.floatingContent}>{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { ErrorBanner } from './banner';
+import { Button } from './button';
+import { QueryFallback } from './query-fallback';
+import { Skeleton } from './skeleton';
+import { useStyles } from './styles/page.styles';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<unknown>;
+  /** `query.data`, or rows derived from it. Undefined until it has loaded. */
+  items: readonly Item[] | undefined;
+  getKey: (item: Item) => string;
+  getItemType?: (item: Item) => string;
+  /** Rows are recycled, so keep state such as an open sheet outside them. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Full-width content that scrolls with the list. */
+  hero?: ReactNode;
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+/** A virtualized list with its loading, empty, error and offline states, paging and pull to refresh. */
+export function PagedList<Item>({
+  query,
+  items,
+  getKey,
+  getItemType,
+  renderItem,
+  hero,
+  header,
+  empty,
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshItems(): void {
+    setIsRefreshing(true);
+    void query.refetch().then(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const errorBanner = (
+    <View style={styles.block}>
+      <ErrorBanner error={query.error}>
+        <Button compact variant="dangerOutlined" label={t('common.retry')} onPress={refreshItems} />
+      </ErrorBanner>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items ?? []}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => <View style={styles.block}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <>
+          {hero ?? <View style={styles.topSpacer} />}
+          {header && <View style={styles.block}>{header}</View>}
+          {query.isRefetchError && isOnline && errorBanner}
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.block}>{items ? empty : <QueryFallback query={query} />}</View>
+      }
+      ListFooterComponent={
+        <View style={styles.block}>
+          {query.isFetchingNextPage && <Skeleton cardCount={1} />}
+          {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <Button
+              variant="outlined"
+              label={t('common.showMore')}
+              requiresConnection
+              onPress={loadNextPage}
+            />
+          )}
+        </View>
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      onRefresh={refreshItems}
+      refreshing={isRefreshing && isOnline}
+      keyboardShouldPersistTaps="handled"
+      // The default would hide a new first row above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

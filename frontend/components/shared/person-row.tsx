@@ -1,0 +1,35 @@
+import type { Person } from '@tuleruta/contract/schemas/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from './app-text';
+import { Avatar } from './avatar';
+import { ProBadge } from './badge';
+import { Column, Row } from './layout';
+
+interface PersonRowProps {
+  /** Null for a deleted account. */
+  person: (Person & { isPro?: boolean }) | null;
+  description?: string;
+  trailing?: ReactNode;
+}
+
+export function PersonRow({ person, description, trailing }: PersonRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md">
+      <Avatar person={person} />
+      <Column grow>
+        <Row wrap gap="xs">
+          <AppText variant="row">{person?.displayName ?? t('common.deletedUser')}</AppText>
+          {person?.isPro && <ProBadge />}
+        </Row>
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

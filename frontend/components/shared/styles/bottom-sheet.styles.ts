@@ -1,0 +1,30 @@
+import { MAX_COLUMN_WIDTH, RADIUS, SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors, pageMargin }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+  },
+  fullHeight: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.fieldBorder,
+  },
+  header: {
+    paddingLeft: pageMargin,
+    paddingRight: pageMargin - SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  content: { gap: SPACE.md, paddingHorizontal: pageMargin, paddingBottom: SPACE.lg },
+}));

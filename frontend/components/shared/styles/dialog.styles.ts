@@ -1,0 +1,16 @@
+import { RADIUS, SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    marginBottom: SPACE.xl * 2,
+    borderRadius: RADIUS.dialog,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  content: { gap: SPACE.lg, padding: SPACE.xl, paddingBottom: SPACE.lg },
+}));

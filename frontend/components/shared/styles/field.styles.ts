@@ -1,0 +1,36 @@
+import { RADIUS, SPACE, TEXT_VARIANTS } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  box: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  focusedBox: {
+    borderColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.primary,
+  },
+  invalidBox: { borderColor: colors.error, outlineColor: colors.error },
+  // The box shows the focus, so the input's own outline is off.
+  input: {
+    ...TEXT_VARIANTS.input,
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACE.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 88, textAlignVertical: 'top' },
+  value: { flex: 1, paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,26 @@
+import { RADIUS, SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors, pageMargin }) => ({
+  banner: { minHeight: 212, justifyContent: 'space-between', backgroundColor: colors.header },
+  heading: {
+    alignItems: 'flex-start',
+    paddingHorizontal: pageMargin,
+    paddingTop: SPACE.lg,
+    paddingBottom: 72,
+  },
+  // The negative margin hides a hairline of artwork at fractional pixel ratios.
+  sheetEdge: {
+    height: RADIUS.sheet,
+    marginBottom: -1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.page,
+  },
+  floatingContent: {
+    gap: SPACE.md,
+    marginTop: -40,
+    paddingHorizontal: pageMargin,
+    paddingBottom: SPACE.md,
+  },
+}));

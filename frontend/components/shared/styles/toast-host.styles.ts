@@ -1,0 +1,13 @@
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors, pageMargin }) => ({
+  // Above the tab bar or a screen's footer.
+  container: {
+    position: 'absolute',
+    left: pageMargin,
+    right: pageMargin,
+    bottom: 88,
+    pointerEvents: 'none',
+  },
+  toast: { borderWidth: 1, borderColor: colors.primary },
+}));

@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { navigateBack } from '@/services/navigation';
+import { DiscardDialog } from './discard-dialog';
+
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Leaves the screen, without asking, when it becomes true. */
+  isSaved: boolean;
+}
+
+/** Asks before the back button or a swipe discards a form. */
+export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
+  if (!blockedAction) return null;
+  return (
+    <DiscardDialog
+      onDiscard={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { updateSessionUser } from '@/services/session';
+import { useApiMutation, type ApiMutation } from './use-api-mutation';
+
+export const useProfileUpdate = (): ApiMutation<'PATCH /api/me'> =>
+  useApiMutation('PATCH /api/me', { onSuccess: updateSessionUser });

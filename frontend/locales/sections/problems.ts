@@ -1,0 +1,41 @@
+import type { FieldProblem } from '@tuleruta/contract/errors';
+import { defineStrings } from '../define-strings';
+
+export const problems = defineStrings<Record<FieldProblem, string>>({
+  en: {
+    INVALID: 'This isn’t valid.',
+    REQUIRED: 'This is required.',
+    TOO_SHORT: 'This is too short.',
+    TOO_LONG: 'This is too long.',
+    OUT_OF_RANGE: 'This is outside the allowed range.',
+    BAD_CHARACTERS: 'This has characters that we can’t save.',
+    OFFENSIVE: 'Please leave out offensive words.',
+    NOT_A_CONTACT: 'Enter a 10-digit phone number or an e-mail address.',
+    NOT_AN_EMAIL: 'That doesn’t look like an e-mail address.',
+    NOT_A_PHONE: 'Enter all 10 digits of the number, with the area code.',
+    FOREIGN_PHONE: 'We can only text US numbers. Use an e-mail address instead.',
+    NOT_A_CODE: 'Enter the 6 digits of the code.',
+    NOT_A_PRICE: 'Enter dollars and cents, such as 3 or 3.50.',
+    PRICE_OUT_OF_RANGE: 'The price must be from $0 to $50.',
+    NO_DAYS: 'Choose at least one day.',
+    DAY_NOT_OFFERED: 'The route doesn’t run on one of those days.',
+  },
+  es: {
+    INVALID: 'Esto no es válido.',
+    REQUIRED: 'Esto es obligatorio.',
+    TOO_SHORT: 'Es demasiado corto.',
+    TOO_LONG: 'Es demasiado largo.',
+    OUT_OF_RANGE: 'Está fuera de lo permitido.',
+    BAD_CHARACTERS: 'Tiene caracteres que no podemos guardar.',
+    OFFENSIVE: 'Por favor, quita las palabras ofensivas.',
+    NOT_A_CONTACT: 'Escribe un celular de 10 dígitos o un correo.',
+    NOT_AN_EMAIL: 'Eso no parece un correo.',
+    NOT_A_PHONE: 'Escribe los 10 dígitos del número, con el código de área.',
+    FOREIGN_PHONE: 'Solo podemos mandar textos a números de EE. UU. Mejor usa un correo.',
+    NOT_A_CODE: 'Escribe los 6 dígitos del código.',
+    NOT_A_PRICE: 'Escribe dólares y centavos, como 3 o 3.50.',
+    PRICE_OUT_OF_RANGE: 'El precio debe ser de $0 a $50.',
+    NO_DAYS: 'Elige al menos un día.',
+    DAY_NOT_OFFERED: 'La ruta no sale uno de esos días.',
+  },
+});

@@ -1,0 +1,2 @@
+// Listed here instead of found by expo-router's own entry, so that the dev entry gets them too.
+export const routeFiles = require.context('../app');

@@ -1,0 +1,29 @@
+import './zod-config';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { User } from '@tuleruta/contract/schemas/users';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AccountContext } from '@/contexts/account';
+import { useInitialLocation } from '@/hooks/use-initial-location';
+import { queryClient } from '@/services/query-client';
+import { getPersistOptions } from '@/services/query-persistence';
+import { routeFiles } from './route-files';
+
+// Data restored from the device may have changed while the app was closed.
+const markRestoredDataStale = (): void =>
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+
+export default function SignedInApp({ user }: { user: User }): ReactNode {
+  const location = useInitialLocation();
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={getPersistOptions(user.id)}
+      onSuccess={markRestoredDataStale}
+    >
+      <AccountContext value={user}>
+        <ExpoRoot context={routeFiles} location={location} />
+      </AccountContext>
+    </PersistQueryClientProvider>
+  );
+}

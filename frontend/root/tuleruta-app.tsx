@@ -1,0 +1,43 @@
+// The root component of both entry points.
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppFrame } from '@/components/shell/app-frame';
+import { CrashBoundary } from '@/components/shell/crash-boundary';
+import { LaunchScreen } from '@/components/shell/launch-screen';
+import { SignInScreen } from '@/components/sign-in/sign-in-screen';
+import { ServicesContext, type AppServices } from '@/contexts/services';
+import { ThemeProvider } from '@/contexts/theme';
+import { useStartup } from '@/hooks/use-startup';
+import { queryClient } from '@/services/query-client';
+import { useSessionUser } from '@/services/session';
+
+// A separate bundle on the web, so that sign-in does not wait for the router and every screen.
+const SignedInApp = lazy(() => import('./signed-in-app'));
+
+export function TuleRutaApp({ services }: { services: AppServices }): ReactNode {
+  const isReady = useStartup();
+  const user = useSessionUser();
+  if (!isReady) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <AppFrame>
+              <CrashBoundary>
+                <Suspense fallback={<LaunchScreen />}>
+                  {user ? <SignedInApp key={user.id} user={user} /> : <SignInScreen />}
+                </Suspense>
+              </CrashBoundary>
+            </AppFrame>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

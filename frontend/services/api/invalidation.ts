@@ -1,0 +1,20 @@
+import type { Topic } from '@tuleruta/contract/socket';
+import { queryClient } from '../query-client';
+import { badgesQuery } from './notices';
+
+const TOPICS_WITH_BADGES: Topic[] = ['requests', 'conversations'];
+
+/** Refetches the visible queries of `topics`, and marks the others stale. */
+export async function invalidateTopics(topics: readonly Topic[]): Promise<void> {
+  const queryKeys = [
+    ...topics.map((topic) => [topic]),
+    ...(topics.some((topic) => TOPICS_WITH_BADGES.includes(topic)) ? [badgesQuery.queryKey] : []),
+  ];
+  await Promise.all(
+    queryKeys.map(async (queryKey) => {
+      // Invalidation alone keeps a first fetch in flight, although it may predate the change.
+      await queryClient.cancelQueries({ queryKey, type: 'active' });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
+}

@@ -1,0 +1,8 @@
+// Browsers have no keychain. The server's content security policy keeps other scripts out.
+
+export const readSecret = async (key: string): Promise<string | null> => localStorage.getItem(key);
+
+export const writeSecret = async (key: string, value: string): Promise<void> =>
+  localStorage.setItem(key, value);
+
+export const deleteSecret = async (key: string): Promise<void> => localStorage.removeItem(key);

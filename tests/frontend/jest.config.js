@@ -1,0 +1,39 @@
+// Runs every test under both the iOS and the Android preset.
+
+const path = require('node:path');
+const babelConfig = require('../../frontend/babel.config');
+
+const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    ...babelConfig,
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: ROOT_DIRECTORY,
+    roots: ['<rootDir>/tests/frontend'],
+    testMatch: ['**/*.test.ts?(x)'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/frontend/$1',
+      // React Native's networking is native code, so the tests use Node's.
+      '^axios$': require.resolve('axios'),
+      '^ws$': require.resolve('ws'),
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/frontend/support/setup.js'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/support/start-backend.js',
+  globalTeardown: '<rootDir>/support/stop-backend.js',
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { readSecret, writeSecret } from '@/services/storage/secret-storage';
+import {
+  createEmailAddress,
+  createPerson,
+  enterText,
+  getLatestCode,
+  pressControl,
+  renderApp,
+} from './support/app';
+
+test('a wrong code shows an inline error', async () => {
+  const contact = createEmailAddress();
+  await renderApp(null);
+  await enterText('Phone or e-mail', contact);
+  await pressControl('Send code');
+  await screen.findByText('Enter your code');
+
+  await enterText(
+    '6-digit code',
+    (await getLatestCode(contact)) === '000000' ? '111111' : '000000',
+  );
+
+  expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+});
+
+test('a stored session opens on Home', async () => {
+  await renderApp(await createPerson({ displayName: 'Ana' }));
+
+  expect(await screen.findByText('Hi, Ana')).toBeOnTheScreen();
+});
+
+test('a token left in the keychain by an earlier install is deleted', async () => {
+  await writeSecret('tuleruta.token', (await createPerson({ displayName: 'Ana' })).token);
+
+  await renderApp(null);
+
+  await screen.findByText('Sign in or join');
+  expect(await readSecret('tuleruta.token')).toBeNull();
+});

@@ -1,0 +1,44 @@
+// Replaces native modules with the mocks that their libraries publish, or with in-memory ones.
+
+/* global jest */
+require('react-native-gesture-handler/jestSetup');
+const { configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 30_000 });
+globalThis.WebSocket = require('ws');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+// FlashList renders nothing without a layout pass.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('@/app.config'), executionEnvironment: 'bare' },
+}));
+
+// `require.context` exists only under Metro.
+jest.mock('@/root/route-files', () => ({
+  routeFiles: require('expo-router/testing-library').getMockContext('frontend/app'),
+}));
