@@ -85,7 +85,8 @@ export class JobQueue {
     const stopRequested = new Promise<'stop'>((resolve) => {
       this.requestStop = () => resolve('stop');
     });
-    const pgPool = openPool(context.settings.DATABASE_URL, { max: CONCURRENCY });
+    // The extra connection is held by the worker's LISTEN.
+    const pgPool = openPool(context.settings.DATABASE_URL, { max: CONCURRENCY + 1 });
     do {
       try {
         const runner = await this.startRunner(context, pgPool);
@@ -110,6 +111,9 @@ export class JobQueue {
       pgPool,
       concurrency: CONCURRENCY,
       noHandleSignals: true,
+      // Without batching, the worker does not await the query that records a job's result, so a
+      // database outage at that moment is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       parsedCronItems: [],
       logger: new Logger(() => (_level, message) => context.log.trace(message)),
       taskList: Object.fromEntries(this.jobs.map((job) => [job.name, toTask(job)])),

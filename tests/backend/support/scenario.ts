@@ -1,6 +1,7 @@
 // One carpool with one of every kind of resource, and a valid input for each endpoint against it.
 
 import { endpoints } from '@tuleruta/contract/api';
+import { CITY_CENTER } from '@tuleruta/contract/geo';
 import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, ROUTE, SEARCH, seatRider } from './carpool';
 import type { World } from './world';
@@ -54,6 +55,7 @@ export function buildValidInput(endpoint: string, scenario: Scenario) {
   const values = {
     ...ROUTE,
     ...SEARCH,
+    ...CITY_CENTER,
     id: getResourceId(endpoint, scenario),
     userId: scenario.driver.id,
     riderIds: [scenario.rider.id],
