@@ -1,4 +1,5 @@
 export { common } from './common';
 export { errors } from './errors';
 export { problems } from './problems';
+export { requests } from './requests';
 export { signIn } from './sign-in';
