@@ -42,3 +42,5 @@ jest.mock('expo-constants', () => ({
 jest.mock('@/root/route-files', () => ({
   routeFiles: require('expo-router/testing-library').getMockContext('frontend/app'),
 }));
+
+jest.mock('react-native-maps', () => require('./maps-mock'));
