@@ -13,7 +13,7 @@ import {
   type ICalEventData,
 } from 'ical-generator';
 import { describeRide } from './calendar-wording';
-import { inStockton } from './ride-rules';
+import { toStocktonDateTime } from './ride-rules';
 
 const EVENT_MINUTES = 30;
 const REFRESH_SECONDS = 3600;
@@ -32,10 +32,11 @@ function weeklyEvent(first: Ride, rides: Ride[], reader: Reader): ICalEventData 
   const weekdays = new Set(rides.map((ride) => weekdayOf(meetingOf(ride).date)));
   const leftOut = rides.filter((ride) => ride.skipped).map((ride) => meetingOf(ride).date);
   // A series that began in the hour that spring's clock change drops would run an hour late for good.
-  const startDate = inStockton(date, time).toFormat('HH:mm') === time ? date : addDays(date, -7);
+  const startDate =
+    toStocktonDateTime(date, time).toFormat('HH:mm') === time ? date : addDays(date, -7);
   if (startDate !== date) leftOut.unshift(startDate);
 
-  const start = inStockton(startDate, time);
+  const start = toStocktonDateTime(startDate, time);
   return {
     id: `${first.routeId}-${reader.userId}@tuleruta`,
     stamp: reader.now,
@@ -45,7 +46,7 @@ function weeklyEvent(first: Ride, rides: Ride[], reader: Reader): ICalEventData 
     repeating: {
       freq: ICalEventRepeatingFreq.WEEKLY,
       byDay: ICAL_WEEKDAYS.filter((_, day) => weekdays.has(day)),
-      ...(leftOut.length > 0 && { exclude: leftOut.map((day) => inStockton(day, time)) }),
+      ...(leftOut.length > 0 && { exclude: leftOut.map((day) => toStocktonDateTime(day, time)) }),
     },
     location: place,
     url: reader.weekUrl,

@@ -9,7 +9,7 @@ import { lockUsers } from '../users/repository';
 import { changeUser } from '../users/service';
 import { insertCompletions, pointsOfCall, wasProBetween } from './completion-repository';
 import { findRoute, schedulesOfRoutes } from './ride-repository';
-import { inStockton, ridesOf } from './ride-rules';
+import { toStocktonDateTime, ridesOf } from './ride-rules';
 import { requireDriver } from './ride-service';
 
 type Completing = 'POST /api/routes/:id/completions';
@@ -21,7 +21,7 @@ function requireCompletable(ride: Ride, riderId: string): void {
 }
 
 async function pointsPerRider(work: Work, driverId: string, date: string): Promise<number> {
-  const [start, end] = [inStockton(date), inStockton(addDays(date, 1))];
+  const [start, end] = [toStocktonDateTime(date), toStocktonDateTime(addDays(date, 1))];
   const wasPro = await wasProBetween(work.db, driverId, start.toJSDate(), end.toJSDate());
   return POINTS_PER_RIDE[wasPro ? 'pro' : 'free'];
 }

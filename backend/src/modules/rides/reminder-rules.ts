@@ -1,7 +1,7 @@
 import { addDays, HOUR_MS, MINUTE_MS, stocktonDate } from '@tuleruta/contract/calendar';
 import { goingSeats, meetingOf } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
-import { fromSeat, inStockton, ridesOf, type Schedule, type Span } from './ride-rules';
+import { fromSeat, toStocktonDateTime, ridesOf, type Schedule, type Span } from './ride-rules';
 
 const NOON = '12:00';
 const EVENING = '19:00';
@@ -31,16 +31,16 @@ export function reminderSpan(now: Date): Span {
 function usualMoment(ride: Ride): number {
   const { date, time } = meetingOf(ride);
   return time < NOON
-    ? inStockton(addDays(date, -1), EVENING).toMillis()
-    : inStockton(date, time).toMillis() - LEAD_MS;
+    ? toStocktonDateTime(addDays(date, -1), EVENING).toMillis()
+    : toStocktonDateTime(date, time).toMillis() - LEAD_MS;
 }
 
 function isAhead(ride: Ride, now: number): boolean {
   const meeting = meetingOf(ride);
   const meetsFirst = meeting.date + meeting.time < ride.date + ride.departTime;
   const start = meetsFirst
-    ? inStockton(meeting.date, meeting.time)
-    : inStockton(ride.date, ride.departTime);
+    ? toStocktonDateTime(meeting.date, meeting.time)
+    : toStocktonDateTime(ride.date, ride.departTime);
   return now < start.toMillis();
 }
 
@@ -76,6 +76,6 @@ export function planReminders(schedule: Schedule, instant: Date): ReminderPlan {
   const later = reminders.map(({ dueAt }) => dueAt).filter((dueAt) => dueAt > now);
   return {
     due: reminders.filter(({ dueAt, ride }) => dueAt <= now && isAhead(ride, now)),
-    nextCheck: new Date(Math.min(inStockton(schedule.span.to).toMillis(), ...later)),
+    nextCheck: new Date(Math.min(toStocktonDateTime(schedule.span.to).toMillis(), ...later)),
   };
 }

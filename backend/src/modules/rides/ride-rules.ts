@@ -4,6 +4,7 @@
 import { datesBetween, stocktonDate, TIME_ZONE, weekdayOf } from '@tuleruta/contract/calendar';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import { DateTime } from 'luxon';
+import { LruMap } from 'toad-cache';
 
 /** Both ends included. */
 export interface Span {
@@ -27,8 +28,15 @@ export interface Schedule {
   completions: { date: string; riderId: string | null }[];
 }
 
-export const inStockton = (date: string, time: string = '00:00'): DateTime =>
-  DateTime.fromISO(`${date}T${time}`, { zone: TIME_ZONE });
+// Resolving a zone offset is slow, and a reminder sweep converts the same few times for every route.
+const dateTimeCache = new LruMap<DateTime>(5000);
+
+export function toStocktonDateTime(date: string, time: string = '00:00'): DateTime {
+  const localIso = `${date}T${time}`;
+  const dateTime = dateTimeCache.get(localIso) ?? DateTime.fromISO(localIso, { zone: TIME_ZONE });
+  dateTimeCache.set(localIso, dateTime);
+  return dateTime;
+}
 
 function runsOn(days: number[], since: Date): (date: string) => boolean {
   const firstDate = stocktonDate(since);

@@ -4,7 +4,7 @@ import { goingSeats, isCompleted, isOwnSkip, LATE_SKIP_HOURS } from '@tuleruta/c
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import { inStockton, type Span } from './ride-rules';
+import { toStocktonDateTime, type Span } from './ride-rules';
 
 export interface Affected {
   userId: string;
@@ -37,7 +37,8 @@ export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
 export const isLate = (ride: Ride, now: Date): boolean =>
   ride.role === 'driver' &&
   goingSeats(ride).length > 0 &&
-  inStockton(ride.date, ride.departTime).toMillis() - now.getTime() < LATE_SKIP_HOURS * HOUR_MS;
+  toStocktonDateTime(ride.date, ride.departTime).toMillis() - now.getTime() <
+    LATE_SKIP_HOURS * HOUR_MS;
 
 /** Everyone on the other side of these rides, each with only the dates that are theirs. */
 export function otherSide(rides: Ride[]): Affected[] {
