@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { OFFLINE_RETENTION_MS } from './api/queries';
+import { isMessageHistory, limitHistory, type MessageHistory } from './chat/history';
 import { deviceStorage } from './storage/device-storage';
 import { ACCOUNT_PREFIX } from './storage/persisted-store';
 
@@ -12,7 +13,8 @@ const CACHE_VERSION = 1;
 // Android cannot read a stored item larger than 2 MB.
 const MAX_STORED_PAGE_COUNT = 3;
 
-function limitPages(data: Partial<InfiniteData<unknown>>): unknown {
+function limitStoredSize(data: Partial<InfiniteData<unknown>> | MessageHistory): unknown {
+  if (isMessageHistory(data)) return limitHistory(data);
   if (!data.pages) return data;
   return {
     pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
@@ -37,7 +39,7 @@ export function getPersistOptions(
     dehydrateOptions: {
       // The default would drop a query whose latest refetch failed, although it still has data.
       shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist && state.data),
-      serializeData: limitPages,
+      serializeData: limitStoredSize,
     },
   };
 }

@@ -41,7 +41,7 @@ export type PagedQuery<Item> = UseInfiniteQueryOptions<
   queryKey: DataTag<QueryKey, InfiniteData<Page<Item>, Cursor>>;
 };
 
-function getCacheOptions<Data, E extends Endpoint>(
+export function getCacheOptions<Data, E extends Endpoint>(
   endpoint: E,
   { topic, input, persist }: QueryDefinition<E>,
 ): Pick<ApiQuery<Data>, 'queryKey' | 'meta' | 'gcTime'> {

@@ -1,0 +1,99 @@
+// A conversation's cached messages. Not a paged query, because refetching one reloads every page;
+// this query fetches only what follows its last message.
+
+import { MESSAGE_PAGE_SIZE } from '@tuleruta/contract/limits';
+import type { Message } from '@tuleruta/contract/schemas/chat';
+import { callApi } from '../api/client';
+import { getCacheOptions, type ApiQuery } from '../api/queries';
+import { queryClient } from '../query-client';
+
+export interface MessageHistory {
+  /** Oldest first, with no gap in `seq`. */
+  messages: Message[];
+}
+
+const ENDPOINT = 'GET /api/conversations/:id/messages';
+
+const getLastSeq = (messages: Message[]): number => messages.at(-1)?.seq ?? 0;
+
+export const getCachedMessages = (conversationId: string): Message[] =>
+  queryClient.getQueryData(getHistoryQuery(conversationId).queryKey)?.messages ?? [];
+
+function setCachedMessages(conversationId: string, messages: Message[]): void {
+  queryClient.setQueryData(getHistoryQuery(conversationId).queryKey, { messages });
+}
+
+/** Joins two runs of messages. If a gap separates them, `earlier` is dropped, to be paged in again. */
+export function joinMessages(earlier: Message[], later: Message[]): Message[] {
+  const lastSeq = getLastSeq(earlier);
+  const hasGap = (later[0]?.seq ?? 0) > lastSeq + 1;
+  return hasGap ? later : [...earlier, ...later.filter(({ seq }) => seq > lastSeq)];
+}
+
+/** Returns the newest page within the bounds, oldest first. */
+async function fetchMessages(
+  id: string,
+  query: { after?: number; before?: number },
+): Promise<Message[]> {
+  const { items } = await callApi(ENDPOINT, { params: { id }, query });
+  return items.reverse();
+}
+
+export function getHistoryQuery(id: string): ApiQuery<MessageHistory> {
+  const input = { params: { id }, query: {} };
+  return {
+    ...getCacheOptions<MessageHistory, typeof ENDPOINT>(ENDPOINT, {
+      topic: 'conversations',
+      input,
+      persist: true,
+    }),
+    staleTime: 0,
+    // Cached messages keep their identity already, and a deep comparison of thousands is slow.
+    structuralSharing: false,
+    async queryFn() {
+      const newMessages = await fetchMessages(id, { after: getLastSeq(getCachedMessages(id)) });
+      // The cache is read again, since the socket may have added to it during the request.
+      return { messages: joinMessages(getCachedMessages(id), newMessages) };
+    },
+  };
+}
+
+export async function loadOlderMessages(conversationId: string): Promise<void> {
+  const before = getCachedMessages(conversationId)[0]?.seq;
+  const olderMessages = await fetchMessages(conversationId, { before });
+  const cachedMessages = getCachedMessages(conversationId);
+  // The cache is empty after a sign-out during the request.
+  if (cachedMessages.length > 0)
+    setCachedMessages(conversationId, joinMessages(olderMessages, cachedMessages));
+}
+
+/** Returns false if earlier messages are missing from the cache. */
+function appendMessage(message: Message): boolean {
+  const messages = getCachedMessages(message.conversationId);
+  const nextSeq = getLastSeq(messages) + 1;
+  // A query created by `setQueryData` would lack its options, so an uncached history is fetched.
+  if (messages.length === 0 || message.seq > nextSeq) return false;
+  if (message.seq === nextSeq) setCachedMessages(message.conversationId, [...messages, message]);
+  return true;
+}
+
+/** Adds `message` to its history, fetching any that are missing before it. Never rejects. */
+export async function addToHistory(message: Message): Promise<void> {
+  const query = getHistoryQuery(message.conversationId);
+  if (!appendMessage(message)) await queryClient.prefetchQuery(query);
+  // The first prefetch may have joined a request that started before `message` was stored.
+  if (!appendMessage(message)) await queryClient.prefetchQuery(query);
+}
+
+export async function clearHistory(conversationId: string): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: getHistoryQuery(conversationId).queryKey });
+  setCachedMessages(conversationId, []);
+}
+
+export const isMessageHistory = (data: object): data is MessageHistory =>
+  'messages' in data && Array.isArray(data.messages);
+
+/** The part of a history that is saved on the device. */
+export const limitHistory = ({ messages }: MessageHistory): MessageHistory => ({
+  messages: messages.slice(-MESSAGE_PAGE_SIZE),
+});
