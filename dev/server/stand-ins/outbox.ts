@@ -13,6 +13,16 @@ export interface Delivery {
   text: string;
 }
 
+/** `deliveries` must be newest first. */
+export function findLatestCode(deliveries: Delivery[], to: string): string {
+  const code = deliveries
+    .filter((delivery) => delivery.to === to)
+    .map(({ text }) => /^\d{6}\b/.exec(text)?.[0])
+    .find(Boolean);
+  if (!code) throw new Error(`No code was sent to ${to}`);
+  return code;
+}
+
 export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
   /** Newest first. */
   readonly items: Delivery[] = [];
@@ -51,12 +61,7 @@ export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
   }
 
   latestCode(to: string): string {
-    const code = this.items
-      .filter((delivery) => delivery.to === to)
-      .map(({ text }) => /^\d{6}\b/.exec(text)?.[0])
-      .find(Boolean);
-    if (!code) throw new Error(`No code was sent to ${to}`);
-    return code;
+    return findLatestCode(this.items, to);
   }
 
   private receive(delivery: Delivery): void {
