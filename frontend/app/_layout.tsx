@@ -1,9 +1,12 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { IncomingPush } from '@/components/notices/incoming-push';
+import { NoticeLinkHandler } from '@/components/notices/notice-link-handler';
 import { ToastHost } from '@/components/shared/toast-host';
 import { useTheme } from '@/contexts/theme';
 import { useAccountSync } from '@/hooks/use-account-sync';
+import { usePushRegistration } from '@/hooks/notices/use-push-registration';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 
 // A screen opened from a link has the tabs behind it.
@@ -12,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
   useAccountSync();
+  usePushRegistration();
   useLiveUpdates();
 
   return (
@@ -20,6 +24,8 @@ export default function RootLayout(): ReactNode {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
       />
+      <NoticeLinkHandler />
+      <IncomingPush />
       <ToastHost />
     </>
   );

@@ -2,7 +2,7 @@
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from '@/components/shell/app-frame';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
@@ -17,7 +17,11 @@ import { useSessionUser } from '@/services/session';
 // A separate bundle on the web, so that sign-in does not wait for the router and every screen.
 const SignedInApp = lazy(() => import('./signed-in-app'));
 
-export function TuleRutaApp({ services }: { services: AppServices }): ReactNode {
+/** `children` are drawn over the app. */
+export function TuleRutaApp({
+  services,
+  children,
+}: PropsWithChildren<{ services: AppServices }>): ReactNode {
   const isReady = useStartup();
   const user = useSessionUser();
   if (!isReady) return null;
@@ -34,6 +38,7 @@ export function TuleRutaApp({ services }: { services: AppServices }): ReactNode 
                   {user ? <SignedInApp key={user.id} user={user} /> : <SignInScreen />}
                 </Suspense>
               </CrashBoundary>
+              {children}
             </AppFrame>
           </ThemeProvider>
         </SafeAreaProvider>

@@ -5,6 +5,11 @@ import type { DevRoutes } from '../dev-server';
 import { STORE_EVENTS } from '../stand-ins/local-store';
 
 export const storeRoutes: DevRoutes = (app, context, { store }) => {
+  app.get(
+    '/store',
+    () => 'This is the local store. Cancel or expire a subscription in the Dev panel.',
+  );
+
   app.post('/store/purchases', { schema: { body: z.object({ plan }) } }, async ({ body }) => ({
     receipt: await store.purchase(body.plan),
   }));

@@ -1,7 +1,18 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PushDeniedBanner } from '@/components/notices/push-denied-banner';
 import { TabBar } from '@/components/tabs/tab-bar';
 
 export default function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <PushDeniedBanner />
+          <TabBar {...props} />
+        </>
+      )}
+    />
+  );
 }

@@ -13,7 +13,7 @@ export interface HeroProps extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
-/** The illustrated header, with the rounded top of the sheet. `children` float over its lower edge. */
+/** The illustrated header, with the rounded top of the sheet. `children` start the sheet. */
 export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps): ReactNode {
   const { scheme } = useTheme();
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps)
         </Row>
         <View style={styles.sheetEdge} />
       </View>
-      {children && <View style={styles.floatingContent}>{children}</View>}
+      {children && <View style={styles.sheetContent}>{children}</View>}
     </View>
   );
 }

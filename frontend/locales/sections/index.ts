@@ -5,3 +5,4 @@ export { requests } from './requests';
 export { signIn } from './sign-in';
 export { map } from './map';
 export { places } from './places';
+export { notices } from './notices';

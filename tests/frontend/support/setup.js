@@ -1,11 +1,15 @@
 // Replaces native modules with the mocks that their libraries publish, or with in-memory ones.
 
-/* global jest */
+/* global beforeEach, jest */
 require('react-native-gesture-handler/jestSetup');
 const { configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 30_000 });
 globalThis.WebSocket = require('ws');
+// The real server causes renders at any time, so they cannot all happen inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

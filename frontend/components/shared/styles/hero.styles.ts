@@ -17,9 +17,9 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.page,
   },
-  floatingContent: {
+  sheetContent: {
     gap: SPACE.md,
-    marginTop: -40,
+    marginTop: -SPACE.sm,
     paddingHorizontal: pageMargin,
     paddingBottom: SPACE.md,
   },

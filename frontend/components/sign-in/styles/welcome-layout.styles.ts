@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
   content: { flexGrow: 1 },
   artwork: {
     flexGrow: 1,
-    gap: SPACE.xs,
+    gap: SPACE.md,
     paddingHorizontal: pageMargin,
     paddingTop: SPACE.xl * 1.5,
     paddingBottom: 112,

@@ -1,0 +1,5 @@
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ pageMargin }) => ({
+  banner: { borderRadius: 0, paddingHorizontal: pageMargin },
+}));
