@@ -22,10 +22,13 @@ export const LINE_CLASSES = [
 
 export type MapClass = (typeof AREA_CLASSES)[number] | (typeof LINE_CLASSES)[number];
 
+/** The zoom level from which the map also shows what `detail=minor` serves. */
+export const MINOR_DETAIL_ZOOM = 13;
+
 export interface MapLabel {
   text: string;
   at: LatLng;
-  kind: 'town' | 'highway' | 'street' | 'water';
+  kind: 'town' | 'highway' | 'street' | 'water' | 'landmark';
   /** Degrees clockwise from horizontal on the screen, between -90 and 90. */
   angle: number;
   /** The first Leaflet zoom level at which it shows. */

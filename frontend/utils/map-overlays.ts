@@ -39,7 +39,7 @@ export interface MapOverlays {
 
 const CITY_VIEW_RADIUS_KM = 6;
 const MIN_VIEW_RADIUS_KM = 0.6;
-const ARC_SEGMENT_COUNT = 24;
+const ARC_SEGMENT_COUNT = 10;
 /** The arc's height as a fraction of its chord. */
 const ARC_BEND = 0.12;
 

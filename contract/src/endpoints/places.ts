@@ -18,7 +18,8 @@ export const placeEndpoints = {
     response: pageOf(place),
   },
   'GET /api/map': {
-    summary: 'The drawing of the region; `detail=minor` gives only its residential streets',
+    summary:
+      'The drawing of the region; `detail=minor` gives the streets and names of a close view',
     access: 'public',
     query: z.object({ detail: z.enum(['main', 'minor']).default('main') }),
     produces: 'application/json',

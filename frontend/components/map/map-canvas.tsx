@@ -19,7 +19,12 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 const toCoordinate = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
-export function MapCanvas({
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  // Google Maps reads `userInterfaceStyle` only when it mounts.
+  return <NativeMap key={useTheme().scheme} {...props} />;
+}
+
+function NativeMap({
   overlays,
   padding,
   bottomInset = 0,
@@ -91,7 +96,7 @@ export function MapCanvas({
       )}
       {markers.map((marker, index) => (
         <Marker
-          key={`${scheme}:${marker.key}`}
+          key={marker.key}
           coordinate={toCoordinate(marker.point)}
           anchor={CENTER_ANCHOR}
           zIndex={index}

@@ -12,27 +12,32 @@ export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
 
-  function renderContent(): ReactNode {
-    if (marker.kind === 'destination') return <MapPin />;
-    if (marker.kind === 'selectedResult') {
-      return (
-        <AppText variant="badge" color="onPrimary" numberOfLines={1}>
-          {formatTime(marker.departTime)}
-        </AppText>
-      );
-    }
-    if (marker.kind !== 'result') return null;
-    if (marker.resultCount === 1) return <Icon name="car" size={16} />;
-    return (
-      <AppText variant="badge" color="primary">
-        {marker.resultCount}
-      </AppText>
-    );
-  }
-
   return (
     <View aria-hidden testID={`map-marker-${marker.kind}`} style={styles[marker.kind]}>
-      {renderContent()}
+      {marker.kind === 'destination' && <MapPin />}
+      {marker.kind === 'result' &&
+        (marker.resultCount === 1 ? (
+          <Icon name="car" size={14} />
+        ) : (
+          <AppText variant="badge" color="primary">
+            {marker.resultCount}
+          </AppText>
+        ))}
+      {marker.kind === 'selectedResult' && (
+        <>
+          <View style={styles.callout}>
+            <AppText
+              variant="badge"
+              color="onPrimary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {formatTime(marker.departTime)}
+            </AppText>
+          </View>
+          <View style={styles.dropOff} />
+        </>
+      )}
     </View>
   );
 }

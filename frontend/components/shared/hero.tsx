@@ -20,7 +20,9 @@ export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps)
   return (
     <View>
       <View style={styles.banner}>
-        <DeltaScene scheme={scheme} />
+        <View style={[styles.scene, Boolean(children) && styles.raisedScene]}>
+          <DeltaScene scheme={scheme} />
+        </View>
         <Row gap="md" style={styles.heading}>
           {leading}
           <Column grow>

@@ -6,38 +6,38 @@ import { DomUtil, type Map as LeafletMap } from 'leaflet';
 import type { MapColors } from '@/constants/map-colors';
 import { FONTS } from '@/constants/theme';
 import { LABEL_PANE } from './create-map';
-import { removeOverlaps, rotateBox } from './label-placement';
+import { rotateBox, selectFittingBoxes } from './label-placement';
 
 const LABEL_STYLES: Record<MapLabel['kind'], { font: string; color: keyof MapColors }> = {
   town: { font: `13px ${FONTS.semibold}`, color: 'townText' },
   highway: { font: `12px ${FONTS.semibold}`, color: 'townText' },
   street: { font: `12px ${FONTS.regular}`, color: 'streetText' },
+  landmark: { font: `12px ${FONTS.semibold}`, color: 'landmarkText' },
   water: { font: `italic 12px ${FONTS.regular}`, color: 'waterText' },
 };
 const LABEL_HEIGHT = 18;
 const LABEL_GAP = 12;
 const SHIELD_PADDING = 5;
-/** As a fraction of the viewport: a label centred this far outside it may still reach in. */
-const VIEWPORT_MARGIN = 0.3;
 
 function selectLabels(
   map: LeafletMap,
   context: CanvasRenderingContext2D,
   labels: MapLabel[],
-  zoom: number,
 ): MapLabel[] {
+  const zoom = map.getZoom();
+  const viewport = map.getBounds();
   const boxes = labels
-    .filter(({ minZoom }) => minZoom <= zoom)
+    .filter(({ minZoom, at }) => minZoom <= zoom && viewport.contains(at))
     .map((label) => {
       context.font = LABEL_STYLES[label.kind].font;
-      const { x, y } = map.project(label.at, zoom);
-      const width = context.measureText(label.text).width + 2 * LABEL_GAP;
+      const { x, y } = map.latLngToContainerPoint(label.at);
+      const width = context.measureText(label.text).width + LABEL_GAP;
       return {
         label,
-        ...rotateBox({ x, y, width, height: LABEL_HEIGHT + LABEL_GAP }, toRadians(label.angle)),
+        ...rotateBox({ x, y, width, height: LABEL_HEIGHT + LABEL_GAP / 2 }, toRadians(label.angle)),
       };
     });
-  return removeOverlaps(boxes).map(({ label }) => label);
+  return selectFittingBoxes(boxes, map.getSize()).map(({ label }) => label);
 }
 
 /** Paints at the origin of `context`: highway numbers on a shield, other names with a halo. */
@@ -73,24 +73,17 @@ export function drawBasemapLabels(
   colors: MapColors,
 ): () => void {
   const canvas = DomUtil.create('canvas', '', map.getPane(LABEL_PANE));
-  // Selected for the whole region, so that names don't appear and vanish during a drag.
-  const labelsByZoom = new Map<number, MapLabel[]>();
 
   function paintViewport(): void {
     const context = canvas.getContext('2d');
     if (!context) return;
-    const zoom = Math.floor(map.getZoom() * 2) / 2;
-    const selectedLabels = labelsByZoom.get(zoom) ?? selectLabels(map, context, labels, zoom);
-    labelsByZoom.set(zoom, selectedLabels);
-
     const size = map.getSize();
     canvas.width = size.x * devicePixelRatio;
     canvas.height = size.y * devicePixelRatio;
     canvas.style.width = `${size.x}px`;
     DomUtil.setPosition(canvas, map.containerPointToLayerPoint([0, 0]));
 
-    const viewport = map.getBounds().pad(VIEWPORT_MARGIN);
-    for (const label of selectedLabels.filter(({ at }) => viewport.contains(at))) {
+    for (const label of selectLabels(map, context, labels)) {
       const { x, y } = map.latLngToContainerPoint(label.at);
       context.resetTransform();
       context.scale(devicePixelRatio, devicePixelRatio);
@@ -100,17 +93,12 @@ export function drawBasemapLabels(
     }
   }
 
-  function handleFontsLoaded(): void {
-    labelsByZoom.clear();
-    paintViewport();
-  }
-
   paintViewport();
   map.on('move resize', paintViewport);
-  document.fonts.addEventListener('loadingdone', handleFontsLoaded);
+  document.fonts.addEventListener('loadingdone', paintViewport);
   return () => {
     map.off('move resize', paintViewport);
-    document.fonts.removeEventListener('loadingdone', handleFontsLoaded);
+    document.fonts.removeEventListener('loadingdone', paintViewport);
     canvas.remove();
   };
 }

@@ -3,6 +3,7 @@
 import {
   AREA_CLASSES,
   LINE_CLASSES,
+  MINOR_DETAIL_ZOOM,
   type Basemap,
   type LatLng,
   type MapClass,
@@ -25,7 +26,6 @@ interface Line {
   extraWidth: number;
 }
 
-export const MINOR_ROAD_MIN_ZOOM = 13;
 const REFERENCE_ZOOM = 13;
 const WIDTH_GROWTH_PER_ZOOM = 1.45;
 const CASING_WIDTH = 1.4;
@@ -38,7 +38,7 @@ const LINE_STYLES: Record<(typeof LINE_CLASSES)[number], LineStyle> = {
   stream: { color: 'water', width: 1.5, minZoom: 12 },
   runway: { color: 'rail', width: 5, minZoom: 10 },
   rail: { color: 'rail', width: 1, minZoom: 12 },
-  minor: { color: 'minorRoad', width: 1.5, minZoom: MINOR_ROAD_MIN_ZOOM },
+  minor: { color: 'minorRoad', width: 1.5, minZoom: MINOR_DETAIL_ZOOM },
   tertiary: { color: 'road', casing: 'roadCasing', width: 2.2, minZoom: 11.5 },
   secondary: { color: 'road', casing: 'roadCasing', width: 3.2, minZoom: 9.5 },
   ramp: { color: 'highway', casing: 'highwayCasing', width: 1.5, minZoom: 12.5 },

@@ -1,11 +1,16 @@
 // Chooses the map labels that fit without overlapping.
 
-export interface LabelBox {
+type Size = { x: number; y: number };
+
+interface LabelBox {
   x: number;
   y: number;
   width: number;
   height: number;
 }
+
+const isInside = ({ x, y, width, height }: LabelBox, size: Size): boolean =>
+  Math.min(x, size.x - x) >= width / 2 && Math.min(y, size.y - y) >= height / 2;
 
 const isOverlapping = (a: LabelBox, b: LabelBox): boolean =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
@@ -21,10 +26,10 @@ export function rotateBox(box: LabelBox, radians: number): LabelBox {
   };
 }
 
-/** Of two boxes that overlap, keeps the earlier one. */
-export function removeOverlaps<Box extends LabelBox>(boxes: Box[]): Box[] {
+/** Keeps the boxes that lie wholly inside `viewportSize`, and the earlier of two that overlap. */
+export function selectFittingBoxes<Box extends LabelBox>(boxes: Box[], viewportSize: Size): Box[] {
   const keptBoxes: Box[] = [];
-  for (const box of boxes) {
+  for (const box of boxes.filter((candidate) => isInside(candidate, viewportSize))) {
     if (!keptBoxes.some((other) => isOverlapping(box, other))) keptBoxes.push(box);
   }
   return keptBoxes;

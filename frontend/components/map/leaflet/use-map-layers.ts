@@ -1,7 +1,7 @@
 // Keeps a Leaflet map's drawing in step with React props.
 
 import { useQuery } from '@tanstack/react-query';
-import type { Basemap } from '@tuleruta/contract/basemap';
+import { MINOR_DETAIL_ZOOM, type Basemap } from '@tuleruta/contract/basemap';
 import { circle as createCircle, layerGroup, polyline, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useSyncExternalStore } from 'react';
 import { MAP_COLORS } from '@/constants/map-colors';
@@ -9,7 +9,7 @@ import { useTheme } from '@/contexts/theme';
 import { getBasemapQuery } from '@/services/api/places';
 import type { MapOverlays } from '@/utils/map-overlays';
 import { drawBasemapLabels } from './basemap-labels';
-import { drawBasemapShapes, MINOR_ROAD_MIN_ZOOM } from './basemap-shapes';
+import { drawBasemapShapes } from './basemap-shapes';
 
 export function useBasemapLayers(map: LeafletMap, basemap: Basemap): void {
   const colors = MAP_COLORS[useTheme().scheme];
@@ -18,11 +18,11 @@ export function useBasemapLayers(map: LeafletMap, basemap: Basemap): void {
       map.on('zoomend', onChange);
       return () => void map.off('zoomend', onChange);
     },
-    () => map.getZoom() >= MINOR_ROAD_MIN_ZOOM,
+    () => map.getZoom() >= MINOR_DETAIL_ZOOM,
   );
-  const { data: minorRoads } = useQuery({ ...getBasemapQuery('minor'), enabled: isZoomedIn });
+  const { data: minorDetail } = useQuery({ ...getBasemapQuery('minor'), enabled: isZoomedIn });
 
-  const detail = isZoomedIn ? minorRoads : undefined;
+  const detail = isZoomedIn ? minorDetail : undefined;
 
   useEffect(() => {
     const parts = detail ? [basemap, detail] : [basemap];
@@ -48,7 +48,9 @@ export function useTripLayers(map: LeafletMap, { line, circle }: MapOverlays): v
 
   useEffect(() => {
     const options = { color: colors.primary, interactive: false };
-    const shapes = layerGroup([polyline(line, { ...options, weight: 3 })]).addTo(map);
+    const shapes = layerGroup([polyline(line, { ...options, weight: 3, smoothFactor: 0 })]).addTo(
+      map,
+    );
     if (circle) {
       const fill = { fillColor: MAP_COLORS[scheme].pickupArea, fillOpacity: 1 };
       createCircle(circle.center, {

@@ -15,15 +15,29 @@ interface LabelRule extends Pick<MapLabel, 'kind' | 'minZoom'> {
 
 type Anchor = Point & { angle: number };
 
+const STREET_CLASSES = ['trunk', 'primary', 'secondary', 'tertiary'];
+
 /** Most important first. */
 const LABEL_RULES: LabelRule[] = [
   { kind: 'highway', classes: ['motorway'], minZoom: 9, spacingKm: 12 },
   { kind: 'highway', classes: ['trunk', 'primary'], minZoom: 11, spacingKm: 12 },
-  { kind: 'street', classes: ['trunk', 'primary', 'secondary'], minZoom: 12, spacingKm: 4 },
+  { kind: 'street', classes: ['trunk', 'primary', 'secondary'], minZoom: 11.5, spacingKm: 4 },
   { kind: 'water', classes: ['river', 'canal'], minZoom: 12, spacingKm: 8 },
-  { kind: 'street', classes: ['tertiary'], minZoom: 14, spacingKm: 3 },
+  { kind: 'street', classes: STREET_CLASSES, minZoom: 13, spacingKm: 2.5 },
+  { kind: 'street', classes: STREET_CLASSES, minZoom: 14.5, spacingKm: 0.8 },
 ];
-const TOWN_MIN_ZOOM = 9;
+const TOWN_MIN_ZOOM = 7;
+const LANDMARK_MIN_ZOOM = 13.5;
+const LANDMARK_KINDS = [
+  'airport',
+  'college',
+  'hospital',
+  'mall',
+  'transit',
+  'school',
+  'park',
+  'employer',
+];
 const MIN_PATH_KM = 0.3;
 
 const getLabelText = ({ name, ref }: MapFeature, kind: MapLabel['kind']): string | undefined =>
@@ -90,4 +104,15 @@ export const labelTowns = (places: PlaceRow[]): MapLabel[] =>
       kind: 'town',
       angle: 0,
       minZoom: TOWN_MIN_ZOOM,
+    }));
+
+export const labelLandmarks = (places: PlaceRow[]): MapLabel[] =>
+  places
+    .filter(({ kind, approximate }) => LANDMARK_KINDS.includes(kind) && !approximate)
+    .map(({ name, lat, lng }) => ({
+      text: name,
+      at: [lat, lng],
+      kind: 'landmark',
+      angle: 0,
+      minZoom: LANDMARK_MIN_ZOOM,
     }));

@@ -4,12 +4,13 @@ import path from 'node:path';
 import {
   AREA_CLASSES,
   LINE_CLASSES,
+  MINOR_DETAIL_ZOOM,
   type Basemap,
   type LatLng,
   type MapLabel,
 } from '@tuleruta/contract/basemap';
 import type { PlaceRow } from '../list/schemas';
-import { labelLines, labelTowns } from './labels';
+import { labelLandmarks, labelLines, labelTowns } from './labels';
 import { BASEMAP_FILES, readMapFeatures, type MapFeature } from './repository';
 
 /** A `Basemap`, serialized once because it never changes while the server runs. */
@@ -43,8 +44,15 @@ export async function loadBasemaps(directories: string[], places: PlaceRow[]): P
     return file ? readMapFeatures(file) : [];
   }
   const mainFeatures = await readFeatures(BASEMAP_FILES.main);
+  const labels = [...labelTowns(places), ...labelLandmarks(places), ...labelLines(mainFeatures)];
   return {
-    main: serializeBasemap(mainFeatures, [...labelTowns(places), ...labelLines(mainFeatures)]),
-    minor: serializeBasemap(await readFeatures(BASEMAP_FILES.minor), []),
+    main: serializeBasemap(
+      mainFeatures,
+      labels.filter(({ minZoom }) => minZoom < MINOR_DETAIL_ZOOM),
+    ),
+    minor: serializeBasemap(
+      await readFeatures(BASEMAP_FILES.minor),
+      labels.filter(({ minZoom }) => minZoom >= MINOR_DETAIL_ZOOM),
+    ),
   };
 }
