@@ -2,9 +2,8 @@
 
 import * as z from 'zod';
 import type { ErrorCode } from './errors';
-import { LIMITS } from './limits';
-import { quickReply, type Message } from './schemas/chat';
-import { id, text } from './schemas/fields';
+import { messageBody, quickReply, type Message } from './schemas/chat';
+import { id } from './schemas/fields';
 
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(200) }),
@@ -12,7 +11,7 @@ export const clientFrame = z.discriminatedUnion('type', [
     type: z.literal('message:send'),
     clientId: id,
     conversationId: id,
-    body: text(LIMITS.message),
+    body: messageBody,
     quickReply: quickReply.nullish(),
   }),
   /** Without `seq`, everything so far is read. */

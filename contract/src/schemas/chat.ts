@@ -1,10 +1,12 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { QUICK_REPLIES } from '../quick-replies';
-import { count, id, instant, role } from './fields';
+import { count, id, instant, role, text } from './fields';
 import { tripLabels } from './routes';
 import { person } from './users';
 
 export const quickReply = z.enum(QUICK_REPLIES);
+export const messageBody = text(LIMITS.message);
 
 export const message = z.object({
   id,

@@ -1,3 +1,4 @@
+export { chat } from './chat';
 export { common } from './common';
 export { errors } from './errors';
 export { problems } from './problems';

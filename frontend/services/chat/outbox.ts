@@ -82,6 +82,14 @@ export function removeMessages(clientIds: string[]): void {
   if (remaining.length < messages.length) useOutboxStore.setState({ messages: remaining });
 }
 
+/** For startup: the app may have been closed before these reached the cached history. */
+export function removeSentMessages(): void {
+  const { messages } = useOutboxStore.getState();
+  removeMessages(
+    messages.filter(({ status }) => status === 'sent').map(({ clientId }) => clientId),
+  );
+}
+
 export function enqueueRead(conversationId: string, seq: number): void {
   useOutboxStore.setState(({ readSeqs }) => ({ readSeqs: { ...readSeqs, [conversationId]: seq } }));
 }

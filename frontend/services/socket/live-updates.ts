@@ -5,7 +5,7 @@ import type { ServerFrame } from '@tuleruta/contract/socket';
 import { API_URL } from '@/constants/config';
 import { invalidateAfterFetch, invalidateTopics } from '../api/invalidation';
 import { prefetchRecentChats, receiveMessage, refreshConversation } from '../chat/chat-sync';
-import { confirmRead } from '../chat/outbox';
+import { confirmRead, removeSentMessages } from '../chat/outbox';
 import { OutboxSender } from '../chat/outbox-sender';
 import { checkConnection } from '../connection';
 import { clearSession, getSessionToken } from '../session';
@@ -60,6 +60,7 @@ export function startLiveUpdates(userId: string): () => void {
     }
   }
 
+  removeSentMessages();
   socket.ensureConnected();
   const stopCallbacks = [
     outboxSender.start(),

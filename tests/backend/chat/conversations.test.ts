@@ -1,17 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat, ROUTE } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
 import {
-  connectSocket,
-  createConnectedConversation,
   createConversation,
   getAllMessages,
   getBodies,
   getConversation,
   getReceivedBodies,
-  pingServer,
-  waitForError,
-} from './support';
+} from '../support/conversation';
+import { sharedWorld } from '../support/shared-world';
+import { connectSocket, createConnectedConversation, pingServer, waitForError } from './support';
 
 const world = sharedWorld();
 

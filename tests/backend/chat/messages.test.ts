@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
 import {
-  connectSocket,
   createBodies,
-  createConnectedConversation,
   getAllMessages,
   getBodies,
   getConversation,
   getReceivedBodies,
   sendAll,
-} from './support';
+} from '../support/conversation';
+import { sharedWorld } from '../support/shared-world';
+import { connectSocket, createConnectedConversation } from './support';
 
 const world = sharedWorld();
 

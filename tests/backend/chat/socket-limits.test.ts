@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
+import { createBodies, getAllMessages, getBodies } from '../support/conversation';
 import { sharedWorld } from '../support/shared-world';
 import { startWorld } from '../support/world';
-import {
-  connectSocket,
-  createBodies,
-  createConnectedConversation,
-  getAllMessages,
-  getBodies,
-  pingServer,
-} from './support';
+import { connectSocket, createConnectedConversation, pingServer } from './support';
 
 describe('with the production rate limiter', () => {
   const world = sharedWorld({ services: { rateLimiter: undefined } });

@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 import type { ApiClient } from '../../../dev/server/api-client';
 import { SocketClient } from '../../../dev/server/socket-client';
-import { postRoute, requestSeat } from '../support/carpool';
+import { createConversation } from '../support/conversation';
 import type { World } from '../support/world';
 
 /** Connects a socket that is closed when the test ends. */
@@ -9,15 +9,6 @@ export async function connectSocket(person: ApiClient, url = person.url) {
   const socket = await SocketClient.connect({ url, token: person.token });
   onTestFinished(() => socket.close());
   return socket;
-}
-
-/** Luis has requested a seat on Marta's route. */
-export async function createConversation(world: World) {
-  const driver = await world.person({ displayName: 'Marta' });
-  const rider = await world.person({ displayName: 'Luis' });
-  const route = await postRoute(driver);
-  const request = await requestSeat(rider, route);
-  return { driver, rider, route, request, id: request.conversationId };
 }
 
 export async function createConnectedConversation(world: World) {
@@ -28,36 +19,6 @@ export async function createConnectedConversation(world: World) {
     riderSocket: await connectSocket(conversation.rider),
   };
 }
-
-export const getConversation = (person: ApiClient, id: string) =>
-  person.call('GET /api/conversations/:id', { params: { id } });
-
-/** Returns every page, oldest message first. */
-export async function getAllMessages(person: ApiClient, id: string, after?: number) {
-  const messages = [];
-  let cursor;
-  do {
-    const page = await person.call('GET /api/conversations/:id/messages', {
-      params: { id },
-      query: { cursor, after },
-    });
-    messages.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return messages.reverse();
-}
-
-export const getBodies = (messages) => messages.map(({ body }) => body);
-
-export const getReceivedBodies = (socket: SocketClient) =>
-  socket.getFrames('message:new').map(({ message }) => message.body);
-
-export const createBodies = (count: number, prefix = 'message') =>
-  Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
-
-/** Sends without waiting for each acknowledgement. */
-export const sendAll = (socket: SocketClient, id: string, bodies: string[]) =>
-  Promise.all(bodies.map((body) => socket.sendMessage(id, body)));
 
 export const waitForError = (socket: SocketClient) =>
   socket.waitForFrame(({ type }) => type === 'error');

@@ -3,9 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startServerProcess } from '../../../dev/server/server-process';
-import { sharedWorld } from '../support/shared-world';
 import {
-  connectSocket,
   createBodies,
   createConversation,
   getAllMessages,
@@ -13,7 +11,9 @@ import {
   getConversation,
   getReceivedBodies,
   sendAll,
-} from './support';
+} from '../support/conversation';
+import { sharedWorld } from '../support/shared-world';
+import { connectSocket } from './support';
 
 const world = sharedWorld();
 let firstServer;

@@ -2,8 +2,9 @@ import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { allowPush, mailTo } from '../notices/support';
+import { createBodies, getConversation, sendAll } from '../support/conversation';
 import { sharedWorld } from '../support/shared-world';
-import { createBodies, createConnectedConversation, getConversation, sendAll } from './support';
+import { createConnectedConversation } from './support';
 
 const world = sharedWorld();
 

@@ -1,0 +1,9 @@
+import { SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ pageMargin }) => ({
+  container: { flex: 1 },
+  header: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingHorizontal: pageMargin },
+  content: { paddingBottom: SPACE.md },
+  scrollButton: { position: 'absolute', right: pageMargin, bottom: SPACE.md },
+}));

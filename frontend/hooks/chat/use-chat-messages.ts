@@ -1,0 +1,62 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Conversation, Message } from '@tuleruta/contract/schemas/chat';
+import { useEffect } from 'react';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { buildChatItems, isOwnMessage, type ChatItem } from '@/services/chat/chat-items';
+import { syncHistory } from '@/services/chat/chat-sync';
+import { getHistoryQuery, loadOlderMessages } from '@/services/chat/history';
+import { removeMessages, useOutboxStore } from '@/services/chat/outbox';
+
+export interface OlderMessages {
+  exist: boolean;
+  isLoading: boolean;
+  error: Error | null;
+  load(): void;
+}
+
+interface ChatMessages {
+  historyQuery: UseQueryResult;
+  /** Undefined until the history has loaded. */
+  items: ChatItem[] | undefined;
+  lastReceivedSeq: number | undefined;
+  olderMessages: OlderMessages;
+}
+
+/** What can be shown of a history that is not cached. */
+function getFallbackMessages(
+  { lastMessage }: Conversation,
+  isOnline: boolean,
+): Message[] | undefined {
+  if (!lastMessage) return [];
+  return isOnline ? undefined : [lastMessage];
+}
+
+export function useChatMessages(conversation: Conversation): ChatMessages {
+  const isOnline = useIsOnline();
+  const outbox = useOutboxStore((state) => state.messages);
+  const historyQuery = useQuery(getHistoryQuery(conversation.id));
+  const olderPage = useMutation({ mutationFn: () => loadOlderMessages(conversation.id) });
+  const history = historyQuery.data;
+  const messages = history?.messages ?? getFallbackMessages(conversation, isOnline);
+
+  useEffect(() => void syncHistory(conversation), [conversation]);
+  // A message can be stored although every acknowledgement of it was lost.
+  useEffect(() => {
+    if (history) removeMessages(history.messages.map(({ clientId }) => clientId));
+  }, [history]);
+
+  const hasOlderMessages = (messages?.[0]?.seq ?? 1) > 1;
+  return {
+    historyQuery,
+    items: messages && buildChatItems(conversation, messages, outbox),
+    lastReceivedSeq: messages?.findLast((message) => !isOwnMessage(message, conversation))?.seq,
+    olderMessages: {
+      exist: hasOlderMessages,
+      isLoading: olderPage.isPending,
+      error: olderPage.error,
+      load() {
+        if (hasOlderMessages && isOnline && !olderPage.isPending) olderPage.mutate();
+      },
+    },
+  };
+}

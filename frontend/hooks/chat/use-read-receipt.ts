@@ -1,0 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { enqueueRead } from '@/services/chat/outbox';
+
+/** Marks messages up to `seq` as read, while this screen is on top and the app is in the foreground. */
+export function useReadReceipt(conversationId: string, seq: number | undefined): void {
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  useEffect(() => {
+    if (isScreenFocused && isAppActive && seq !== undefined) enqueueRead(conversationId, seq);
+  }, [isScreenFocused, isAppActive, conversationId, seq]);
+}

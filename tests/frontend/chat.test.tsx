@@ -1,0 +1,124 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
+import { API_URL } from '@/constants/config';
+import { SocketClient } from '../../dev/server/socket-client';
+import { postRoute, requestSeat } from '../backend/support/carpool';
+import { getAllMessages, getConversation } from '../backend/support/conversation';
+import { createPerson, enterText, pressControl, renderApp } from './support/app';
+
+let driverSocket;
+
+afterEach(() => {
+  driverSocket.close();
+  jest.restoreAllMocks();
+});
+
+/** Renders the app as Luis, who has requested a seat from Marta. `getPath` gets the chat's id. */
+async function renderRiderApp(profile = {}, getPath = (id) => `/chat/${id}`) {
+  const driver = await createPerson({ displayName: 'Marta' });
+  const rider = await createPerson({ displayName: 'Luis', ...profile });
+  const { conversationId: id } = await requestSeat(rider, await postRoute(driver));
+  driverSocket = await SocketClient.connect({ url: API_URL, token: driver.token });
+  await renderApp(rider, getPath(id));
+  return { id, driver, rider };
+}
+
+const setAppActive = (isActive) => act(async () => focusManager.setFocused(isActive));
+
+test('a typed message is sent, and then seen', async () => {
+  const { id, driver } = await renderRiderApp();
+  await enterText('Message', '  By the library\n');
+  await pressControl('Send');
+  await screen.findByText('Sent');
+  expect(await getAllMessages(driver, id)).toMatchObject([{ body: 'By the library' }]);
+
+  driverSocket.sendFrame({ type: 'read', conversationId: id });
+  expect(await screen.findByText('Seen')).toBeOnTheScreen();
+});
+
+test('the thread list shows a new message, and opens its chat', async () => {
+  const { id } = await renderRiderApp({}, () => '/chats');
+  await act(() => driverSocket.sendMessage(id, 'Good morning'));
+  await pressControl(/1 unread message, Good morning/);
+  expect(await screen.findByRole('button', { name: /^Marta: Good morning/ })).toBeOnTheScreen();
+});
+
+test("a quick reply is shown in the reader's language", async () => {
+  const { id } = await renderRiderApp({ language: 'es' });
+  await act(() => driverSocket.sendMessage(id, 'On my way', { quickReply: 'onMyWay' }));
+  expect(await screen.findByRole('button', { name: /^Marta: Voy en camino/ })).toBeOnTheScreen();
+});
+
+test('a quick reply is sent as a key beside its text', async () => {
+  const { id, driver } = await renderRiderApp({ language: 'es' });
+  await pressControl('Ya llegué');
+  await screen.findByText('Enviado');
+  expect(await getAllMessages(driver, id)).toMatchObject([
+    { body: 'Ya llegué', quickReply: 'imHere' },
+  ]);
+});
+
+test('an over-long message cannot be sent, and keeps its text', async () => {
+  await renderRiderApp();
+  await enterText('Message', '🚗'.repeat(1001));
+  expect(screen.getByText('This is too long.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('🚗'.repeat(1001));
+});
+
+test('a block replaces the composer with a notice', async () => {
+  const { driver, rider } = await renderRiderApp();
+  await screen.findByLabelText('Message');
+  await act(() => driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } }));
+  await screen.findByText(/This chat is closed/);
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('a message that arrives in the background is read only on return', async () => {
+  const { id, driver } = await renderRiderApp();
+  await screen.findByLabelText('Message');
+  await setAppActive(false);
+  await act(() => driverSocket.sendMessage(id, 'Good morning'));
+  await screen.findByText('Good morning');
+  expect(await act(() => getConversation(driver, id))).toMatchObject({ unreadRider: 1 });
+
+  await setAppActive(true);
+  await waitFor(() => expect(driverSocket.getFrames('read')).toMatchObject([{ seq: 1 }]));
+});
+
+test('a socket that was closed in the background reconnects, and the chat catches up', async () => {
+  const send = jest.spyOn(WebSocket.prototype, 'send');
+  const { id, rider } = await renderRiderApp();
+  await pressControl('Yes');
+  await screen.findByText('Sent');
+  const appSocket =
+    send.mock.contexts[send.mock.calls.findIndex(([data]) => data.includes(rider.token))];
+
+  await setAppActive(false);
+  appSocket.terminate();
+  await act(() => driverSocket.sendMessage(id, 'While you were away'));
+  await setAppActive(true);
+
+  expect(await screen.findByText('While you were away')).toBeOnTheScreen();
+  await waitFor(() => expect(driverSocket.getFrames('read')).toMatchObject([{ seq: 2 }]));
+});
+
+test('the composer is raised by the height of the keyboard', async () => {
+  await renderRiderApp();
+  await screen.findByLabelText('Message');
+  const container = screen
+    .UNSAFE_getAllByType(KeyboardAvoidingView)
+    .find((view) => within(view).queryByLabelText('Message'))
+    .find(({ type }) => type === 'View');
+
+  await act(async () => {
+    fireEvent(container, 'layout', {
+      persist: jest.fn(),
+      nativeEvent: { layout: { y: 0, height: 800 } },
+    });
+    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500, height: 300 } });
+  });
+  expect(container).toHaveStyle({ paddingBottom: 300 });
+});
