@@ -23,6 +23,8 @@ export const requestEndpoints = {
       routeId: id.optional(),
       /** `open` is pending and accepted; `closed` is the rest. */
       status: z.enum(['pending', 'accepted', 'open', 'closed']).optional(),
+      /** `status` groups the list as pending, accepted, declined, cancelled and removed. */
+      order: z.enum(['newest', 'status']).optional(),
     }),
     response: pageOf(seatRequest),
   },

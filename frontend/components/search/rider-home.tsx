@@ -1,9 +1,49 @@
-import type { ReactNode } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { RoleHero } from '@/components/tabs/role-hero';
+import { ownRequestsQuery } from '@/services/api/own-requests';
+import { setLastSearch, useLastSearch } from '@/services/last-search';
+import type { TripSearch } from '@/utils/trip-search';
+import { AlertShortcuts } from './alert-shortcuts';
+import { SearchForm } from './search-form';
+import { SearchResults } from './search-results';
+import { SearchSummary } from './search-summary';
 
 export function RiderHome(): ReactNode {
   const { t } = useTranslation();
-  return <ScrollPage hero={<RoleHero title={t('common.tabs.home')} />} />;
+  const search = useLastSearch();
+  const [isEditing, setIsEditing] = useState(false);
+  const isFolded = search !== null && !isEditing;
+  // Keeps the stored requests current for offline use, even if their tab is never opened.
+  useInfiniteQuery({ ...ownRequestsQuery, notifyOnChangeProps: [] });
+
+  function runSearch(nextSearch: TripSearch): void {
+    setLastSearch(nextSearch);
+    setIsEditing(false);
+  }
+
+  const hero = (
+    <>
+      <RoleHero title={t('search.title')}>
+        {isFolded ? (
+          <SearchSummary search={search} onPress={() => setIsEditing(true)} />
+        ) : (
+          <SearchForm
+            initialSearch={search}
+            onSearch={runSearch}
+            onCancel={() => setIsEditing(false)}
+          />
+        )}
+      </RoleHero>
+      <AlertShortcuts onSearch={runSearch} />
+    </>
+  );
+
+  return isFolded ? (
+    <SearchResults hero={hero} search={search} onSearch={runSearch} />
+  ) : (
+    <ScrollPage hero={hero} />
+  );
 }

@@ -1,8 +1,15 @@
 export { chat } from './chat';
 export { common } from './common';
 export { errors } from './errors';
+export { map } from './map';
+export { myRequests } from './my-requests';
+export { places } from './places';
 export { problems } from './problems';
 export { requests } from './requests';
+export { routeDetail } from './route-detail';
+export { schedule } from './schedule';
+export { search } from './search';
+export { sharing } from './sharing';
 export { signIn } from './sign-in';
 export { map } from './map';
 export { places } from './places';

@@ -51,3 +51,22 @@ test('requests are paged newest first', async () => {
   const requests = await listAllPages(driver, 'GET /api/requests', { as: 'driver' });
   expect(requests.map(({ id }) => id)).toEqual(expectedIds);
 });
+
+test('order=status lists open requests first, across pages', async () => {
+  const { driver, route, request } = await createPendingRequest(world);
+  const pendingIds = [request.id];
+  for (let index = 0; index < PAGE_SIZE; index++) {
+    pendingIds.unshift((await requestSeat(await world.person(), route)).id);
+  }
+  const accepted = await requestSeat(await world.person(), route);
+  const declined = await requestSeat(await world.person(), route);
+  await decideRequest(driver, 'accept', accepted);
+  await decideRequest(driver, 'decline', declined);
+
+  const requests = await listAllPages(driver, 'GET /api/requests', {
+    as: 'driver',
+    order: 'status',
+  });
+
+  expect(requests.map(({ id }) => id)).toEqual([...pendingIds, accepted.id, declined.id]);
+});

@@ -33,7 +33,7 @@ export function toPage<Row>(
 /** For lists that a rule keeps short. */
 export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
-const timeAndId = z.tuple([instant.regex(/^[12]/), id]);
+export const timeAndId = z.tuple([instant.regex(/^[12]/), id]);
 
 /** Runs a query for one page, newest first by a time column and then an id column. */
 export async function newestFirst<DB, Table extends keyof DB, Row, Item>(

@@ -1,0 +1,25 @@
+import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
+import type { ReactNode } from 'react';
+import { CancelRequestSheet } from './cancel-request-sheet';
+import { DropDaysSheet } from './drop-days-sheet';
+
+export type RequestAction = 'cancel' | 'dropDays';
+
+interface RequestActionSheetProps {
+  action: RequestAction;
+  request: SeatRequest;
+  onClose: () => void;
+}
+
+export function RequestActionSheet({
+  action,
+  request,
+  onClose,
+}: RequestActionSheetProps): ReactNode {
+  switch (action) {
+    case 'cancel':
+      return <CancelRequestSheet request={request} onClose={onClose} />;
+    case 'dropDays':
+      return <DropDaysSheet request={request} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,39 @@
+import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestStatusBadge } from '@/components/requests/request-status-badge';
+import { PricedTrip } from '@/components/routes/priced-trip';
+import { ScheduleFacts } from '@/components/routes/schedule-facts';
+import { Badge } from '@/components/shared/badge';
+import { Icon } from '@/components/shared/icon';
+import { Column, Row } from '@/components/shared/layout';
+import { Touchable } from '@/components/shared/touchable';
+
+/** The status and route of a request. Opens the route unless it was deleted. */
+export function RequestedRoute({ request }: { request: SeatRequest }): ReactNode {
+  const { t } = useTranslation();
+  const { route } = request;
+
+  const summary = (
+    <Column gap="md">
+      <Row>
+        <Row wrap grow>
+          <RequestStatusBadge status={request.status} />
+          {route.deleted && (
+            <Badge icon="trash-outline" tone="neutral" label={t('myRequests.routeDeleted')} />
+          )}
+          {!route.deleted && route.status === 'paused' && (
+            <Badge icon="pause-circle-outline" tone="warning" label={t('myRequests.routePaused')} />
+          )}
+        </Row>
+        {!route.deleted && <Icon name="chevron-forward" size={18} color="muted" />}
+      </Row>
+      <PricedTrip route={route} />
+      <ScheduleFacts route={route} days={request.days} />
+    </Column>
+  );
+
+  if (route.deleted) return summary;
+  return <Touchable onPress={() => router.navigate(`/route/${route.id}`)}>{summary}</Touchable>;
+}

@@ -1,0 +1,11 @@
+import { RADIUS, SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  quote: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.page,
+  },
+}));

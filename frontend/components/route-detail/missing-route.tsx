@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/button';
+import { EmptyState } from '@/components/shared/empty-state';
+import { invalidateTopics } from '@/services/api/invalidation';
+import { setRole } from '@/services/session';
+
+function openSearch(): void {
+  // The cached results may still list the missing route.
+  void invalidateTopics(['routes']);
+  setRole('rider');
+  router.dismissTo('/');
+}
+
+export function MissingRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      subject="routes"
+      title={t('routeDetail.missing.title')}
+      message={t('routeDetail.missing.body')}
+    >
+      <Button icon="search" label={t('routeDetail.missing.action')} onPress={openSearch} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Route } from '@tuleruta/contract/schemas/routes';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IS_MAP_AVAILABLE } from '@/components/map/map-availability';
+import { RouteMap } from '@/components/map/route-map';
+import { BackButton } from '@/components/shared/back-button';
+import { IconButton } from '@/components/shared/icon-button';
+import { Row } from '@/components/shared/layout';
+import { TopBar } from '@/components/shared/top-bar';
+import { RADIUS } from '@/constants/theme';
+import { useRouteSharing } from '@/hooks/route-detail/use-route-sharing';
+import { getDestination, getOrigin } from '@/utils/map-overlays';
+import { useStyles } from './styles/route-detail-header.styles';
+
+interface RouteDetailHeaderProps {
+  route: Route;
+  isOwnRoute: boolean;
+}
+
+export function RouteDetailHeader({ route }: RouteDetailHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const shareRoute = useRouteSharing(route);
+  // The map is the slowest part to mount, so the rest of the screen renders first.
+  const isMapMounted = useDeferredValue(true, false);
+
+  const actions = (
+    <Row>
+      <IconButton
+        variant="header"
+        icon="share-social-outline"
+        label={t('routeDetail.share')}
+        onPress={shareRoute}
+      />
+    </Row>
+  );
+
+  if (!IS_MAP_AVAILABLE) {
+    return (
+      <View style={styles.topBar}>
+        <TopBar title={t('routeDetail.title')} actions={actions} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.header}>
+      <Row spaceBetween style={styles.buttons}>
+        <BackButton />
+        {actions}
+      </Row>
+      {isMapMounted && (
+        <RouteMap
+          isFramed={false}
+          insets={{ bottom: RADIUS.sheet }}
+          origin={getOrigin(route)}
+          destination={getDestination(route)}
+          pickupRadiusKm={route.pickupRadiusKm}
+        />
+      )}
+      <View style={styles.sheetEdge} />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Banner, ErrorBanner } from '@/components/shared/banner';
+import { Button } from '@/components/shared/button';
+import { Screen } from '@/components/shared/screen';
+import { ScrollPage } from '@/components/shared/scroll-page';
+import { UnsavedChangesGuard } from '@/components/shared/unsaved-changes-guard';
+import { useAccount } from '@/contexts/account';
+import type { DisplayedRoute } from '@/hooks/route-detail/use-route-detail';
+import { useSeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
+import { isOpenStatus } from '@/utils/request-status';
+import { DriverCard } from './driver-card';
+import { RouteDetailHeader } from './route-detail-header';
+import { RouteFactsCard } from './route-facts-card';
+import { OpenRequestFooter, OwnRouteFooter, SeatRequestFooter } from './route-footers';
+import { SeatRequestFields } from './seat-request-fields';
+
+interface RouteDetailPageProps {
+  route: DisplayedRoute;
+  query: UseQueryResult;
+  preferredDays: number[];
+}
+
+export function RouteDetailPage({ route, query, preferredDays }: RouteDetailPageProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const form = useSeatRequestForm(route, preferredDays);
+
+  const isOwnRoute = route.driverId === account.id;
+  const isPaused = route.status === 'paused';
+  const openRequest =
+    route.myRequest && isOpenStatus(route.myRequest.status) ? route.myRequest : null;
+  const canRequest = !isOwnRoute && !isPaused && !openRequest;
+
+  function sendRequest(): void {
+    form.sendRequest(() => scrollViewRef.current?.scrollToEnd({ animated: false }));
+  }
+
+  let footer: ReactNode = null;
+  if (isOwnRoute) footer = <OwnRouteFooter routeId={route.id} />;
+  else if (openRequest) footer = <OpenRequestFooter request={openRequest} />;
+  else if (canRequest)
+    footer = <SeatRequestFooter route={route} form={form} onSend={sendRequest} />;
+
+  return (
+    <Screen footer={footer}>
+      <ScrollPage
+        ref={scrollViewRef}
+        hero={<RouteDetailHeader route={route} isOwnRoute={isOwnRoute} />}
+      >
+        {isPaused && (
+          <Banner tone="warning" icon="pause-circle-outline" message={t('routeDetail.paused')} />
+        )}
+        <ErrorBanner error={query.error}>
+          <Button
+            compact
+            variant="dangerOutlined"
+            label={t('common.retry')}
+            onPress={query.refetch}
+          />
+        </ErrorBanner>
+        <RouteFactsCard route={route} />
+        <DriverCard route={route} />
+        {canRequest && <SeatRequestFields route={route} form={form} />}
+      </ScrollPage>
+      <UnsavedChangesGuard hasChanges={canRequest && form.hasUnsentNote} isSaved={false} />
+    </Screen>
+  );
+}

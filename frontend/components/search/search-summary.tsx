@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/shared/card';
+import { Icon } from '@/components/shared/icon';
+import { IconTile } from '@/components/shared/icon-tile';
+import { useSearchText } from '@/hooks/search/use-search-text';
+import type { TripSearch } from '@/utils/trip-search';
+import { SearchDescription } from './search-description';
+import { useStyles } from './styles/search-summary.styles';
+
+/** The folded search form. */
+export function SearchSummary({
+  search,
+  onPress,
+}: {
+  search: TripSearch;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { sentence } = useSearchText(search);
+  return (
+    <Card
+      frosted
+      aria-label={t('search.edit', { search: sentence })}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Icon name="search" />
+      <SearchDescription search={search} />
+      <IconTile icon="options-outline" size={36} />
+    </Card>
+  );
+}

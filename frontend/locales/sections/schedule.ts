@@ -1,0 +1,22 @@
+import { defineStrings } from '../define-strings';
+
+export const schedule = defineStrings({
+  en: {
+    leaves: 'Leaves {{time}}',
+    returns: 'Returns {{time}}',
+    nextDay: '{{time}} next day',
+    oneWay: 'One way',
+    seatsLeft_zero: 'Full',
+    seatsLeft_one: '1 seat left',
+    seatsLeft_other: '{{count}} seats left',
+  },
+  es: {
+    leaves: 'Sale {{time}}',
+    returns: 'Regresa {{time}}',
+    nextDay: '{{time}} del día siguiente',
+    oneWay: 'Solo ida',
+    seatsLeft_zero: 'Lleno',
+    seatsLeft_one: 'Queda 1 lugar',
+    seatsLeft_other: 'Quedan {{count}} lugares',
+  },
+});
