@@ -1,6 +1,16 @@
 // What a dated ride means to the person who sees it: on screen, in reminders and in calendars.
 
-import { addDays, MINUTE_MS, MINUTES_PER_DAY, shifted, toMinutes, wallClock } from './calendar';
+import {
+  addDays,
+  HOUR_MS,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  returnsNextDay,
+  shifted,
+  stocktonDate,
+  toMinutes,
+  wallClock,
+} from './calendar';
 import type { Ride, RideSeat } from './schemas/rides';
 
 export interface Meeting {
@@ -34,14 +44,43 @@ export const goingSeats = (ride: Ride): RideSeat[] => ride.seats.filter((seat) =
 
 export const isCompleted = (ride: Ride): boolean => ride.seats.some((seat) => seat.completed);
 
-/** A ride stays current this long after its last pickup, since cars run late. */
+/** A leg stays current this long after its last pickup, since cars run late. */
 const DEPARTURE_GRACE_MS = 30 * MINUTE_MS;
 
-export function hasDeparted(ride: Ride, now: Date): boolean {
-  const cutoff = wallClock(shifted(now, -DEPARTURE_GRACE_MS));
-  const stops = [pickupOf(ride), ...ride.seats.map((seat) => pickupOf(ride, seat))];
-  return stops.every(({ date, time }) => `${date} ${time}` < `${cutoff.date} ${cutoff.time}`);
+export interface Leg extends Meeting {
+  isReturn: boolean;
 }
+
+function isBeforeInstant(meeting: Meeting, instant: Date): boolean {
+  const { date, time } = wallClock(instant);
+  return `${meeting.date} ${meeting.time}` < `${date} ${time}`;
+}
+
+/** The viewer's next leg of `ride` at `now`, or null once every leg has departed. */
+export function getCurrentLeg(ride: Ride, now: Date): Leg | null {
+  const cutoff = shifted(now, -DEPARTURE_GRACE_MS);
+  const stops = [pickupOf(ride), ...ride.seats.map((seat) => pickupOf(ride, seat))];
+  if (stops.some((stop) => !isBeforeInstant(stop, cutoff)))
+    return { ...meetingOf(ride), isReturn: false };
+  if (!ride.returnTime) return null;
+
+  const returnLeg = {
+    date: addDays(ride.date, returnsNextDay(ride.departTime, ride.returnTime) ? 1 : 0),
+    time: ride.returnTime,
+    place: ride.destLabel,
+    isReturn: true,
+  };
+  return isBeforeInstant(returnLeg, cutoff) ? null : returnLeg;
+}
+
+/** From today on, or from an earlier date with a leg still to travel, as on a night shift. */
+export const isUpcomingRide = (ride: Ride, now: Date): boolean =>
+  ride.date >= stocktonDate(now) || (!ride.skipped && getCurrentLeg(ride, now) !== null);
 
 /** A driver who cancels on riders with less notice than this has it counted in their record. */
 export const LATE_SKIP_HOURS = 12;
+
+export const isLateSkip = (ride: Ride, now: Date): boolean =>
+  ride.role === 'driver' &&
+  goingSeats(ride).length > 0 &&
+  isBeforeInstant(pickupOf(ride), shifted(now, LATE_SKIP_HOURS * HOUR_MS));

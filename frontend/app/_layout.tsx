@@ -5,6 +5,7 @@ import { IncomingPush } from '@/components/notices/incoming-push';
 import { NoticeLinkHandler } from '@/components/notices/notice-link-handler';
 import { ToastHost } from '@/components/shared/toast-host';
 import { useTheme } from '@/contexts/theme';
+import { useMidnightRefresh } from '@/hooks/rides/use-midnight-refresh';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { usePushRegistration } from '@/hooks/notices/use-push-registration';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
   useAccountSync();
   usePushRegistration();
+  useMidnightRefresh();
   useLiveUpdates();
 
   return (

@@ -11,7 +11,8 @@ export const rideEndpoints = {
   'GET /api/rides': {
     summary: 'The next 14 days, as rider and as driver, soonest first',
     access: 'user',
-    query: pageQuery,
+    /** `ongoing` adds a ride of yesterday whose pickup or return is still ahead. */
+    query: pageQuery.extend({ include: z.literal('ongoing').optional() }),
     response: pageOf(ride),
   },
   'GET /api/routes/:id/recent-rides': {
@@ -45,7 +46,7 @@ export const rideEndpoints = {
     body: until,
   },
   'GET /api/skips': {
-    summary: "The person's own skips from today on, soonest first",
+    summary: 'Ranges skipped by the person or by their drivers, from today on, soonest first',
     access: 'user',
     query: pageQuery,
     response: pageOf(skip),

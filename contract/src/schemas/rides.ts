@@ -33,7 +33,15 @@ export const ride = tripLabels.extend({
   seats: z.array(rideSeat),
 });
 
-export const skip = tripLabels.extend({ routeId: id, date, role });
+/** Consecutive rides of one route, from `date` through `until`, that the viewer won't take. */
+export const skip = tripLabels.extend({
+  routeId: id,
+  date,
+  until: date,
+  role,
+  /** False when the viewer's driver skipped them. */
+  isOwn: z.boolean(),
+});
 
 export const completion = tripLabels.extend({
   id,

@@ -14,3 +14,7 @@ export { signIn } from './sign-in';
 export { map } from './map';
 export { places } from './places';
 export { notices } from './notices';
+export { history } from './history';
+export { rides } from './rides';
+export { routeRiders } from './route-riders';
+export { week } from './week';

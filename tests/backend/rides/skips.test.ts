@@ -41,7 +41,19 @@ describe('skipping', () => {
     const { rider, route } = await createCarpool(world);
     await skipDate(rider, route, '2027-04-03', { until: '2027-04-06' });
     const { items } = await rider.call('GET /api/skips');
-    expect(items.map((skip) => skip.date)).toEqual(['2027-04-05', '2027-04-06']);
+    expect(items).toMatchObject([{ date: '2027-04-05', until: '2027-04-06' }]);
+  });
+
+  test("listed ranges break at a ride that is taken and at the other side's skip", async () => {
+    const { driver, rider, route } = await createCarpool(world);
+    await skipDate(rider, route, WEDNESDAY);
+    await skipDate(rider, route, '2027-03-05', { until: '2027-03-08' });
+    await skipDate(driver, route, '2027-03-09');
+    expect((await rider.call('GET /api/skips')).items).toMatchObject([
+      { date: WEDNESDAY, until: WEDNESDAY, isOwn: true },
+      { date: '2027-03-05', until: '2027-03-08', isOwn: true },
+      { date: '2027-03-09', until: '2027-03-09', isOwn: false },
+    ]);
   });
 
   test('the 90th day ahead can be skipped', async () => {

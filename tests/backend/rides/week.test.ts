@@ -100,13 +100,26 @@ describe('with the server in another time zone', () => {
     expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, firstDate, lastDate]);
   });
 
-  test("yesterday's ride stays listed until its pickup after midnight has passed", async () => {
-    const { driver, rider } = await createCarpool(world, { days: [1], departTime: '23:50' });
+  const getFirstOngoingDate = async (person) =>
+    (await person.call('GET /api/rides', { query: { include: 'ongoing' } })).items[0].date;
+
+  test("yesterday's ride is ongoing until its pickup after midnight has passed", async () => {
+    const { driver, rider } = await createCarpool(world, { days: [1], departTime: '23:00' });
     await setPickup(driver, rider, { place: '', time: '00:05' });
 
     world.clock.set(new Date('2027-03-02T00:02:00-08:00'));
-    expect((await listDates(rider))[0]).toBe('2027-03-01');
+    expect(await getFirstOngoingDate(rider)).toBe('2027-03-01');
     world.clock.set(new Date('2027-03-02T00:40:00-08:00'));
-    expect((await listDates(rider))[0]).toBe('2027-03-08');
+    expect(await getFirstOngoingDate(rider)).toBe('2027-03-08');
+  });
+
+  test('a night shift is ongoing until its return has passed', async () => {
+    const { rider } = await createCarpool(world, { departTime: '22:00', returnTime: '06:30' });
+
+    world.clock.set(new Date('2027-03-02T06:00:00-08:00'));
+    expect(await getFirstOngoingDate(rider)).toBe('2027-03-01');
+    expect((await listDates(rider))[0]).toBe('2027-03-02');
+    world.clock.set(new Date('2027-03-02T07:05:00-08:00'));
+    expect(await getFirstOngoingDate(rider)).toBe('2027-03-02');
   });
 });

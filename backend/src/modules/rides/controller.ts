@@ -5,7 +5,7 @@ import { findFeedUrl, openFeed, readFeed, revokeFeed } from './calendar-service'
 import { listCompletions } from './completion-repository';
 import { completeRide } from './completion-service';
 import { forgetOldReminders, nudgeDrivers, sendReminders } from './reminder-service';
-import { listOwnSkips, listRecent, listUpcoming } from './ride-service';
+import { listRecent, listSkips, listUpcomingRides } from './ride-service';
 import { acknowledgeSkips, skipDates, undoSkips, type SkipTarget } from './skip-service';
 import { toCompletion } from './views';
 
@@ -18,7 +18,7 @@ const toTarget = (
 export function registerRides(api: Api, context: Context): void {
   context.scheduler.repeat(sendReminders, nudgeDrivers, forgetOldReminders);
 
-  api.route('GET /api/rides', ({ userId, query }) => listUpcoming(context, userId, query.cursor));
+  api.route('GET /api/rides', ({ userId, query }) => listUpcomingRides(context, userId, query));
   api.route('GET /api/routes/:id/recent-rides', async ({ userId, params }) =>
     onlyPage(await listRecent(context, userId, params.id)),
   );
@@ -40,7 +40,7 @@ export function registerRides(api: Api, context: Context): void {
   api.route('PUT /api/routes/:id/skips/:date/seen', ({ userId, params, body }) =>
     acknowledgeSkips(context, toTarget(userId, params, body.until)),
   );
-  api.route('GET /api/skips', ({ userId, query }) => listOwnSkips(context, userId, query.cursor));
+  api.route('GET /api/skips', ({ userId, query }) => listSkips(context, userId, query.cursor));
 
   api.route('GET /api/rides/calendar', async ({ userId }) => ({
     url: await findFeedUrl(context, userId),

@@ -1,10 +1,10 @@
-import { daysBetween, HOUR_MS } from '@tuleruta/contract/calendar';
+import { daysBetween } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
-import { goingSeats, isCompleted, isOwnSkip, LATE_SKIP_HOURS } from '@tuleruta/contract/rides';
+import { goingSeats, isCompleted, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Role } from '@tuleruta/contract/schemas/fields';
-import type { Ride } from '@tuleruta/contract/schemas/rides';
+import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import { toStocktonDateTime, type Span } from './ride-rules';
+import type { Span } from './ride-rules';
 
 export interface Affected {
   userId: string;
@@ -34,11 +34,20 @@ export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
     return ride.skippedBy === 'driver' ? [] : ride;
   });
 
-export const isLate = (ride: Ride, now: Date): boolean =>
-  ride.role === 'driver' &&
-  goingSeats(ride).length > 0 &&
-  toStocktonDateTime(ride.date, ride.departTime).toMillis() - now.getTime() <
-    LATE_SKIP_HOURS * HOUR_MS;
+/** Merges consecutive skipped `rides` of one route, given in date order, into ranges. */
+export function groupSkips(rides: Ride[]): Skip[] {
+  const ranges: Skip[] = [];
+  for (const [index, ride] of rides.entries()) {
+    if (!ride.skipped) continue;
+    const { routeId, date, role, originLabel, destLabel } = ride;
+    const isOwn = isOwnSkip(ride);
+    const lastRange = ranges.at(-1);
+    if (lastRange?.isOwn === isOwn && lastRange.until === rides[index - 1]?.date)
+      lastRange.until = date;
+    else ranges.push({ routeId, date, until: date, role, isOwn, originLabel, destLabel });
+  }
+  return ranges;
+}
 
 /** Everyone on the other side of these rides, each with only the dates that are theirs. */
 export function otherSide(rides: Ride[]): Affected[] {

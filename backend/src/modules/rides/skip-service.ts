@@ -1,6 +1,6 @@
 import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
-import { isOwnSkip } from '@tuleruta/contract/rides';
+import { isLateSkip, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
@@ -11,7 +11,6 @@ import { findRoute, schedulesOfRoutes } from './ride-repository';
 import { ridesOf, type Span } from './ride-rules';
 import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
 import {
-  isLate,
   listRestoredRides,
   newlySkipped,
   otherSide,
@@ -65,7 +64,7 @@ export function skipDates(context: Context, target: SkipTarget, reason?: string)
         ...row,
         date: ride.date,
         role: ride.role,
-        late: isLate(ride, work.now),
+        late: isLateSkip(ride, work.now),
       })),
     );
     await tell(work, 'ride_skipped', userId, otherSide(rides), reason);

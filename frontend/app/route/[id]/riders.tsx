@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RouteRidersScreen } from '@/components/route-riders/route-riders-screen';
+import { QueryFallback } from '@/components/shared/query-fallback';
+import { Screen } from '@/components/shared/screen';
+import { ScrollPage } from '@/components/shared/scroll-page';
+import { TopBar } from '@/components/shared/top-bar';
+import { useAccount } from '@/contexts/account';
+import { getRouteQuery } from '@/services/api/routes';
+
+export default function RidersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const account = useAccount();
+  const routeQuery = useQuery(getRouteQuery(id));
+  const route = routeQuery.data;
+
+  if (!route) {
+    return (
+      <Screen>
+        <TopBar title={t('routeRiders.title')} />
+        <ScrollPage>
+          <QueryFallback query={routeQuery} />
+        </ScrollPage>
+      </Screen>
+    );
+  }
+  if (route.driverId !== account.id) return <Redirect href={`/route/${id}`} />;
+  return <RouteRidersScreen route={route} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ErrorBanner } from '@/components/shared/banner';
+import { Button } from '@/components/shared/button';
+import { useApiMutation } from '@/hooks/use-api-mutation';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { RouteRides } from '@/utils/rides';
+
+/** Announces a driver's skipped `dates` until the rider acknowledges them, which the driver sees. */
+export function CancellationBanner({ firstRide, dates }: RouteRides): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const mutation = useApiMutation('PUT /api/routes/:id/skips/:date/seen', {
+    invalidates: ['rides'],
+  });
+  const { routeId, date, driver, destLabel } = firstRide;
+  const subject = { name: driver.displayName, destination: destLabel };
+  const message =
+    dates.length === 1
+      ? t('rides.cancellation.single', { ...subject, date: formatDate(date, 'long') })
+      : t('rides.cancellation.several', {
+          ...subject,
+          dates: dates.map((skippedDate) => formatDate(skippedDate, 'dayMonth')).join(', '),
+        });
+
+  return (
+    <>
+      <Banner tone="warning" icon="warning-outline" message={message}>
+        <Button
+          compact
+          label={t('rides.cancellation.acknowledge')}
+          loading={mutation.isPending}
+          requiresConnection
+          onPress={() =>
+            mutation.mutate({
+              params: { id: routeId, date },
+              body: { until: dates[dates.length - 1] },
+            })
+          }
+        />
+      </Banner>
+      <ErrorBanner error={mutation.error} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { isCompleted, meetingOf } from '@tuleruta/contract/rides';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancellationBanner } from '@/components/rides/cancellation-banner';
+import { DriverRow } from '@/components/rides/driver-row';
+import { AppText } from '@/components/shared/app-text';
+import { Badge } from '@/components/shared/badge';
+import { Card } from '@/components/shared/card';
+import { Fact } from '@/components/shared/fact';
+import { Column, Divider, Row } from '@/components/shared/layout';
+import { TripLine } from '@/components/shared/trip-line';
+import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
+import { useFormatters } from '@/hooks/use-formatters';
+import { isSharedRide, isUnseenCancellation } from '@/utils/rides';
+import { RideActions } from './ride-actions';
+import { SeatRows } from './seat-rows';
+import { useStyles } from './styles/ride-card.styles';
+
+const STATUS_BADGES = {
+  rider: { icon: 'person', tone: 'positive' },
+  driver: { icon: 'car', tone: 'positive' },
+  completed: { icon: 'checkmark-circle', tone: 'positive' },
+  ownSkip: { icon: 'close-circle', tone: 'error' },
+  driverSkip: { icon: 'warning', tone: 'error' },
+} as const;
+
+function getRideStatus(ride: Ride): keyof typeof STATUS_BADGES {
+  if (ride.role === 'rider' && ride.skippedBy === 'driver') return 'driverSkip';
+  if (ride.skipped) return 'ownSkip';
+  return isCompleted(ride) ? 'completed' : ride.role;
+}
+
+interface RideCardProps {
+  ride: Ride;
+  today: string;
+  onSkip: () => void;
+}
+
+export function RideCard({ ride, today, onSkip }: RideCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  const { formatCash, formatRelativeDate, formatReturn } = useRideFormatters();
+  const meeting = meetingOf(ride);
+  const status = getRideStatus(ride);
+  const returnText = formatReturn(ride);
+  const listedDate = ride.date < today ? today : ride.date;
+
+  return (
+    <Card testID="ride-card">
+      <Row wrap spaceBetween>
+        <AppText
+          variant="title"
+          color={ride.skipped ? 'muted' : 'text'}
+          style={ride.skipped && styles.skippedTime}
+        >
+          {meeting.date !== listedDate && `${formatRelativeDate(meeting.date)} · `}
+          {formatTime(meeting.time)}
+        </AppText>
+        <Badge label={t(`week.status.${status}`)} {...STATUS_BADGES[status]} />
+      </Row>
+      <Column gap="sm">
+        <TripLine trip={{ originLabel: meeting.place, destLabel: ride.destLabel }} />
+        {!ride.skipped && returnText !== null && <Fact icon="return-down-back" text={returnText} />}
+        {isSharedRide(ride) && <Fact icon="cash-outline" text={formatCash(ride)} />}
+      </Column>
+      <Divider />
+      {ride.role === 'rider' ? <DriverRow ride={ride} /> : <SeatRows ride={ride} />}
+      {isUnseenCancellation(ride) && <CancellationBanner firstRide={ride} dates={[ride.date]} />}
+      <RideActions ride={ride} today={today} onSkip={onSkip} />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { isLateSkip } from '@tuleruta/contract/rides';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet } from '@/components/shared/reason-sheet';
+import { useApiMutation } from '@/hooks/use-api-mutation';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import { showToast } from '@/services/toast';
+import { LateSkipWarning } from './late-skip-warning';
+
+const REASON_KEYS = { rider: ['sick', 'schedule'], driver: ['sick', 'schedule', 'car'] } as const;
+
+export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const now = useNow();
+  const mutation = useApiMutation('PUT /api/routes/:id/skips/:date', {
+    invalidates: ['rides'],
+    onSuccess() {
+      onClose();
+      showToast(t('week.skip.success'));
+    },
+  });
+
+  return (
+    <ReasonSheet
+      title={t('week.skip.title', { date: formatDate(ride.date) })}
+      message={t(`week.skip.message.${ride.role}`, { name: ride.driver.displayName })}
+      suggestions={REASON_KEYS[ride.role].map((key) => t(`week.skip.reasons.${key}`))}
+      confirmLabel={t('week.skip.confirm')}
+      mutation={mutation}
+      onConfirm={(reason) =>
+        mutation.mutate({ params: { id: ride.routeId, date: ride.date }, body: { reason } })
+      }
+      onClose={onClose}
+    >
+      {isLateSkip(ride, now) && <LateSkipWarning />}
+    </ReasonSheet>
+  );
+}

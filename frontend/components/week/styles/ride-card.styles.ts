@@ -1,0 +1,5 @@
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(() => ({
+  skippedTime: { textDecorationLine: 'line-through' },
+}));

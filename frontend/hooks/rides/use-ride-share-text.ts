@@ -1,0 +1,26 @@
+import { goingSeats, meetingOf } from '@tuleruta/contract/rides';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useRideFormatters } from './use-ride-formatters';
+
+/** A ride's details as plain text. A driver's omits the riders' pickups, which are private. */
+export function useRideShareText(ride: Ride): string {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const { formatCar, formatReturn } = useRideFormatters();
+  const { date, time, place } = meetingOf(ride);
+  const names = goingSeats(ride)
+    .map((seat) => seat.rider.displayName)
+    .join(', ');
+
+  const lines = [
+    t('week.share.heading', { date: formatDate(date, 'long'), time: formatTime(time) }),
+    t('common.trip', { origin: place, destination: ride.destLabel }),
+    formatReturn(ride),
+    t('week.share.driver', { name: ride.driver.displayName }),
+    ride.car && t('week.share.car', { car: formatCar(ride.car) }),
+    ride.role === 'driver' && t('week.share.riders', { names }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
