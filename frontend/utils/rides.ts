@@ -6,6 +6,7 @@ import {
   goingSeats,
   isCompleted,
   ownSeat,
+  pickupOf,
   type Leg,
   type Meeting,
 } from '@tuleruta/contract/rides';

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextRideCard } from '@/components/rides/next-ride-card';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { ownRequestsQuery } from '@/services/api/own-requests';
@@ -27,6 +28,7 @@ export function RiderHome(): ReactNode {
   const hero = (
     <>
       <RoleHero title={t('search.title')}>
+        <NextRideCard />
         {isFolded ? (
           <SearchSummary search={search} onPress={() => setIsEditing(true)} />
         ) : (

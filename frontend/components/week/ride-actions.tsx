@@ -8,7 +8,7 @@ import { Button } from '@/components/shared/button';
 import { Row } from '@/components/shared/layout';
 import { useRideShareText } from '@/hooks/rides/use-ride-share-text';
 import { useSkipUndo } from '@/hooks/rides/use-skip-undo';
-import { shareText } from '@/services/share';
+import { useShare } from '@/hooks/use-share';
 import { isSharedRide } from '@/utils/rides';
 
 interface RideActionsProps {
@@ -20,6 +20,7 @@ interface RideActionsProps {
 export function RideActions({ ride, today, onSkip }: RideActionsProps): ReactNode {
   const { t } = useTranslation();
   const undoMutation = useSkipUndo();
+  const shareText = useShare();
   const rideText = useRideShareText(ride);
   const { routeId, date } = ride;
 
@@ -59,7 +60,7 @@ export function RideActions({ ride, today, onSkip }: RideActionsProps): ReactNod
           variant="outlined"
           icon="share-outline"
           label={t('week.share.action')}
-          onPress={() => void shareText(rideText)}
+          onPress={() => shareText(rideText)}
         />
       )}
       {ride.role === 'driver' && (
