@@ -39,11 +39,12 @@ const VIOLATION_QUERIES = {
     WHERE suspended_at IS NOT NULL AND status = 'active' AND deleted_at IS NULL`,
   'the search index holds exactly the active routes, with current seats and Pro status': `
     SELECT coalesce(expected.id, entry.route_id) AS id FROM (
-      SELECT routes.id, is_pro,
+      SELECT routes.id, is_pro, updated_at,
         (SELECT jsonb_object_agg(day, seats_left) FROM count_seats_left(routes)) AS seats_left
       FROM routes JOIN users ON driver_id = users.id WHERE status = 'active' AND deleted_at IS NULL
     ) AS expected FULL JOIN search_entries AS entry ON entry.route_id = expected.id
-    WHERE (expected.is_pro, expected.seats_left) IS DISTINCT FROM (entry.is_pro, entry.seats_left)`,
+    WHERE (expected.is_pro, expected.seats_left, expected.updated_at) IS DISTINCT FROM
+      (entry.is_pro, (card -> 'seatsLeft')::jsonb, (card ->> 'updatedAt')::timestamptz)`,
 };
 
 /** Returns an empty array if every invariant holds. Safe to call while writes are in progress. */

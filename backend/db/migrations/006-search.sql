@@ -1,4 +1,8 @@
--- One narrow row for each active route, refreshed in the transaction that changes the route.
+-- A band is 5.1 km high, just over the match radius, so a match lies in the same or an adjacent one.
+CREATE FUNCTION get_latitude_band(lat double precision) RETURNS integer IMMUTABLE PARALLEL SAFE
+  RETURN floor(lat / 0.046);
+
+-- One row for each active route, refreshed in the transaction that changes the route.
 CREATE TABLE search_entries (
   route_id uuid PRIMARY KEY REFERENCES routes,
   driver_id uuid NOT NULL,
@@ -11,10 +15,13 @@ CREATE TABLE search_entries (
   depart_minute smallint NOT NULL,
   -- Bit N is set when weekday N has a free seat.
   free_day_mask smallint NOT NULL,
-  seats_left jsonb NOT NULL
+  -- The route as the API shows it, without its driver. Rendering it costs more than finding it.
+  card json NOT NULL,
+  origin_band integer GENERATED ALWAYS AS (get_latitude_band(origin_lat)) STORED,
+  dest_band integer GENERATED ALWAYS AS (get_latitude_band(dest_lat)) STORED
 );
 CREATE INDEX search_entries_covering ON search_entries
-  (is_pro, depart_minute, origin_lat, dest_lat, origin_lng, dest_lng)
+  (is_pro, origin_band, dest_band, depart_minute, dest_lng, origin_lng, origin_lat, dest_lat)
   INCLUDE (free_day_mask, driver_id, route_id);
 
 -- Index-only scans need a current visibility map, so vacuum this table early.

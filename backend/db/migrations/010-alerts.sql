@@ -36,8 +36,12 @@ CREATE TABLE alert_checks (
 );
 
 CREATE FUNCTION queue_alert_check() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  previous jsonb := to_jsonb(OLD) - 'card';
 BEGIN
-  INSERT INTO alert_checks (route_id, previous_entry) VALUES (NEW.route_id, to_jsonb(OLD));
+  IF previous IS DISTINCT FROM to_jsonb(NEW) - 'card' THEN
+    INSERT INTO alert_checks (route_id, previous_entry) VALUES (NEW.route_id, previous);
+  END IF;
   RETURN NULL;
 END $$;
 

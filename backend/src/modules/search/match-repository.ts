@@ -3,17 +3,20 @@
 
 import { MINUTES_PER_DAY } from '@tuleruta/contract/calendar';
 import { PAGE_SIZE } from '@tuleruta/contract/limits';
-import type { FoundRoute } from '@tuleruta/contract/schemas/routes';
+import type { FoundRoute, Route } from '@tuleruta/contract/schemas/routes';
 import type pg from 'pg';
 import { selectMatches } from './matching';
-import { DRIVER_JSON, type RouteViewRow } from './route-view';
+import type { DriverRow } from './route-view';
 import type { Criteria } from './rules';
 
 export type SortKey = [isPro: boolean, totalKm: number, routeId: string];
 
-export interface MatchRow
-  extends RouteViewRow, Pick<FoundRoute, 'originDistanceKm' | 'destDistanceKm' | 'myRequest'> {
-  isPro: boolean;
+/** The driver is read live, since a name, photo or points can change without the route. */
+export interface MatchRow extends DriverRow {
+  card: Omit<Route, 'driver'>;
+  originKm: number;
+  destKm: number;
+  myRequest: FoundRoute['myRequest'];
 }
 
 export interface MatchCount {
@@ -27,16 +30,26 @@ const CRITERIA_COLUMNS = `
 const CRITERIA_ALIASES = `
   user_id, origin_lat, origin_lng, dest_lat, dest_lng, day_mask, earliest_minute, latest_minute`;
 
-/** One index range for the window, and a second for its part after midnight, if any. */
+// One index range for each of nine pairs of bands, or two when the window passes midnight.
+// OFFSET 0 keeps them one relation, or the planner would leave the minutes out of the index scan.
+const INDEX_RANGES = `(
+  SELECT get_latitude_band(criteria.origin_lat) + origin.band_offset AS origin_band,
+    get_latitude_band(criteria.dest_lat) + dest.band_offset AS dest_band, first_minute, last_minute
+  FROM (VALUES
+    (false, criteria.earliest_minute, criteria.latest_minute),
+    (true, criteria.earliest_minute, ${MINUTES_PER_DAY}),
+    (true, 0, criteria.latest_minute)
+  ) AS minutes (passes_midnight, first_minute, last_minute)
+  CROSS JOIN (VALUES (-1), (0), (1)) AS origin (band_offset)
+  CROSS JOIN (VALUES (-1), (0), (1)) AS dest (band_offset)
+  WHERE passes_midnight = (criteria.latest_minute < criteria.earliest_minute)
+  OFFSET 0
+)`;
+
 const scanEntries = (isPro: boolean): string => `(
-  SELECT scanned.* FROM (VALUES
-    (criteria.earliest_minute, CASE WHEN criteria.latest_minute < criteria.earliest_minute
-      THEN ${MINUTES_PER_DAY}::int2 ELSE criteria.latest_minute END),
-    (0::int2, CASE WHEN criteria.latest_minute < criteria.earliest_minute
-      THEN criteria.latest_minute END)
-  ) AS minutes (first, last)
-  JOIN search_entries AS scanned
-    ON scanned.is_pro = ${isPro} AND scanned.depart_minute BETWEEN minutes.first AND minutes.last
+  SELECT search_entries.*
+  FROM ${INDEX_RANGES} AS index_range JOIN search_entries USING (origin_band, dest_band)
+  WHERE search_entries.is_pro = ${isPro} AND depart_minute BETWEEN first_minute AND last_minute
 )`;
 
 const selectTier = (isPro: boolean): string => `(
@@ -49,30 +62,25 @@ const selectTier = (isPro: boolean): string => `(
 
 // UNION ALL runs its second branch only when the first leaves the page short.
 const FIND_MATCHES = `
-  SELECT routes.id, routes.driver_id AS "driverId", ${DRIVER_JSON} AS driver,
-    routes.origin_label AS "originLabel", routes.origin_lat AS "originLat",
-    routes.origin_lng AS "originLng", routes.pickup_radius_km AS "pickupRadiusKm",
-    routes.dest_label AS "destLabel", routes.dest_lat AS "destLat", routes.dest_lng AS "destLng",
-    to_json(routes.days) AS days, routes.depart_time AS "departTime",
-    routes.return_time AS "returnTime", routes.seats, routes.price_cents AS "priceCents",
-    routes.notes, routes.status, routes.created_at AS "createdAt",
-    routes.updated_at AS "updatedAt", routes.deleted_at AS "deletedAt",
-    (SELECT seats_left FROM search_entries WHERE route_id = routes.id) AS "seatsLeft",
+  SELECT entry.card, page.origin_km AS "originKm", page.dest_km AS "destKm",
+    driver.id, driver.display_name AS "displayName", driver.photo_id AS "photoId",
+    page.is_pro AS "isPro", driver.points,
     (
       SELECT json_build_object('id', request.id, 'status', request.status, 'conversationId', (
-        SELECT id FROM conversations WHERE route_id = routes.id AND rider_id = request.rider_id
+        SELECT id FROM conversations
+        WHERE route_id = request.route_id AND rider_id = request.rider_id
       ))
       FROM seat_requests AS request
-      WHERE request.route_id = routes.id AND request.rider_id = criteria.user_id
+      WHERE request.route_id = page.route_id AND request.rider_id = criteria.user_id
       ORDER BY request.created_at DESC LIMIT 1
-    ) AS "myRequest",
-    page.is_pro AS "isPro", page.origin_km AS "originDistanceKm", page.dest_km AS "destDistanceKm"
+    ) AS "myRequest"
   FROM ROWS FROM (json_to_record($1) AS (${CRITERIA_COLUMNS})) AS criteria (${CRITERIA_ALIASES})
   CROSS JOIN json_to_record($2) AS cursor (is_pro boolean, total_km float8, route_id uuid)
   CROSS JOIN LATERAL (
     ${selectTier(true)} UNION ALL ${selectTier(false)} LIMIT ${PAGE_SIZE + 1}
   ) AS page
-  JOIN routes ON routes.id = page.route_id
+  JOIN search_entries AS entry ON entry.route_id = page.route_id
+  JOIN users AS driver ON driver.id = entry.driver_id
   ORDER BY page.is_pro DESC, page.total_km, page.route_id`;
 
 const COUNT_FIRST_MATCHES = `

@@ -6,33 +6,32 @@ import type { Routes } from '../../infrastructure/database/schema';
 import type { PersonRow, UserRow } from '../users/repository';
 import { toPerson } from '../users/views';
 
+export type DriverRow = PersonRow & Pick<UserRow, 'isPro' | 'points'>;
+
 export interface RouteViewRow extends Omit<Selectable<Routes>, 'clientId'> {
-  driver: (PersonRow & Pick<UserRow, 'isPro' | 'points'>) | null;
+  driver: DriverRow | null;
   seatsLeft: Route['seatsLeft'];
 }
 
-export const DRIVER_JSON = `(
-  SELECT json_build_object('id', driver.id, 'displayName', driver.display_name,
-    'photoId', driver.photo_id, 'isPro', driver.is_pro, 'points', driver.points)
-  FROM users AS driver WHERE driver.id = routes.driver_id
-)`;
-
 /** With `selectAll('routes')`, these columns make a `RouteViewRow`. */
 export const ROUTE_EXTRAS = [
-  sql.raw<RouteViewRow['driver']>(DRIVER_JSON).as('driver'),
+  sql<DriverRow | null>`(
+    SELECT json_build_object('id', driver.id, 'displayName', driver.display_name,
+      'photoId', driver.photo_id, 'isPro', driver.is_pro, 'points', driver.points)
+    FROM users AS driver WHERE driver.id = routes.driver_id
+  )`.as('driver'),
   sql<Route['seatsLeft']>`(
     SELECT json_object_agg(day, seats_left) FROM count_seats_left(routes)
   )`.as('seatsLeft'),
 ] as const;
 
+export const toDriver = (row: DriverRow): Route['driver'] =>
+  Object.assign(toPerson(row), { isPro: row.isPro, points: row.points });
+
 export const toRoute = (row: RouteViewRow): Route => ({
   id: row.id,
   driverId: row.driverId,
-  driver: row.driver && {
-    ...toPerson(row.driver),
-    isPro: row.driver.isPro,
-    points: row.driver.points,
-  },
+  driver: row.driver && toDriver(row.driver),
   originLabel: row.originLabel,
   originLat: row.originLat,
   originLng: row.originLng,

@@ -39,10 +39,13 @@ const pickTripEnds = ({ originLat, originLng, destLat, destLng }: TripEnds): Tri
   destLng,
 });
 
+export const toDayMask = (days: number[]): number =>
+  days.reduce((mask, day) => mask | (1 << day), 0);
+
 export const toCriteria = (userId: string, query: SearchQuery): Criteria => ({
   ...pickTripEnds(query),
   userId,
-  dayMask: query.days.reduce((mask, day) => mask | (1 << day), 0),
+  dayMask: toDayMask(query.days),
   earliestMinute: toMinutes(query.earliest),
   latestMinute: toMinutes(query.latest),
 });

@@ -7,23 +7,21 @@ import { readCursor, toPage, type Cursor } from '../../infrastructure/database/p
 import type { Work } from '../../infrastructure/transaction';
 import { lockDriverRoutes, syncEntries } from './entry-repository';
 import { countFirstMatches, findMatches, type MatchRow, type SortKey } from './match-repository';
-import { toRoute } from './route-view';
+import { toDriver } from './route-view';
 import { listWiderWindows, requireServiceArea, toCriteria } from './rules';
 
 const sortKey: z.ZodType<SortKey> = z.tuple([z.boolean(), z.number(), id]);
 
-const getSortKey = (row: MatchRow): SortKey => [
-  row.isPro,
-  row.originDistanceKm + row.destDistanceKm,
-  row.id,
-];
+const getSortKey = (row: MatchRow): SortKey => [row.isPro, row.originKm + row.destKm, row.card.id];
 
-const toFoundRoute = (row: MatchRow): FoundRoute => ({
-  ...toRoute(row),
-  originDistanceKm: row.originDistanceKm,
-  destDistanceKm: row.destDistanceKm,
-  myRequest: row.myRequest,
-});
+// Extends the card in place: copying it by spread would be the slowest step of a search.
+const toFoundRoute = (row: MatchRow): FoundRoute =>
+  Object.assign(row.card, {
+    driver: toDriver(row),
+    originDistanceKm: row.originKm,
+    destDistanceKm: row.destKm,
+    myRequest: row.myRequest,
+  });
 
 /**
  * Call after changing routes or their accepted requests, with the routes locked. A trigger queues
