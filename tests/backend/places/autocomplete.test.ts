@@ -57,7 +57,9 @@ const SPELLINGS_BY_LABEL = {
   'Delta College, Stockton': ['delta colege', 'colegio delta', 'delta col'],
   'University of the Pacific, Stockton': ['UOP', 'universidad del pacífico'.normalize('NFD')],
   'Walmart Lodi': ['wal-mart lodi', 'lodi walmart'],
-  '95207, Stockton': ['95207'],
+  '95207, Stockton': ['95207', 'Stockton CA 95207'],
+  'March Lane & I-5, Stockton': ['March Ln & I-5', 'i5 and march', 'March y el freeway 5'],
+  'Hammer Lane & Highway 99, Stockton': ['99 y Hammer', 'hammer & hwy 99'],
   Stockton: ['stockton', 'Stockton CA', 'Stockton, California'],
 };
 

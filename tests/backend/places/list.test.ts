@@ -23,6 +23,7 @@ describe('a list saved by a spreadsheet', () => {
     ['a title and empty rows', `Our places,,\n\n${HEADER}\n,,,,,\n${ROW}\n\n`],
     ['a restyled header', `Name, KIND ,City,Lat,Lng,Near Street\n${ROW}`],
     ['quoted cells', CSV.replace(/[^,\n]+/g, '"$&"')],
+    ['a flag with decimals', `${HEADER},approximate\n${ROW},0.0`],
     ['an extra column', `notes,${HEADER}\nchecked,${ROW}`],
   ])('loads the same with %s', async (_, content) => {
     expect(await readPlaces(content)).toEqual([
@@ -106,6 +107,13 @@ describe('PLACES_DIR', () => {
       label: '900 West Elm Street, Stockton',
       lng: -121.3,
     });
+  });
+
+  test('matches a town in another letter case', async () => {
+    const gazetteer = await loadGazetteer({
+      'streets.csv': 'name,city,lat,lng\nElm Street,MODESTO,37.7,-121.07',
+    });
+    expect(getLabels(gazetteer, 'Elm St, Modesto')).toEqual(['Elm Street, MODESTO']);
   });
 
   test('reports a listed place beyond 40 km as outside', async () => {

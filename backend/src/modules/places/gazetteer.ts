@@ -11,7 +11,7 @@ import type { NameIndex } from './text/name-index';
 import { toNameKey } from './text/tokenizer';
 
 export interface Town {
-  name: string;
+  key: string;
   /** Absent for a town centred outside the service area. */
   center?: Point;
   /** Bundled towns are well known, so their bare name means the town even if a street shares it. */
@@ -36,12 +36,12 @@ function collectTowns(lists: PlaceList[]): Map<string, Town> {
     return [
       ...list.places
         .filter(({ kind }) => kind === 'town')
-        .map((row): Town => ({ name: row.name, center: row, isBundled })),
-      ...list.outsideTowns.map((row): Town => ({ name: row.name, isBundled })),
+        .map((row): Town => ({ key: toNameKey(row.name), center: row, isBundled })),
+      ...list.outsideTowns.map((row): Town => ({ key: toNameKey(row.name), isBundled })),
     ];
   });
   // Reversed, so that the first row of a name wins.
-  return new Map(towns.reverse().map((town) => [toNameKey(town.name), town]));
+  return new Map(towns.reverse().map((town) => [town.key, town]));
 }
 
 /** `lists[0]` is the bundled list. */

@@ -10,6 +10,7 @@ import { isGenericTerm, toNameKey, toTerms } from './text/tokenizer';
 export interface Landmark {
   row: PlaceRow;
   place: Place;
+  townKey: string;
   isBundled: boolean;
 }
 
@@ -70,7 +71,12 @@ export function buildLandmarks(lists: PlaceList[]): Landmark[] {
         duplicate.row.aliases = [...duplicate.row.aliases, row.name, ...row.aliases];
         continue;
       }
-      const landmark = { row: { ...row }, place: toPlace(row), isBundled };
+      const landmark = {
+        row: { ...row },
+        place: toPlace(row),
+        townKey: toNameKey(row.city),
+        isBundled,
+      };
       landmarksByName.set(nameKey, [...namesakes, landmark]);
       if (isBundled) bundledByPosition.set(positionKey, landmark);
     }

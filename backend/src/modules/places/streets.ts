@@ -12,6 +12,7 @@ import { DIRECTIONS, STREET_TYPES } from './text/vocabulary';
 export interface Street {
   name: string;
   town: string;
+  townKey: string;
   position: Point;
   /** The term of its compass prefix. */
   direction: string | undefined;
@@ -45,12 +46,14 @@ export const getRoadName = (terms: string[]): string =>
 
 function createStreet(name: string, row: Point & { city: string }): Street {
   const terms = toTerms(name);
+  const townKey = toNameKey(row.city);
   return {
     name,
     town: row.city,
+    townKey,
     position: { lat: row.lat, lng: row.lng },
     direction: findDirection(terms),
-    roadKey: `${getRoadName(terms)},${toNameKey(row.city)}`,
+    roadKey: `${getRoadName(terms)},${townKey}`,
     aliases: [],
     baseCost: BASE_COST.residential,
     houseNumbers: [],
@@ -132,7 +135,7 @@ export function indexStreets(streets: Street[], lexicon: Lexicon): NameIndex<Str
   for (const street of streets) {
     const prefix = street.direction ? [street.direction] : [];
     const aliasTerms = [...new Set(street.aliases)].map((alias) => [...prefix, ...toTerms(alias)]);
-    const contextTerms = toTerms(street.town);
+    const contextTerms = street.townKey.split(' ');
     for (const terms of [toTerms(street.name), ...aliasTerms]) {
       const keyTerms = selectKeyTerms(terms);
       index.addName({ value: street, terms, keyTerms, contextTerms, baseCost: street.baseCost });

@@ -8,7 +8,7 @@ import { CONJUNCTION } from '../text/vocabulary';
 
 export interface Candidate {
   place: Place;
-  town: string;
+  townKey: string;
   cost: number;
   /** Set for a street or an address. */
   street?: Street;
@@ -22,7 +22,7 @@ const MAX_NUMBER_GAP = 1000;
 function findNames(gazetteer: Gazetteer, tokens: Token[]): Candidate[] {
   const landmarks = Array.from(
     gazetteer.landmarks.findMatches(tokens),
-    ([{ place, row }, cost]): Candidate => ({ place, town: row.city, cost }),
+    ([{ place, townKey }, cost]): Candidate => ({ place, townKey, cost }),
   );
   const streets = Array.from(gazetteer.streets.findMatches(tokens), ([street, cost]): Candidate => {
     const { name, town, position } = street;
@@ -34,7 +34,7 @@ function findNames(gazetteer: Gazetteer, tokens: Token[]): Candidate[] {
       kind: 'street',
       approximate: true,
     };
-    return { place, town, cost, street };
+    return { place, townKey: street.townKey, cost, street };
   });
   return [...landmarks, ...streets];
 }
@@ -51,7 +51,7 @@ function locateHouseNumber(street: Street, number: number, streetCost: number): 
   const label = `${number} ${street.name}, ${street.town}`;
   return {
     place: { label, lat: position.lat, lng: position.lng, kind: 'address', approximate: gap > 0 },
-    town: street.town,
+    townKey: street.townKey,
     cost: streetCost + (gap > 0 ? gapCost : 0),
     street,
   };
@@ -75,7 +75,9 @@ function findCorners(gazetteer: Gazetteer, left: Token[], right: Token[]): Candi
     street.corners.flatMap(({ crossStreet, place }) => {
       // Before the second street is typed, every corner of the first is offered.
       const crossCost = right.length > 0 ? crossStreetCosts.get(crossStreet) : crossStreet.baseCost;
-      return crossCost === undefined ? [] : { place, town: street.town, cost: cost + crossCost };
+      return crossCost === undefined
+        ? []
+        : { place, townKey: street.townKey, cost: cost + crossCost };
     }),
   );
 }

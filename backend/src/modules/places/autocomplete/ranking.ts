@@ -8,6 +8,7 @@ const COST_MARGIN = 1.6;
 const COST = { otherTown: 1.7, perKmFromTown: 0.05, perKmFromZip: 0.4 };
 /** A typical urban ZIP code's radius, within which distance from its centre says nothing. */
 const ZIP_RADIUS_KM = 2;
+const SAME_ADDRESS_RADIUS_KM = 1;
 
 /**
  * A postal town is often not the town of the list, so another local town only demotes a candidate.
@@ -15,7 +16,7 @@ const ZIP_RADIUS_KM = 2;
  */
 export function getLocationCost(candidate: Candidate, town?: Town, zipCenter?: Point): number {
   let cost = 0;
-  if (town && town.name !== candidate.town) {
+  if (town && town.key !== candidate.townKey) {
     if (!town.center) return Infinity;
     const distanceKm = haversineKm(town.center, candidate.place);
     cost += COST.otherTown + COST.perKmFromTown * distanceKm;
@@ -40,7 +41,11 @@ function isDuplicate(candidate: Candidate, better: Candidate): boolean {
   if (candidate.place.label === better.place.label) return true;
   if (candidate.place.kind !== 'address' || better.place.kind !== 'address') return false;
   const isSameRoad = candidate.street?.roadKey === better.street?.roadKey;
-  return isSameRoad && !candidate.street?.direction && candidate.place.approximate;
+  if (!isSameRoad || !candidate.place.approximate) return false;
+  if (!candidate.street?.direction) return true;
+  return (
+    !better.street?.direction && haversineKm(candidate.place, better.place) < SAME_ADDRESS_RADIUS_KM
+  );
 }
 
 export function selectSuggestions(ranked: Candidate[]): Candidate[] {

@@ -29,22 +29,25 @@ export function suggestPlaces(gazetteer: Gazetteer, text: string): PlaceMatches 
   const zipCenter = gazetteer.zipCenters.get(zip ?? '');
   const search = (interpretations: Interpretation[], find = findCandidates): Candidate[] =>
     rankCandidates(
-      interpretations.flatMap(({ tokens, town }) =>
-        find(gazetteer, tokens).map((candidate) => ({
-          ...candidate,
-          cost: candidate.cost + getLocationCost(candidate, town, zipCenter),
-        })),
-      ),
+      interpretations.flatMap(({ tokens, town }) => {
+        const candidates = find(gazetteer, tokens);
+        for (const candidate of candidates) {
+          candidate.cost += getLocationCost(candidate, town, zipCenter);
+        }
+        return candidates;
+      }),
     );
 
   const interpretations = listInterpretations(gazetteer, words);
-  const hasLocalTown = interpretations.some(({ town }) => town?.center);
-  if (zip && !hasLocalTown && !isLocalZip(gazetteer, zip)) return OUTSIDE;
+  const local = interpretations.find(({ town }) => town?.center);
+  if (zip && !local && !isLocalZip(gazetteer, zip)) return OUTSIDE;
+  // In "Stockton 95206" the ZIP code is the more precise of the two.
+  if (zip && zipCenter && local?.tokens.length === 0) return suggestPlaces(gazetteer, zip);
 
   const outside = interpretations.find(({ town }) => town && !town.center);
   if (outside) {
     // Unless punctuation marks it as the town, "Sacramento" may also be Lower Sacramento Road.
-    const isExplicit = outside.town === gazetteer.townsByNameKey.get(explicitTownKey ?? '');
+    const isExplicit = outside.town?.key === explicitTownKey;
     const matches = toMatches(search(isExplicit ? [outside] : interpretations));
     const isWellKnownName = outside.tokens.length === 0 && outside.town?.isBundled;
     return isWellKnownName || matches.items.length === 0

@@ -1,7 +1,8 @@
 // Reads a CSV file as a spreadsheet may have saved it. Errors name the file, row and cause.
 
+import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse';
 import type * as z from 'zod';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -54,48 +55,58 @@ function findHeader(file: string, text: string, requiredColumns: string[]): Head
   throw new CsvRowError(file, header.rowNumber, `the header has no column ${missing.join(', ')}`);
 }
 
-function parseRecords(file: string, text: string, header: Header): string[][] {
-  try {
-    return parse(text, {
-      bom: true,
-      delimiter: header.delimiter,
-      record_delimiter: ['\n', '\r\n', '\r'],
-      from: header.rowNumber + 1,
-      relax_column_count: true,
-    });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new CsvRowError(file, Number(error.records) + 1, error.message);
-  }
-}
+const hasText = (cell: string): boolean => cell.trim() !== '';
+
+const tidyCell = (cell = ''): string =>
+  cell
+    .trim()
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .normalize('NFC');
 
 export async function readCsv<Schema extends z.ZodObject>(
   file: string,
   schema: Schema,
 ): Promise<z.infer<Schema>[]> {
-  const text = await readUtf8(file);
   const fields = Object.keys(schema.shape);
   const requiredColumns = fields.filter((name) => !schema.shape[name].safeParse(undefined).success);
-  const header = findHeader(file, text, requiredColumns);
+  const header = findHeader(file, await readUtf8(file), requiredColumns);
   const columnIndexes = fields.map((name) => [name, header.columns.indexOf(name)] as const);
-  const hasText = (cell: string): boolean => cell.trim() !== '';
 
-  return parseRecords(file, text.normalize('NFC'), header).flatMap((cells, index) => {
-    if (!cells.some(hasText)) return [];
-    const rowNumber = header.rowNumber + index + 1;
+  function parseRow(cells: string[], rowNumber: number): z.infer<Schema> {
     if (cells.findLastIndex(hasText) >= header.columns.length) {
       const cause = `more cells than the header's ${header.columns.length}; quote any value that contains the delimiter`;
       throw new CsvRowError(file, rowNumber, cause);
     }
     const record: Record<string, string> = {};
-    for (const [name, columnIndex] of columnIndexes) {
-      record[name] = (cells[columnIndex] ?? '').trim().replace(/\s{2,}|[^\S ]/g, ' ');
-    }
+    for (const [name, columnIndex] of columnIndexes) record[name] = tidyCell(cells[columnIndex]);
     const result = schema.safeParse(record);
-    if (result.success) return [result.data];
+    if (result.success) return result.data;
     const causes = result.error.issues.map(
       ({ path, message }) => `${path.join()} "${record[path.join()]}" ${message}`,
     );
     throw new CsvRowError(file, rowNumber, causes.join('; '));
-  });
+  }
+
+  // Streamed, so that the raw cells of a large file are never all in memory.
+  const records: AsyncIterable<string[]> = createReadStream(file).pipe(
+    parse({
+      bom: true,
+      delimiter: header.delimiter,
+      record_delimiter: ['\n', '\r\n', '\r'],
+      from: header.rowNumber + 1,
+      relax_column_count: true,
+    }),
+  );
+  const rows: z.infer<Schema>[] = [];
+  let rowNumber = header.rowNumber;
+  try {
+    for await (const cells of records) {
+      rowNumber++;
+      if (cells.some(hasText)) rows.push(parseRow(cells, rowNumber));
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new CsvRowError(file, Number(error.records) + 1, error.message);
+  }
+  return rows;
 }

@@ -11,7 +11,7 @@ const aliases = optionalText.transform((cell) =>
     .filter(Boolean),
 );
 const flag = optionalText
-  .transform((cell) => cell || '0')
+  .transform((cell) => cell.replace(/[.,]0+$/, '') || '0')
   .pipe(
     z.stringbool({
       truthy: ['1', 'true', 'yes', 'verdadero', 'sí'],

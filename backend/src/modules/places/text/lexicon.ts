@@ -11,7 +11,13 @@ export interface Token {
   costByTerm: Map<string, number>;
 }
 
-const COST = { lastWordPrefix: 0.5, innerWordPrefix: 1.2, typo: 1.1, typoInKnownWord: 2.4 };
+const COST = {
+  lastWordPrefix: 0.5,
+  innerWordPrefix: 1.2,
+  typo: 1.1,
+  secondTypo: 0.8,
+  typoInKnownWord: 2.4,
+};
 const MIN_INNER_PREFIX_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 8;
@@ -73,18 +79,20 @@ export class Lexicon {
       addCandidates(this.termBySpelling.atPrefix(word).values(), cost);
     }
     if (isNameWord && word.length >= MIN_LENGTH_FOR_ONE_TYPO) {
-      const cost = this.termBySpelling.has(word) ? COST.typoInKnownWord : COST.typo;
-      addCandidates(this.findSimilarTerms(word), cost);
+      const isKnownWord = this.termBySpelling.has(word);
+      const cost = isKnownWord ? COST.typoInKnownWord : COST.typo;
+      const maxDistance = !isKnownWord && word.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
+      for (const [similarTerm, distance] of this.termBySpelling
+        .fuzzyGet(word, maxDistance)
+        .values()) {
+        addCandidates([similarTerm], cost + (distance > 1 ? COST.secondTypo : 0));
+      }
+      // Levenshtein distance counts two swapped letters as two edits.
+      addCandidates(
+        listTranspositions(word).flatMap((spelling) => this.termBySpelling.get(spelling) ?? []),
+        cost,
+      );
     }
     return { word, term, costByTerm };
-  }
-
-  private findSimilarTerms(word: string): string[] {
-    const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
-    const edited = [...this.termBySpelling.fuzzyGet(word, maxDistance).keys()];
-    // Levenshtein distance counts two swapped letters as two edits.
-    return [...edited, ...listTranspositions(word)].flatMap(
-      (spelling) => this.termBySpelling.get(spelling) ?? [],
-    );
   }
 }

@@ -14,6 +14,11 @@ export interface IndexedName<Value> {
   baseCost: number;
 }
 
+interface Postings<Value> {
+  asAnyTerm: IndexedName<Value>[];
+  asKeyTerm: IndexedName<Value>[];
+}
+
 const COST = {
   contextTerm: 0.3,
   outOfOrder: 0.1,
@@ -71,29 +76,52 @@ function getMatchCost(name: IndexedName<unknown>, tokens: Token[]): number {
   return hasKeyTerm ? cost : Infinity;
 }
 
+const countEntries = (lists: unknown[][]): number =>
+  lists.reduce((count, list) => count + list.length, 0);
+
 export class NameIndex<Value> {
-  private readonly namesByKeyTerm = new Map<string, IndexedName<Value>[]>();
+  private readonly postingsByTerm = new Map<string, Postings<Value>>();
 
   constructor(private readonly lexicon: Lexicon) {}
 
   addName(name: IndexedName<Value>): void {
     for (const term of [...name.terms, ...name.contextTerms]) {
-      if (this.namesByKeyTerm.has(term)) continue;
-      this.namesByKeyTerm.set(term, []);
-      this.lexicon.addTerm(term);
+      let postings = this.postingsByTerm.get(term);
+      if (!postings) {
+        postings = { asAnyTerm: [], asKeyTerm: [] };
+        this.postingsByTerm.set(term, postings);
+        this.lexicon.addTerm(term);
+      }
+      postings.asAnyTerm.push(name);
+      if (name.keyTerms.includes(term)) postings.asKeyTerm.push(name);
     }
-    for (const term of name.keyTerms) this.namesByKeyTerm.get(term)?.push(name);
   }
 
   /** Each matching value, with the cost of its best-matching name. */
   findMatches(tokens: Token[]): Map<Value, number> {
     const costByValue = new Map<Value, number>();
-    for (const term of new Set(tokens.flatMap((token) => [...token.costByTerm.keys()]))) {
-      for (const name of this.namesByKeyTerm.get(term) ?? []) {
+    for (const names of this.selectPostings(tokens)) {
+      for (const name of names) {
         const cost = getMatchCost(name, tokens);
         if (cost < (costByValue.get(name.value) ?? Infinity)) costByValue.set(name.value, cost);
       }
     }
     return costByValue;
+  }
+
+  /**
+   * A match has some token as a key term, and has every token that is not generic. Each of these
+   * conditions gives a superset of the matches, so only the smallest needs scoring.
+   */
+  private selectPostings(tokens: Token[]): IndexedName<Value>[][] {
+    const getPostings = (token: Token, role: keyof Postings<Value>): IndexedName<Value>[][] =>
+      Array.from(token.costByTerm.keys(), (term) => this.postingsByTerm.get(term)?.[role] ?? []);
+    return tokens
+      .filter(({ term }) => !isGenericTerm(term))
+      .map((token) => getPostings(token, 'asAnyTerm'))
+      .reduce(
+        (smallest, next) => (countEntries(next) < countEntries(smallest) ? next : smallest),
+        tokens.flatMap((token) => getPostings(token, 'asKeyTerm')),
+      );
   }
 }

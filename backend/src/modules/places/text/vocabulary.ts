@@ -25,7 +25,7 @@ const STREET_TYPE_SYNONYMS: Synonyms = {
   terrace: ['ter', 'terr'],
   trail: ['trl'],
   loop: [],
-  highway: ['hwy', 'route', 'rte', 'sr', 'ca', 'carretera', 'autopista'],
+  highway: ['hwy', 'freeway', 'fwy', 'route', 'rte', 'sr', 'ca', 'carretera', 'autopista'],
 };
 
 const OTHER_SYNONYMS: Synonyms = {
