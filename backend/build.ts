@@ -1,6 +1,6 @@
 // Bundles the server and its commands into dist/, and compresses the web app that it will serve.
 
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
@@ -21,6 +21,8 @@ await build({
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@tuleruta/')),
 });
 
+// Empty if the web app has not been exported. The server then serves everything else.
+await mkdir(WEB_APP_PATH, { recursive: true });
 for (const name of await readdir(WEB_APP_PATH, { recursive: true })) {
   if (!/\.(js|css|html|ttf)$/.test(name)) continue;
   const file = path.join(WEB_APP_PATH, name);

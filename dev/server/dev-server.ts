@@ -32,6 +32,8 @@ export interface DevServerOptions {
   environment?: Record<string, string | undefined>;
   /** Replaces stand-ins. One that is given as undefined is left out, as in production. */
   services?: Partial<Services>;
+  /** A mail server to use instead of this server's own outbox. */
+  smtpUrl?: string;
   /** An exported app to serve. */
   webRoot?: string;
   /** Where Expo serves the app instead. */
@@ -65,7 +67,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...DEV_SETTINGS,
     ...environment,
     DATABASE_URL: databaseUrl,
-    SMTP_URL: await outbox.start(),
+    SMTP_URL: options.smtpUrl ?? (await outbox.start()),
   });
   const services: Services = {
     clock,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 
 export async function requireFreePort(host: string, port: number, setting: string): Promise<void> {
   const probe = createServer().listen(port, host);
@@ -8,4 +8,12 @@ export async function requireFreePort(host: string, port: number, setting: strin
     throw new Error(`Port ${port} is taken. Stop what is using it, or set ${setting} to another.`);
   });
   await once(probe.close(), 'close');
+}
+
+export async function findFreePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
 }

@@ -52,11 +52,14 @@ export class SocketClient extends EventEmitter<{ frame: [ServerFrame] }> {
     return this.frames.filter((frame): frame is FrameOfType<Type> => frame.type === type);
   }
 
-  /** Resolves with the next matching frame. Rejects if the socket closes first. */
+  /** Resolves with the next matching frame. Rejects, with any refusal's `code`, if the socket closes. */
   waitForFrame(isMatch: (frame: ServerFrame) => boolean): Promise<ServerFrame> {
     return new Promise((resolve, reject) => {
-      const onClose = (): void =>
-        reject(new Error(`The socket closed after ${JSON.stringify(this.frames.at(-1))}`));
+      const onClose = (): void => {
+        const lastFrame = this.frames.at(-1);
+        const error = new Error(`The socket closed after ${JSON.stringify(lastFrame)}`);
+        reject(Object.assign(error, lastFrame?.type === 'error' && { code: lastFrame.code }));
+      };
       const onFrame = (frame: ServerFrame): void => {
         if (!isMatch(frame)) return;
         this.off('frame', onFrame).socket.off('close', onClose);
@@ -99,7 +102,8 @@ export async function sendSingleMessage(
   sender: Pick<ApiClient, 'url' | 'token'>,
   conversationId: string,
   body: string,
+  clientId?: string,
 ): Promise<Message> {
   const client = await SocketClient.connect(sender);
-  return client.sendMessage(conversationId, body).finally(() => client.close());
+  return client.sendMessage(conversationId, body, { clientId }).finally(() => client.close());
 }

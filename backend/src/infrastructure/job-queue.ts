@@ -1,10 +1,11 @@
 // Work that must happen even if it fails at first, such as a push or an e-mail.
 
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Runner, type Task } from 'graphile-worker';
+import { Logger, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Context } from './context';
-import { openPool, type Database } from './database/connection';
+import { openDatabase, openPool, type Database } from './database/connection';
 import type { Sweep } from './scheduler';
 
 /** Payloads hold ids only, so that the queue keeps nothing of a deleted account. */
@@ -17,6 +18,8 @@ const CONCURRENCY = 4;
 // With the worker's exponential backoff, the last try comes after about a day.
 const MAX_ATTEMPTS = 14;
 const RESTART_MS = 1000;
+// Polling stands in for LISTEN after an outage, since the worker is slow to listen again.
+const POLL_INTERVAL_MS = 1000;
 
 /** Given a transaction, the jobs exist only if it commits. */
 export async function enqueue<Payload>(
@@ -64,6 +67,7 @@ export class JobQueue {
   private readonly jobs: Job<unknown>[] = [];
   private requestStop = (): void => undefined;
   private working?: Promise<void>;
+  private lastWorkerPoolId?: string;
 
   handle<Payload>(job: Job<Payload>): void {
     this.jobs.push(job);
@@ -87,9 +91,12 @@ export class JobQueue {
     });
     // The extra connection is held by the worker's LISTEN.
     const pgPool = openPool(context.settings.DATABASE_URL, { max: CONCURRENCY + 1 });
+    // Jobs query through this pool too, so that they do not queue behind a burst of requests.
+    const jobContext = { ...context, pool: pgPool, db: openDatabase(pgPool) };
     do {
       try {
-        const runner = await this.startRunner(context, pgPool);
+        await this.releaseInterruptedJobs(jobContext);
+        const runner = await this.startRunner(jobContext);
         if ((await Promise.race([runner.promise, stopRequested])) === 'stop') await runner.stop();
       } catch (err) {
         context.log.warn({ err }, 'job worker stopped');
@@ -98,7 +105,14 @@ export class JobQueue {
     await pgPool.end();
   }
 
-  private startRunner(context: Context, pgPool: Context['pool']): Promise<Runner> {
+  private async releaseInterruptedJobs({ db }: Context): Promise<void> {
+    if (!this.lastWorkerPoolId) return;
+    await sql`SELECT graphile_worker.force_unlock_workers(${[this.lastWorkerPoolId]})`.execute(db);
+  }
+
+  private startRunner(context: Context): Promise<Runner> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (this.lastWorkerPoolId = workerPool.id));
     const toTask =
       (job: Job<unknown>): Task =>
       (payload) =>
@@ -108,8 +122,10 @@ export class JobQueue {
           throw new Error(`${job.name} failed`);
         });
     return run({
-      pgPool,
+      pgPool: context.pool,
+      events,
       concurrency: CONCURRENCY,
+      pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
       // Without batching, the worker does not await the query that records a job's result, so a
       // database outage at that moment is an unhandled rejection, which ends the process.
