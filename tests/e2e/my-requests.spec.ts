@@ -1,5 +1,4 @@
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
-import { listRequests } from '../backend/support/route-api';
 import { expect, test } from './support/fixtures';
 import { getRequestCard } from './support/rider-steps';
 
@@ -56,9 +55,8 @@ test('a rider cancels a pending request with a reason', async ({ world, openApp 
   await page.getByRole('button', { name: 'Cancel request' }).click();
 
   await expect(getRequestCard(page, 'Diego')).toContainText('Cancelled');
-  expect(await listRequests(driver, 'driver')).toMatchObject([
-    { status: 'cancelled', declineReason: 'My schedule changed' },
-  ]);
+  const { items } = await driver.call('GET /api/requests', { query: { as: 'driver' } });
+  expect(items).toMatchObject([{ status: 'cancelled', declineReason: 'My schedule changed' }]);
 });
 
 test('a rider drops a weekday and keeps the rest of the seat', async ({ world, openApp }) => {
@@ -70,9 +68,8 @@ test('a rider drops a weekday and keeps the rest of the seat', async ({ world, o
   await page.getByRole('button', { name: 'Drop Fri' }).click();
 
   await expect(getRequestCard(page, 'Diego')).toContainText('Mon–Thu');
-  expect(await listRequests(rider, 'rider')).toMatchObject([
-    { status: 'accepted', days: [1, 2, 3, 4] },
-  ]);
+  const { items } = await rider.call('GET /api/requests', { query: { as: 'rider' } });
+  expect(items).toMatchObject([{ status: 'accepted', days: [1, 2, 3, 4] }]);
 });
 
 test('viewing My Requests marks its updates as seen', async ({ world, openApp }) => {

@@ -11,8 +11,6 @@ export { schedule } from './schedule';
 export { search } from './search';
 export { sharing } from './sharing';
 export { signIn } from './sign-in';
-export { map } from './map';
-export { places } from './places';
 export { notices } from './notices';
 export { history } from './history';
 export { rides } from './rides';
