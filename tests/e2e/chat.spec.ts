@@ -167,6 +167,22 @@ test('an open thread is anonymized when the other party deletes their account', 
   await expect(page.getByText('This chat is closed.')).toBeVisible();
 });
 
+test('a message that reuses a sequence number after a database restore is shown', async ({
+  world,
+  openApp,
+}) => {
+  const { id, driver, rider } = await createConversation(world);
+  await sendAs(driver, id, ['In the backup', 'After the backup']);
+  const page = await openApp(rider, `/chat/${id}`);
+  await expect(getBubble(page, 'Marta', 'After the backup')).toBeVisible();
+
+  await world.context.pool.query(
+    'DELETE FROM messages WHERE seq = 2; UPDATE conversations SET last_seq = 1',
+  );
+  await sendAs(driver, id, ['After the restore']);
+  await expect(getBubble(page, 'Marta', 'After the restore')).toBeVisible();
+});
+
 test.describe('a long thread', () => {
   async function openLongThread(world, openApp, messageCount) {
     const conversation = await createConversation(world);

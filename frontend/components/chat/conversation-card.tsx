@@ -82,7 +82,7 @@ export function ConversationCard({ conversation, today }: ConversationCardProps)
         </Row>
         <Row gap="xs">
           <Icon name={readOnly ? 'lock-closed-outline' : 'car-outline'} size={14} />
-          <AppText variant="caption" color="primary" numberOfLines={1}>
+          <AppText variant="caption" color="primary" numberOfLines={2}>
             {formatShortTrip(route)}
           </AppText>
         </Row>

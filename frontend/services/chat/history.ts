@@ -24,7 +24,7 @@ function setCachedMessages(conversationId: string, messages: Message[]): void {
 }
 
 /** Joins two runs of messages. If a gap separates them, `earlier` is dropped, to be paged in again. */
-export function joinMessages(earlier: Message[], later: Message[]): Message[] {
+function joinMessages(earlier: Message[], later: Message[]): Message[] {
   const lastSeq = getLastSeq(earlier);
   const hasGap = (later[0]?.seq ?? 0) > lastSeq + 1;
   return hasGap ? later : [...earlier, ...later.filter(({ seq }) => seq > lastSeq)];
@@ -39,6 +39,19 @@ async function fetchMessages(
   return items.reverse();
 }
 
+async function fetchHistory(id: string): Promise<MessageHistory> {
+  const lastCached = getCachedMessages(id).at(-1);
+  if (lastCached) {
+    // An overlap of one message proves continuity. A long gap or a database restore breaks it.
+    const recentMessages = await fetchMessages(id, { after: lastCached.seq - 1 });
+    if (recentMessages[0]?.id === lastCached.id) {
+      // The cache is read again, since it may have grown during the request.
+      return { messages: joinMessages(getCachedMessages(id), recentMessages) };
+    }
+  }
+  return { messages: await fetchMessages(id, {}) };
+}
+
 export function getHistoryQuery(id: string): ApiQuery<MessageHistory> {
   const input = { params: { id }, query: {} };
   return {
@@ -50,11 +63,7 @@ export function getHistoryQuery(id: string): ApiQuery<MessageHistory> {
     staleTime: 0,
     // Cached messages keep their identity already, and a deep comparison of thousands is slow.
     structuralSharing: false,
-    async queryFn() {
-      const newMessages = await fetchMessages(id, { after: getLastSeq(getCachedMessages(id)) });
-      // The cache is read again, since the socket may have added to it during the request.
-      return { messages: joinMessages(getCachedMessages(id), newMessages) };
-    },
+    queryFn: () => fetchHistory(id),
   };
 }
 
@@ -67,14 +76,16 @@ export async function loadOlderMessages(conversationId: string): Promise<void> {
     setCachedMessages(conversationId, joinMessages(olderMessages, cachedMessages));
 }
 
-/** Returns false if earlier messages are missing from the cache. */
+/** Returns false if the history has to be fetched before it can include `message`. */
 function appendMessage(message: Message): boolean {
   const messages = getCachedMessages(message.conversationId);
-  const nextSeq = getLastSeq(messages) + 1;
   // A query created by `setQueryData` would lack its options, so an uncached history is fetched.
-  if (messages.length === 0 || message.seq > nextSeq) return false;
-  if (message.seq === nextSeq) setCachedMessages(message.conversationId, [...messages, message]);
-  return true;
+  if (!messages[0]) return false;
+  if (message.seq === getLastSeq(messages) + 1) {
+    setCachedMessages(message.conversationId, [...messages, message]);
+    return true;
+  }
+  return message.seq < messages[0].seq || messages.some(({ id }) => id === message.id);
 }
 
 /** Adds `message` to its history, fetching any that are missing before it. Never rejects. */
