@@ -16,3 +16,4 @@ export { history } from './history';
 export { rides } from './rides';
 export { routeRiders } from './route-riders';
 export { week } from './week';
+export { safety } from './safety';
