@@ -19,7 +19,7 @@ export interface ReportForm {
 export function useReportForm(subject: ReportSubject, onSent: () => void): ReportForm {
   const [clientId] = useState(randomUUID);
   const report = useApiMutation('POST /api/reports', { onSuccess: onSent });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<NewReport>({
     resolver: zodResolver(newReport),
     defaultValues: subject,
   });
