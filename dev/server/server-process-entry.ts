@@ -1,7 +1,4 @@
-// The child side of `startServerProcess`.
-
 import { startDevServer } from './dev-server';
+import { runChildServer } from './child-server';
 
-process.on('disconnect', () => process.exit());
-const { url } = await startDevServer({ databaseUrl: String(process.env.DATABASE_URL) });
-process.send?.(url);
+await runChildServer(startDevServer);

@@ -1,30 +1,38 @@
-// The dev server as a child process on an existing database, for multi-process tests.
+// The dev server as a child process on an existing database, for tests and benchmarks.
 
-import { fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
-export interface ServerProcess {
+export interface ServerProcess extends AsyncDisposable {
   url: string;
+  child: ChildProcess;
   /** Sends SIGKILL, and resolves once the process has exited. */
   kill(): Promise<void>;
 }
 
-export async function startServerProcess(databaseUrl: string): Promise<ServerProcess> {
-  const child = fork(new URL('server-process-entry.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
-  const exited = once(child, 'exit');
-  const [url] = (await Promise.race([
-    once(child, 'message'),
-    exited.then(([code]) => Promise.reject(new Error(`The server exited with code ${code}`))),
-  ])) as [string];
+interface ServerProcessOptions {
+  /** Settings, such as PORT or PLACES_DIR. */
+  environment?: Record<string, string>;
+  /** A module that calls `runChildServer`. */
+  entry?: URL;
+}
 
-  return {
-    url,
-    async kill() {
-      child.kill('SIGKILL');
-      await exited;
-    },
-  };
+const DEFAULT_ENTRY = new URL('server-process-entry.ts', import.meta.url);
+
+/** Resolves once the server listens. End it with `kill`, or declare it with `await using`. */
+export async function startServerProcess(
+  databaseUrl: string,
+  { environment = {}, entry = DEFAULT_ENTRY }: ServerProcessOptions = {},
+): Promise<ServerProcess> {
+  const child = fork(entry, { execArgv: ['--import', 'tsx'] });
+  const exited = once(child, 'exit');
+  child.send({ databaseUrl, environment });
+  const [url] = await Promise.race([once(child, 'message'), exited]);
+  if (typeof url !== 'string') throw new Error(`The server exited at start-up with code ${url}`);
+
+  async function kill(): Promise<void> {
+    child.kill('SIGKILL');
+    await exited;
+  }
+  return { url, child, kill, [Symbol.asyncDispose]: kill };
 }

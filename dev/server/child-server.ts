@@ -1,7 +1,7 @@
 // The child's side of `startServerProcess`.
 
 import { once } from 'node:events';
-import type { DevServerOptions } from '../../dev/server/dev-server';
+import type { DevServerOptions } from './dev-server';
 
 export async function runChildServer(
   startServer: (options: DevServerOptions) => Promise<{ url: string }>,
