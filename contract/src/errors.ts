@@ -61,6 +61,7 @@ export const FIELD_PROBLEMS = [
   'NOT_A_CODE',
   'NOT_A_PRICE',
   'PRICE_OUT_OF_RANGE',
+  'SAME_PLACE',
   'NO_DAYS',
   'DAY_NOT_OFFERED',
 ] as const;

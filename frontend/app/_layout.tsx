@@ -6,6 +6,7 @@ import { NoticeLinkHandler } from '@/components/notices/notice-link-handler';
 import { ToastHost } from '@/components/shared/toast-host';
 import { useTheme } from '@/contexts/theme';
 import { useMidnightRefresh } from '@/hooks/rides/use-midnight-refresh';
+import { useReceiptRetry } from '@/hooks/pro/use-receipt-retry';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { usePushRegistration } from '@/hooks/notices/use-push-registration';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
@@ -16,6 +17,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
   useAccountSync();
+  useReceiptRetry();
   usePushRegistration();
   useMidnightRefresh();
   useLiveUpdates();

@@ -1,9 +1,69 @@
-import type { ReactNode } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
+import type { Person } from '@tuleruta/contract/schemas/users';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollPage } from '@/components/shared/scroll-page';
-import { RoleHero } from '@/components/tabs/role-hero';
+import { RequestList } from '@/components/requests/request-list';
+import { SafetySheet } from '@/components/safety/safety-sheet';
+import { Button } from '@/components/shared/button';
+import { EmptyState } from '@/components/shared/empty-state';
+import { useRequestDecision } from '@/hooks/inbox/use-request-decision';
+import { inboxQuery } from '@/services/api/requests';
+import { DeclineSheet } from './decline-sheet';
+import { AnsweredRequestCard, PendingRequestCard } from './received-request-card';
 
 export function RequestInbox(): ReactNode {
   const { t } = useTranslation();
-  return <ScrollPage hero={<RoleHero title={t('common.tabs.requests')} />} />;
+  const query = useInfiniteQuery(inboxQuery);
+  const acceptance = useRequestDecision('accept');
+  const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
+  const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
+
+  function renderRequest(request: SeatRequest): ReactNode {
+    const openSafety = (): void => setSafetyTarget(request.rider);
+    if (request.status !== 'pending') {
+      return <AnsweredRequestCard request={request} onOpenSafety={openSafety} />;
+    }
+    const isAcceptTarget = acceptance.variables?.params.id === request.id;
+    return (
+      <PendingRequestCard
+        request={request}
+        isAccepting={isAcceptTarget && acceptance.isPending}
+        isAcceptDisabled={acceptance.isPending}
+        acceptError={isAcceptTarget ? acceptance.error : null}
+        onAccept={() => acceptance.mutate({ params: { id: request.id }, body: {} })}
+        onDecline={() => setRequestToDecline(request)}
+        onOpenSafety={openSafety}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RequestList
+        query={query}
+        title={t('inbox.title')}
+        getHeading={(status) => t(`inbox.groups.${status}`)}
+        renderRequest={renderRequest}
+        empty={
+          <EmptyState
+            subject="requests"
+            title={t('inbox.empty.title')}
+            message={t('inbox.empty.body')}
+          >
+            <Button
+              icon="car-outline"
+              label={t('inbox.empty.action')}
+              onPress={() => router.navigate('/')}
+            />
+          </EmptyState>
+        }
+      />
+      {requestToDecline && (
+        <DeclineSheet request={requestToDecline} onClose={() => setRequestToDecline(null)} />
+      )}
+      {safetyTarget && <SafetySheet person={safetyTarget} onClose={() => setSafetyTarget(null)} />}
+    </>
+  );
 }

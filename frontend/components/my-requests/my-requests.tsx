@@ -2,14 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/app-text';
+import { RequestList } from '@/components/requests/request-list';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
-import { PagedList } from '@/components/shared/paged-list';
-import { RoleHero } from '@/components/tabs/role-hero';
 import { useMarkUpdatesSeen } from '@/hooks/my-requests/use-mark-updates-seen';
 import { ownRequestsQuery } from '@/services/api/own-requests';
-import { groupRequestsByStatus, type RequestListRow } from '@/utils/request-status';
 import { OwnRequestCard } from './own-request-card';
 import { RequestActionSheet, type RequestAction } from './request-action-sheet';
 
@@ -22,31 +19,18 @@ export function MyRequests(): ReactNode {
   const selectedRequest = query.data?.find(({ id }) => id === selection?.requestId);
   useMarkUpdatesSeen(query.isSuccess && !query.isFetching);
 
-  function renderRow(row: RequestListRow): ReactNode {
-    if (row.type === 'heading') {
-      return (
-        <AppText role="heading" variant="section">
-          {t(`myRequests.groups.${row.status}`)}
-        </AppText>
-      );
-    }
-    return (
-      <OwnRequestCard
-        request={row.request}
-        onAction={(action) => setSelection({ action, requestId: row.request.id })}
-      />
-    );
-  }
-
   return (
     <>
-      <PagedList
+      <RequestList
         query={query}
-        items={query.data && groupRequestsByStatus(query.data)}
-        getKey={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={renderRow}
-        hero={<RoleHero title={t('myRequests.title')} />}
+        title={t('myRequests.title')}
+        getHeading={(status) => t(`myRequests.groups.${status}`)}
+        renderRequest={(request) => (
+          <OwnRequestCard
+            request={request}
+            onAction={(action) => setSelection({ action, requestId: request.id })}
+          />
+        )}
         empty={
           <EmptyState
             subject="requests"

@@ -7,13 +7,13 @@ import { LiveText } from './live-text';
 import { useStyles } from './styles/choice-row.styles';
 import { Touchable } from './touchable';
 
-const ICONS = {
+export const CHOICE_ICONS = {
   checkbox: { on: 'checkbox', off: 'square-outline' },
   radio: { on: 'radio-button-on', off: 'radio-button-off' },
 } as const;
 
 interface ChoiceRowProps extends FieldProps<boolean> {
-  role: keyof typeof ICONS;
+  role: keyof typeof CHOICE_ICONS;
   label: string;
   description?: string;
   /** Shown before the label, such as an avatar. */
@@ -41,7 +41,7 @@ export function ChoiceRow({
         onPress={() => onChange(!value)}
         style={[styles.row, value && styles.selected]}
       >
-        <Icon name={ICONS[role][value ? 'on' : 'off']} size={24} />
+        <Icon name={CHOICE_ICONS[role][value ? 'on' : 'off']} size={24} />
         {leading}
         <Column grow>
           <AppText>{label}</AppText>

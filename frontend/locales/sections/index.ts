@@ -17,3 +17,7 @@ export { rides } from './rides';
 export { routeRiders } from './route-riders';
 export { week } from './week';
 export { safety } from './safety';
+export { inbox } from './inbox';
+export { myRoutes } from './my-routes';
+export { pro } from './pro';
+export { routeEditor } from './route-editor';

@@ -65,6 +65,21 @@ function fetchPage<E extends Endpoint>(
   return callApi(endpoint, pageInput as Input<E>) as Promise<Page<PageItem<E>>>;
 }
 
+/** For a short list that a decision needs in full. */
+export async function fetchAllPages<E extends Endpoint>(
+  endpoint: E,
+  input?: Input<E>,
+): Promise<PageItem<E>[]> {
+  const items: PageItem<E>[] = [];
+  let cursor: Cursor = null;
+  do {
+    const page: Page<PageItem<E>> = await fetchPage(endpoint, input ?? {}, cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
 export function createQuery<E extends Endpoint>(
   endpoint: E,
   definition: QueryDefinition<E>,

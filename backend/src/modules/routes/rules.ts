@@ -1,29 +1,13 @@
-import { isDeepStrictEqual } from 'node:util';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
+import { getChangedFields, NOTIFIED_FIELDS } from '@tuleruta/contract/route-changes';
 import type { RouteFields, RouteStatus } from '@tuleruta/contract/schemas/routes';
 import type { NoticeDetails } from '../notices/rules';
-
-/** Riders are notified when one of these changes. */
-const NOTIFIED_FIELDS = [
-  'originLabel',
-  'originLat',
-  'originLng',
-  'destLabel',
-  'destLat',
-  'destLng',
-  'days',
-  'departTime',
-  'returnTime',
-  'pricePerSeat',
-] as const;
 
 export function diffNotifiedFields(
   before: RouteFields,
   after: RouteFields,
 ): NoticeDetails['route_edited'] {
-  const changedFields = NOTIFIED_FIELDS.filter(
-    (field) => !isDeepStrictEqual(before[field], after[field]),
-  );
+  const changedFields = getChangedFields(before, after, NOTIFIED_FIELDS);
   const pickChanged = (route: RouteFields): Partial<RouteFields> =>
     Object.fromEntries(changedFields.map((field) => [field, route[field]]));
   return { before: pickChanged(before), after: pickChanged(after) };

@@ -19,6 +19,7 @@ export const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 1,
     outlineColor: colors.primary,
   },
+  stepperBox: { justifyContent: 'space-between', paddingHorizontal: 2, borderRadius: RADIUS.pill },
   invalidBox: { borderColor: colors.error, outlineColor: colors.error },
   // The box shows the focus, so the input's own outline is off.
   input: {

@@ -1,0 +1,131 @@
+import { stocktonDate } from '@tuleruta/contract/calendar';
+import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuotedText } from '@/components/requests/quoted-text';
+import { RequestStatusBadge } from '@/components/requests/request-status-badge';
+import { TrackRecordFacts } from '@/components/requests/track-record';
+import { ScheduleFacts } from '@/components/routes/schedule-facts';
+import { SafetyButton } from '@/components/safety/safety-button';
+import { ErrorBanner } from '@/components/shared/banner';
+import { Button } from '@/components/shared/button';
+import { Card } from '@/components/shared/card';
+import { Divider, Row } from '@/components/shared/layout';
+import { PersonRow } from '@/components/shared/person-row';
+import { TripLine } from '@/components/shared/trip-line';
+import { useFormatters } from '@/hooks/use-formatters';
+import { SeatAvailability } from './seat-availability';
+
+interface RequestCardProps {
+  request: SeatRequest;
+  onOpenSafety: () => void;
+}
+
+interface PendingRequestCardProps extends RequestCardProps {
+  isAccepting: boolean;
+  isAcceptDisabled: boolean;
+  acceptError: unknown;
+  onAccept: () => void;
+  onDecline: () => void;
+}
+
+function RiderCard({
+  request,
+  onOpenSafety,
+  children,
+}: PropsWithChildren<RequestCardProps>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { rider } = request;
+  const date = formatDate(stocktonDate(new Date(request.createdAt)), 'dayMonth');
+  return (
+    <Card
+      role="group"
+      aria-label={t('inbox.card', { name: rider?.displayName ?? t('common.deletedUser') })}
+    >
+      <PersonRow
+        person={rider}
+        description={t('inbox.requestedOn', { date })}
+        trailing={rider && <SafetyButton onPress={onOpenSafety} />}
+      />
+      {children}
+    </Card>
+  );
+}
+
+/** Renders nothing once the rider has deleted their account. */
+function MessageButton({ request }: { request: SeatRequest }): ReactNode {
+  const { t } = useTranslation();
+  if (!request.conversationId) return null;
+  return (
+    <Button
+      compact
+      variant="outlined"
+      icon="chatbubble-outline"
+      label={t('inbox.message')}
+      onPress={() => router.navigate(`/chat/${request.conversationId}`)}
+    />
+  );
+}
+
+export function PendingRequestCard({
+  request,
+  isAccepting,
+  isAcceptDisabled,
+  acceptError,
+  onAccept,
+  onDecline,
+  onOpenSafety,
+}: PendingRequestCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RiderCard request={request} onOpenSafety={onOpenSafety}>
+      {request.rider && <TrackRecordFacts role="rider" record={request.rider.record} />}
+      <QuotedText label={t('inbox.note')} text={request.note} />
+      <Divider />
+      <TripLine trip={request.route} />
+      <ScheduleFacts route={request.route} days={request.days} />
+      <SeatAvailability request={request} />
+      <ErrorBanner error={acceptError} />
+      <Button
+        icon="checkmark"
+        label={t('inbox.accept')}
+        loading={isAccepting}
+        disabled={isAcceptDisabled}
+        requiresConnection
+        onPress={onAccept}
+      />
+      <Row wrap>
+        <MessageButton request={request} />
+        <Button
+          compact
+          variant="dangerOutlined"
+          icon="close"
+          label={t('inbox.decline')}
+          disabled={isAccepting}
+          requiresConnection
+          onPress={onDecline}
+        />
+      </Row>
+    </RiderCard>
+  );
+}
+
+export function AnsweredRequestCard({ request, onOpenSafety }: RequestCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RiderCard request={request} onOpenSafety={onOpenSafety}>
+      <TripLine trip={request.route} />
+      <ScheduleFacts route={request.route} days={request.days} />
+      {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
+      <QuotedText label={t('inbox.reason')} text={request.declineReason} />
+      <Row wrap spaceBetween>
+        <RequestStatusBadge status={request.status} />
+        <Row>
+          <MessageButton request={request} />
+        </Row>
+      </Row>
+    </RiderCard>
+  );
+}

@@ -1,0 +1,78 @@
+import type { OwnRoute } from '@tuleruta/contract/schemas/routes';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UpgradeDialog } from '@/components/pro/upgrade-dialog';
+import { Banner, ErrorBanner } from '@/components/shared/banner';
+import { BottomSheet } from '@/components/shared/bottom-sheet';
+import { MenuGroup } from '@/components/shared/menu-group';
+import { MenuRow } from '@/components/shared/menu-row';
+import { TripLine } from '@/components/shared/trip-line';
+import { useRouteDeletion } from '@/hooks/routes/use-route-deletion';
+import { useRouteUpdate } from '@/hooks/routes/use-route-update';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getFailureCode } from '@/services/api/api-error';
+import { showToast } from '@/services/toast';
+import { RiderWarningDialog } from './rider-warning-dialog';
+
+const STATUS_TOGGLES = {
+  active: { action: 'pause', icon: 'pause', nextStatus: 'paused' },
+  paused: { action: 'resume', icon: 'play', nextStatus: 'active' },
+} as const;
+
+interface RouteOptionsSheetProps {
+  route: OwnRoute;
+  onClose: () => void;
+}
+
+export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isUpgradePromptOpen, setIsUpgradePromptOpen] = useState(false);
+  const { action, icon, nextStatus } = STATUS_TOGGLES[route.status];
+  const deletion = useRouteDeletion(onClose);
+  const update = useRouteUpdate(route.id, {
+    onSuccess: () => {
+      showToast(t(`myRoutes.statusToast.${nextStatus}`));
+      onClose();
+    },
+    onError: (error) => setIsUpgradePromptOpen(getFailureCode(error) === 'ROUTE_LIMIT'),
+  });
+  const isDisabled = !isOnline || update.isPending || deletion.isPending;
+
+  function openPreview(): void {
+    onClose();
+    router.navigate(`/route/${route.id}`);
+  }
+
+  return (
+    <BottomSheet title={t('myRoutes.options')} onClose={onClose}>
+      <TripLine trip={route} />
+      <MenuGroup>
+        <MenuRow icon="eye-outline" label={t('myRoutes.preview')} onPress={openPreview} />
+        <MenuRow
+          icon={icon}
+          label={t(`myRoutes.${action}`)}
+          description={t(`myRoutes.${action}Hint`)}
+          disabled={isDisabled}
+          onPress={() => update.submitChange({ status: nextStatus })}
+        />
+        <MenuRow
+          destructive
+          icon="trash-outline"
+          label={t('myRoutes.delete')}
+          disabled={isDisabled}
+          onPress={() => deletion.submitChange(route.id)}
+        />
+      </MenuGroup>
+      {isOnline ? (
+        <ErrorBanner error={deletion.error ?? update.error} />
+      ) : (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('common.offline.action')} />
+      )}
+      {update.warning && <RiderWarningDialog action="pause" {...update.warning} />}
+      {deletion.warning && <RiderWarningDialog action="delete" {...deletion.warning} />}
+      {isUpgradePromptOpen && <UpgradeDialog onClose={onClose} />}
+    </BottomSheet>
+  );
+}

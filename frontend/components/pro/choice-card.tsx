@@ -1,0 +1,26 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Card } from '@/components/shared/card';
+import { CHOICE_ICONS } from '@/components/shared/choice-row';
+import { Icon } from '@/components/shared/icon';
+import { useStyles } from './styles/choice-card.styles';
+
+interface ChoiceCardProps extends PropsWithChildren {
+  role: keyof typeof CHOICE_ICONS;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceCard({ role, isSelected, onPress, children }: ChoiceCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <Icon name={CHOICE_ICONS[role][isSelected ? 'on' : 'off']} size={24} />
+      {children}
+    </Card>
+  );
+}

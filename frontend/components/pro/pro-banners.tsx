@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { stocktonDate } from '@tuleruta/contract/calendar';
+import { FREE_ROUTES } from '@tuleruta/contract/limits';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/shared/banner';
+import { Chip } from '@/components/shared/chip';
+import { useAccount } from '@/contexts/account';
+import { useFormatters } from '@/hooks/use-formatters';
+import { proStatusQuery } from '@/services/api/subscription';
+
+export function NotOnSaleBanner(): ReactNode {
+  const { t } = useTranslation();
+  return <Banner tone="neutral" message={t('pro.notOnSale')} />;
+}
+
+export function RouteLimitBanner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="warning" icon="star" message={t('pro.limitNotice', { limit: FREE_ROUTES })}>
+      <Chip label={t('pro.seePro')} onPress={() => router.navigate('/pro')} />
+    </Banner>
+  );
+}
+
+/** Renders nothing unless the subscription is in its grace period. */
+export function GraceBanner({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { isPro } = useAccount();
+  const subscription = useQuery({ ...proStatusQuery, enabled: isPro }).data?.subscription;
+  if (!isPro || subscription?.status !== 'grace') return null;
+
+  const date = formatDate(stocktonDate(new Date(subscription.expiresAt)), 'withYear');
+  return (
+    <Banner tone="warning" icon="card-outline" message={t('pro.grace', { date })}>
+      {children}
+    </Banner>
+  );
+}
+
+/** Renders nothing unless the end of Pro has paused routes. */
+export function ChooseRoutesBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { mustChooseRoutes } = useAccount();
+  if (!mustChooseRoutes) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="pause-circle-outline"
+      message={t('pro.expired.banner', { limit: FREE_ROUTES })}
+    >
+      <Chip label={t('pro.keep.choose')} onPress={() => router.navigate('/keep-routes')} />
+    </Banner>
+  );
+}

@@ -1,0 +1,7 @@
+import { SPACE } from '@/constants/theme';
+import { createStyles } from '@/styles/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md, borderWidth: 2 },
+  selected: { borderColor: colors.primary },
+}));

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+import { useTheme } from '@/contexts/theme';
+import { AppText } from './app-text';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Column } from './layout';
+import { useStyles } from './styles/menu.styles';
+
+interface SwitchRowProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  icon,
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} />
+      <Column grow>
+        <AppText variant="row">{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
+      </Column>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.fieldBorder, true: colors.primary }}
+        thumbColor={colors.onHeader}
+      />
+    </View>
+  );
+}
