@@ -4,7 +4,7 @@ import { AppText } from '@/components/shared/app-text';
 import { useStyles } from './styles/quoted-text.styles';
 
 /** A note or reason in a user's own words. Renders nothing when `text` is empty. */
-export function QuotedText({ label, text }: { label: string; text: string | null }): ReactNode {
+export function QuotedText({ label, text }: { label: string; text?: string | null }): ReactNode {
   const styles = useStyles();
   if (!text) return null;
   return (

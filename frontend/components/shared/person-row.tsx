@@ -8,7 +8,7 @@ import { Column, Row } from './layout';
 
 interface PersonRowProps {
   /** Null for a deleted account. */
-  person: (Person & { isPro?: boolean }) | null;
+  person: (Omit<Person, 'id'> & { isPro?: boolean }) | null;
   description?: string;
   trailing?: ReactNode;
 }

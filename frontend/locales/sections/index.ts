@@ -21,3 +21,4 @@ export { inbox } from './inbox';
 export { myRoutes } from './my-routes';
 export { pro } from './pro';
 export { routeEditor } from './route-editor';
+export { staff } from './staff';
