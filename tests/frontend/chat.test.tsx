@@ -67,10 +67,11 @@ test('an over-long message cannot be sent, and keeps its text', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('🚗'.repeat(1001));
 });
 
-test('a block replaces the composer with a notice', async () => {
-  const { driver, rider } = await renderRiderApp();
-  await screen.findByLabelText('Message');
-  await act(() => driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } }));
+test('blocking from the header replaces the composer with a notice', async () => {
+  await renderRiderApp();
+  await pressControl('Block or report');
+  await pressControl(/Block Marta/);
+  await pressControl('Block');
   await screen.findByText(/This chat is closed/);
   expect(screen.queryByLabelText('Message')).toBeNull();
 });

@@ -2,6 +2,7 @@ import type { Person } from '@tuleruta/contract/schemas/users';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SafetySheet } from '@/components/safety/safety-sheet';
 import { AppText } from '@/components/shared/app-text';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { MenuGroup } from '@/components/shared/menu-group';
@@ -20,6 +21,7 @@ interface MessageActionsSheetProps {
 export function MessageActionsSheet({ item, other, onClose }: MessageActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const text = useMessageText(item);
+  const [isReporting, setIsReporting] = useState(false);
 
   async function copyText(): Promise<void> {
     const isCopied = await setStringAsync(text);
@@ -47,7 +49,16 @@ export function MessageActionsSheet({ item, other, onClose }: MessageActionsShee
             onPress={deleteMessage}
           />
         )}
+        {item.status === 'received' && other && (
+          <MenuRow
+            icon="flag-outline"
+            label={t('chat.actions.report')}
+            destructive
+            onPress={() => setIsReporting(true)}
+          />
+        )}
       </MenuGroup>
+      {isReporting && other && <SafetySheet person={other} messageId={item.id} onClose={onClose} />}
     </BottomSheet>
   );
 }
