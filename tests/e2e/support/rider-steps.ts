@@ -15,7 +15,7 @@ const WEEKDAY_NAMES = [
 /** Finds the route that `postRoute` creates by default. */
 export const DEFAULT_SEARCH = {
   origin: 'Delta College',
-  destination: 'Stockton Metropolitan Airport',
+  destination: 'Stockton Airport',
   days: [1],
   earliest: '07:00',
   latest: '08:00',
