@@ -116,6 +116,13 @@ describe('PLACES_DIR', () => {
     expect(getLabels(gazetteer, 'Elm St, Modesto')).toEqual(['Elm Street, MODESTO']);
   });
 
+  test('offers the stretch of a street that is inside the service area', async () => {
+    const gazetteer = await loadGazetteer({
+      'streets.csv': 'name,city,lat,lng\nElm Road,Galt,38.33,-121.3\nElm Road,Galt,38.3,-121.3',
+    });
+    expect(suggestPlaces(gazetteer, 'elm road').items).toMatchObject([{ lat: 38.3 }]);
+  });
+
   test('reports a listed place beyond 40 km as outside', async () => {
     const gazetteer = await loadGazetteer({ 'places.csv': CSV.replace('37.95', '38.33') });
     expect(suggestPlaces(gazetteer, 'panaderia sol')).toMatchObject({

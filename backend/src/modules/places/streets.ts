@@ -1,6 +1,6 @@
 // Joins the street, corner and house-number rows of the lists into one street network.
 
-import { haversineKm, type Point } from '@tuleruta/contract/geo';
+import { haversineKm, isInServiceArea, type Point } from '@tuleruta/contract/geo';
 import type { Place } from '@tuleruta/contract/schemas/places';
 import type { AddressRow, PlaceList } from './list/schemas';
 import type { Lexicon } from './text/lexicon';
@@ -96,6 +96,8 @@ export function buildStreetNetwork(lists: PlaceList[]): StreetNetwork {
     for (const row of list.streets) {
       const street = getOrCreateStreet(row.name, row);
       street.aliases.push(...row.aliases);
+      // A street may have several rows, of which only a later one is in the service area.
+      if (!isInServiceArea(street.position)) street.position = row;
       if (list === lists[0]) street.baseCost = BASE_COST.bundled;
       if (THROUGH_CLASSES.has(row.class)) {
         street.baseCost = Math.min(street.baseCost, BASE_COST.through);

@@ -18,13 +18,22 @@ const HOUSE_NUMBER = /^\d{1,6}$/;
 const COST = { inexactNumber: 0.45, maxNumberGap: 0.75, trailingNumber: 0.5 };
 /** The gap to the nearest known house number at which the cost stops growing. */
 const MAX_NUMBER_GAP = 1000;
+/** Well above the number of streets that share one name, so a town can still choose among them. */
+const STREET_CUTOFF_RANK = 200;
+
+/** The first letters of a word match thousands of streets, and only the best can be shown. */
+function findBestStreets(gazetteer: Gazetteer, tokens: Token[]): [Street, number][] {
+  const costByStreet = gazetteer.streets.findMatches(tokens);
+  const maxCost = Float64Array.from(costByStreet.values()).sort()[STREET_CUTOFF_RANK] ?? Infinity;
+  return [...costByStreet].filter(([, cost]) => cost <= maxCost);
+}
 
 function findNames(gazetteer: Gazetteer, tokens: Token[]): Candidate[] {
   const landmarks = Array.from(
     gazetteer.landmarks.findMatches(tokens),
     ([{ place, townKey }, cost]): Candidate => ({ place, townKey, cost }),
   );
-  const streets = Array.from(gazetteer.streets.findMatches(tokens), ([street, cost]): Candidate => {
+  const streets = findBestStreets(gazetteer, tokens).map(([street, cost]): Candidate => {
     const { name, town, position } = street;
     const label = `${name}, ${town}`;
     const place: Place = {
@@ -64,7 +73,7 @@ function findAddresses(gazetteer: Gazetteer, tokens: Token[], numberIndex: numbe
   // In "8 Mile Road" the number is part of the name.
   const streetsNamedByNumber = gazetteer.streets.findMatches(tokens);
   const positionCost = numberIndex > 0 ? COST.trailingNumber : 0;
-  return [...gazetteer.streets.findMatches(streetTokens)]
+  return findBestStreets(gazetteer, streetTokens)
     .filter(([street]) => !streetsNamedByNumber.has(street))
     .map(([street, cost]) => locateHouseNumber(street, Number(number), cost + positionCost));
 }
