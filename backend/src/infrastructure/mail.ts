@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { SmsService } from './services';
 import type { Settings } from './settings';
 
@@ -16,6 +17,12 @@ export interface Mailer {
 // Someone is waiting on the sign-in screen.
 const TIMEOUT_MS = 8000;
 
+const MAX_ENCODED_WORD_LENGTH = 64;
+
+// nodemailer leaves an ASCII subject as it is, so a mail client would decode a typed `=?utf-8?...?=`.
+const escapeSubject = (subject?: string): string | undefined =>
+  subject?.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
+
 export function smtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
@@ -26,7 +33,12 @@ export function smtpMailer(settings: Settings): Mailer {
   return {
     async send({ to, subject, text }) {
       await transport
-        .sendMail({ from: settings.MAIL_FROM, to: { name: '', address: to }, subject, text })
+        .sendMail({
+          from: settings.MAIL_FROM,
+          to: { name: '', address: to },
+          subject: escapeSubject(subject),
+          text,
+        })
         .catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
           // A mail server's own words often quote the address, which must not reach a log.
           throw new Error(`SMTP delivery failed: ${responseCode ?? code}`);

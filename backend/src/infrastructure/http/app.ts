@@ -44,6 +44,11 @@ export async function createApp(settings: Settings, clock: Clock): Promise<Fasti
     done();
   });
 
+  // A connection that is busy when shutdown starts would otherwise stay open after its response.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   const isSecure = settings.PUBLIC_URL.startsWith('https:');
   await app.register(helmet, {
     hsts: isSecure,

@@ -1,0 +1,72 @@
+// The server reaches PostgreSQL through a TCP proxy, which a test can cut.
+
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { temporaryDatabase } from '../../../dev/server/databases';
+import { postRoute, requestSeat } from '../support/carpool';
+import { startWorld } from '../support/world';
+
+async function startProxy(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = [];
+  let isConnected = true;
+  const server = createServer((socket) => {
+    if (!isConnected) return socket.destroy();
+    sockets.push(socket);
+    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => undefined);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
+    disconnect() {
+      isConnected = false;
+      for (const socket of sockets) socket.destroy();
+    },
+    reconnect() {
+      isConnected = true;
+    },
+  };
+}
+
+async function startProxiedWorld() {
+  const database = await temporaryDatabase();
+  onTestFinished(database.release);
+  const proxy = await startProxy(database.url);
+  const world = await startWorld({ databaseUrl: proxy.url, environment: { LOG_LEVEL: 'silent' } });
+  onTestFinished(world.stop);
+  return { world, proxy };
+}
+
+test('requests get 503 during an outage, and succeed after it', async () => {
+  const { world, proxy } = await startProxiedWorld();
+  const user = await world.person();
+
+  proxy.disconnect();
+  for (const endpoint of ['GET /api/health', 'GET /api/me']) {
+    expect(await user.send(endpoint)).toEqual({ status: 503, body: { code: 'UNAVAILABLE' } });
+  }
+
+  proxy.reconnect();
+  await expect.poll(async () => (await user.send('GET /api/me')).status).toBe(200);
+});
+
+test('the job queue resumes after an outage that interrupts a job', async () => {
+  const { world, proxy } = await startProxiedWorld();
+  const driver = await world.person();
+  await driver.call('PUT /api/me/push-token', { body: { token: 'device' } });
+  const route = await postRoute(driver);
+  const rider = await world.person();
+
+  const warn = vi.spyOn(world.context.log, 'warn');
+  world.push.once('push', proxy.disconnect);
+  await Promise.allSettled([once(world.push, 'push'), requestSeat(rider, route)]);
+  await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
+  proxy.reconnect();
+
+  const { id } = await requestSeat(await world.person(), route);
+  await world.settle();
+  expect(world.push.sentTo(driver.id).map(({ data }) => data.requestId)).toContain(id);
+});
