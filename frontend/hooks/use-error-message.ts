@@ -6,5 +6,8 @@ export function useErrorMessage(error: unknown): string | undefined {
   const { t } = useTranslation();
   if (!error) return undefined;
   const [fieldProblem] = Object.values(getFieldProblems(error));
-  return fieldProblem ? t(`problems.${fieldProblem}`) : t(`errors.${getFailureCode(error)}`);
+  const code = getFailureCode(error);
+  return code === 'INVALID_INPUT' && fieldProblem
+    ? t(`problems.${fieldProblem}`)
+    : t(`errors.${code}`);
 }

@@ -36,3 +36,7 @@ export function setServerProblems<Values extends FieldValues>(
     setError(name as FieldPath<Values>, { message });
   }
 }
+
+/** `error`, unless `setServerProblems` already shows it beside a field. */
+export const getFormLevelError = (error: unknown): unknown =>
+  Object.keys(getFieldProblems(error)).length > 0 ? null : error;

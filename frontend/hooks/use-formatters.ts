@@ -7,10 +7,11 @@ import {
   type DateStyle,
   type WeekdayStyle,
 } from '@tuleruta/contract/format';
-import type { Language } from '@tuleruta/contract/language';
+import { LOCALES, type Language } from '@tuleruta/contract/language';
 import { useLanguage } from '@/services/language';
 
 export interface Formatters {
+  formatNumber(value: number): string;
   formatPrice(dollars: number): string;
   formatTime(time: string): string;
   formatDate(date: string, style?: DateStyle): string;
@@ -19,6 +20,7 @@ export interface Formatters {
 }
 
 const createFormatters = (language: Language): Formatters => ({
+  formatNumber: (value) => value.toLocaleString(LOCALES[language]),
   formatPrice: (dollars) => formatPrice(dollars, language),
   formatTime: (time) => formatTime(time, language),
   formatDate: (date, style) => formatDate(date, language, style),

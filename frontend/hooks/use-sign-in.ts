@@ -1,10 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Language } from '@tuleruta/contract/language';
 import type { CodeSent } from '@tuleruta/contract/schemas/auth';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { featuresQuery } from '@/services/api/account';
-import { useLanguage } from '@/services/language';
+import { setLanguage, useLanguage } from '@/services/language';
 import { startSession } from '@/services/session';
+import { revokeSignedOutToken } from '@/services/sign-out';
 import { useApiMutation } from './use-api-mutation';
+import { useIsOnline } from './use-is-online';
+import { useProfileUpdate } from './use-profile-update';
 
 export type CodeDelivery = CodeSent & { resendAtMs: number };
 
@@ -18,6 +22,7 @@ export interface SignInState {
   isVerifying: boolean;
   verifyError: Error | null;
   setContact(contact: string): void;
+  chooseLanguage(language: Language): void;
   sendCode(): void;
   verifyCode(code: string): void;
   editContact(): void;
@@ -28,9 +33,20 @@ export function useSignIn(): SignInState {
   const { data: features } = useQuery(featuresQuery);
   const [contact, setContact] = useState('');
   const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
+  const [hasChosenLanguage, setHasChosenLanguage] = useState(false);
+  const profileUpdate = useProfileUpdate();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) void revokeSignedOutToken();
+  }, [isOnline]);
 
   const verification = useApiMutation('POST /api/auth/session', {
-    onSuccess: ({ token, user }) => startSession(token, user),
+    async onSuccess({ token, user }) {
+      await startSession(token, user);
+      // Without a choice on this screen, the account's language wins over the phone's.
+      if (hasChosenLanguage) profileUpdate.mutate({ body: { language } });
+    },
   });
   const codeRequest = useApiMutation('POST /api/auth/code', {
     onSuccess(codeSent) {
@@ -48,6 +64,10 @@ export function useSignIn(): SignInState {
     isVerifying: verification.isPending,
     verifyError: verification.error,
     setContact,
+    chooseLanguage(chosenLanguage) {
+      setLanguage(chosenLanguage);
+      setHasChosenLanguage(true);
+    },
     sendCode: () => codeRequest.mutate({ body: { contact, language } }),
     verifyCode(code) {
       if (!verification.isPending) verification.mutate({ body: { contact, code } });

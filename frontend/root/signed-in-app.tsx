@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import type { User } from '@tuleruta/contract/schemas/users';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ProfileSetup } from '@/components/profile/profile-setup';
 import { AccountContext } from '@/contexts/account';
 import { useInitialLocation } from '@/hooks/use-initial-location';
 import { queryClient } from '@/services/query-client';
@@ -22,7 +23,11 @@ export default function SignedInApp({ user }: { user: User }): ReactNode {
       onSuccess={markRestoredDataStale}
     >
       <AccountContext value={user}>
-        <ExpoRoot context={routeFiles} location={location} />
+        {user.profileComplete ? (
+          <ExpoRoot context={routeFiles} location={location} />
+        ) : (
+          <ProfileSetup />
+        )}
       </AccountContext>
     </PersistQueryClientProvider>
   );

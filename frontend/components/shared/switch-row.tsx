@@ -8,7 +8,7 @@ import { Column } from './layout';
 import { useStyles } from './styles/menu.styles';
 
 interface SwitchRowProps {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   description?: string;
   value: boolean;
@@ -28,7 +28,7 @@ export function SwitchRow({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} />
+      {icon && <IconTile icon={icon} />}
       <Column grow>
         <AppText variant="row">{label}</AppText>
         {description !== undefined && (

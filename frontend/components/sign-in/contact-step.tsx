@@ -9,7 +9,7 @@ import { TextField } from '@/components/shared/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import type { SignInState } from '@/hooks/use-sign-in';
 import { isTransientError } from '@/services/api/api-error';
-import { setLanguage, useLanguage } from '@/services/language';
+import { useLanguage } from '@/services/language';
 
 export function ContactStep({ signIn }: { signIn: SignInState }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function ContactStep({ signIn }: { signIn: SignInState }): ReactNode {
 
   return (
     <>
-      <LanguagePicker value={language} onChange={setLanguage} />
+      <LanguagePicker value={language} onChange={signIn.chooseLanguage} />
       <Column>
         <AppText role="heading" variant="title">
           {t('signIn.title')}

@@ -1,4 +1,3 @@
-import { LOCALES } from '@tuleruta/contract/language';
 import type { DayFigures } from '@tuleruta/contract/schemas/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
 import { Column, Row } from '@/components/shared/layout';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useLanguage } from '@/services/language';
 import { useStyles } from './styles/metric-chart.styles';
 
 interface MetricChartProps {
@@ -20,8 +18,7 @@ interface MetricChartProps {
 export function MetricChart({ days, metric, headline, caption }: MetricChartProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const language = useLanguage();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const [firstDay, lastDay] = [days[0], days.at(-1)];
   if (!firstDay || !lastDay) return null;
 
@@ -42,7 +39,7 @@ export function MetricChart({ days, metric, headline, caption }: MetricChartProp
         </AppText>
         <Row wrap style={styles.headline}>
           <AppText variant="hero" color="primary">
-            {headline.toLocaleString(LOCALES[language])}
+            {formatNumber(headline)}
           </AppText>
           <AppText color="muted">{caption}</AppText>
         </Row>

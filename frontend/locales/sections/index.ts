@@ -22,3 +22,5 @@ export { myRoutes } from './my-routes';
 export { pro } from './pro';
 export { routeEditor } from './route-editor';
 export { staff } from './staff';
+export { profile } from './profile';
+export { settings } from './settings';

@@ -15,8 +15,10 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 const httpClient = create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: null });
 
-async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-  const token = getSessionToken();
+async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+  token = getSessionToken(),
+): Promise<Body> {
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const response = await httpClient.request({ ...config, headers }).catch(() => undefined);
 
@@ -45,4 +47,13 @@ export function uploadForm<E extends Endpoint>(endpoint: E, form: FormData): Pro
   // React Native needs the header, and adds the boundary to it.
   const headers = { 'Content-Type': 'multipart/form-data' };
   return sendRequest({ method, url: path, data: form, headers, timeout: UPLOAD_TIMEOUT_MS });
+}
+
+/** Calls an endpoint with the token of a session other than the current one. */
+export function callApiWithToken<E extends Endpoint>(
+  endpoint: E,
+  token: string,
+): Promise<Output<E>> {
+  const { method, path } = resolveEndpoint(endpoint);
+  return sendRequest({ method, url: path }, token);
 }

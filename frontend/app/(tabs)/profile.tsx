@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IdentityCard } from '@/components/profile/identity-card';
+import { SignOutButton } from '@/components/settings/sign-out-button';
+import { MenuGroup } from '@/components/shared/menu-group';
+import { MenuRow } from '@/components/shared/menu-row';
+import { Screen } from '@/components/shared/screen';
+import { ScrollPage } from '@/components/shared/scroll-page';
+import { TabHero } from '@/components/tabs/tab-hero';
+import { useAccount } from '@/contexts/account';
+
+export default function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { car, isStaff } = useAccount();
+  return (
+    <Screen>
+      <ScrollPage hero={<TabHero title={t('profile.title')} />}>
+        <IdentityCard />
+        <MenuGroup>
+          <MenuRow
+            icon="create-outline"
+            label={t('profile.edit')}
+            onPress={() => router.push('/settings/profile')}
+          />
+          <MenuRow
+            icon="settings-outline"
+            label={t('settings.title')}
+            description={t('settings.summary')}
+            onPress={() => router.push('/settings')}
+          />
+          {isStaff && (
+            <MenuRow
+              icon="shield-checkmark-outline"
+              label={t('staff.title')}
+              onPress={() => router.push('/staff')}
+            />
+          )}
+        </MenuGroup>
+        <MenuGroup title={t('profile.groups.rides')}>
+          <MenuRow
+            icon="calendar-outline"
+            label={t('week.title')}
+            onPress={() => router.push('/week')}
+          />
+          <MenuRow
+            icon="ribbon-outline"
+            label={t('history.title')}
+            onPress={() => router.push('/history')}
+          />
+        </MenuGroup>
+        <MenuGroup title={t('profile.groups.driving')}>
+          <MenuRow
+            icon="car-outline"
+            label={t('profile.car.title')}
+            description={car ? `${car.make} ${car.model}` : t('profile.car.summary')}
+            onPress={() => router.push('/settings/car')}
+          />
+          <MenuRow
+            icon="star-outline"
+            label="TuleRuta Pro"
+            description={t('profile.proSummary')}
+            onPress={() => router.push('/pro')}
+          />
+        </MenuGroup>
+        <SignOutButton />
+      </ScrollPage>
+    </Screen>
+  );
+}

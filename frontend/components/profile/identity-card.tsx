@@ -1,0 +1,56 @@
+import { stocktonDate } from '@tuleruta/contract/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/app-text';
+import { Avatar } from '@/components/shared/avatar';
+import { ProBadge } from '@/components/shared/badge';
+import { Card } from '@/components/shared/card';
+import { Column, Divider, Row } from '@/components/shared/layout';
+import { useAccount } from '@/contexts/account';
+import { useFormatters } from '@/hooks/use-formatters';
+
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column accessible grow centered>
+      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.3}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+export function IdentityCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatters();
+  const user = useAccount();
+  const joinDate = formatDate(stocktonDate(new Date(user.createdAt)), 'monthYear');
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar person={user} size={64} />
+        <Column grow>
+          <Row wrap gap="xs">
+            <AppText variant="title">{user.displayName}</AppText>
+            {user.isPro && <ProBadge />}
+          </Row>
+          <AppText variant="caption" color="muted">
+            {t('profile.memberSince', { date: joinDate })}
+          </AppText>
+        </Column>
+      </Row>
+      <Divider />
+      <Row>
+        <Figure label={t('profile.figures.rides')} value={formatNumber(user.ridesCompleted)} />
+        <Figure label={t('profile.figures.points')} value={formatNumber(user.points)} />
+        <Figure
+          label={t('profile.figures.plan')}
+          value={user.isPro ? 'Pro' : t('profile.figures.free')}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/app-text';
+import { ErrorBanner } from '@/components/shared/banner';
+import { Button } from '@/components/shared/button';
+import { ChoiceRow } from '@/components/shared/choice-row';
+import { Field } from '@/components/shared/field';
+import { LanguagePicker } from '@/components/shared/language-picker';
+import { Column } from '@/components/shared/layout';
+import { PublicPageLinks } from '@/components/shared/public-page-links';
+import { WelcomeLayout } from '@/components/sign-in/welcome-layout';
+import { useProfileForm } from '@/hooks/account/use-profile-form';
+import { setLanguage, useLanguage } from '@/services/language';
+import { signOut } from '@/services/sign-out';
+import { ProfileFields } from './profile-fields';
+
+export function ProfileSetup(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const form = useProfileForm();
+  return (
+    <WelcomeLayout>
+      <AppText role="heading" variant="title">
+        {t('profile.setupTitle')}
+      </AppText>
+      <ProfileFields form={form} />
+      <Field label={t('common.language')}>
+        <LanguagePicker value={language} onChange={setLanguage} />
+      </Field>
+      <Column gap="xs">
+        <ChoiceRow role="checkbox" label={t('profile.acceptTerms')} {...form.acceptTerms} />
+        <PublicPageLinks pages={['terms', 'privacy']} />
+        <ErrorBanner error={form.error} />
+        <Button
+          label={t('profile.finish')}
+          loading={form.isSaving}
+          requiresConnection
+          onPress={form.saveProfile}
+        />
+        <Button compact variant="text" label={t('signIn.changeContact')} onPress={signOut} />
+      </Column>
+    </WelcomeLayout>
+  );
+}

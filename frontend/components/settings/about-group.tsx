@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/app-text';
+import { BottomSheet } from '@/components/shared/bottom-sheet';
+import { MenuGroup } from '@/components/shared/menu-group';
+import { MenuRow } from '@/components/shared/menu-row';
+import { useLanguage } from '@/services/language';
+import { openPublicPage } from '@/services/public-pages';
+
+const PAGES = [
+  { page: 'support', icon: 'help-buoy-outline' },
+  { page: 'terms', icon: 'document-text-outline' },
+  { page: 'privacy', icon: 'lock-closed-outline' },
+] as const;
+
+export function AboutGroup(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [areCreditsOpen, setAreCreditsOpen] = useState(false);
+  return (
+    <>
+      <MenuGroup title={t('settings.groups.about')}>
+        {PAGES.map(({ page, icon }) => (
+          <MenuRow
+            key={page}
+            icon={icon}
+            label={t(`common.pages.${page}`)}
+            onPress={() => openPublicPage(page, language)}
+          />
+        ))}
+        <MenuRow
+          icon="heart-outline"
+          label={t('settings.credits.title')}
+          onPress={() => setAreCreditsOpen(true)}
+        />
+      </MenuGroup>
+      {areCreditsOpen && (
+        <BottomSheet title={t('settings.credits.title')} onClose={() => setAreCreditsOpen(false)}>
+          <AppText variant="section">{t('settings.credits.places')}</AppText>
+          <AppText>{t('settings.credits.placesText')}</AppText>
+          <AppText variant="section">{t('settings.credits.fonts')}</AppText>
+          <AppText>{t('settings.credits.fontsText')}</AppText>
+        </BottomSheet>
+      )}
+    </>
+  );
+}

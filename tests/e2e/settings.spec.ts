@@ -1,0 +1,72 @@
+import { json } from 'node:stream/consumers';
+import { pressAndConfirm } from './support/account-steps';
+import { expect, test } from './support/fixtures';
+
+test('a new name and default role take effect on Home', async ({ world, openApp }) => {
+  const page = await openApp(await world.person(), '/settings/profile');
+
+  await page.getByLabel('Display name').fill('  María   José ');
+  await page.getByRole('radio', { name: 'Driver' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Hi, María José')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Driver' })).toBeChecked();
+});
+
+test('the car is saved', async ({ world, openApp }) => {
+  const person = await world.person();
+  const page = await openApp(person, '/settings/car');
+  const car = { make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' };
+
+  for (const [label, text] of Object.entries(car)) await page.getByLabel(label).fill(text);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect.poll(() => person.call('GET /api/me')).toMatchObject({ car });
+});
+
+test('notification switches are saved', async ({ world, openApp }) => {
+  const person = await world.person();
+  const page = await openApp(person, '/settings/notifications');
+
+  await page.getByRole('switch', { name: 'Ride reminders' }).click();
+  await page.getByRole('switch', { name: 'Unread messages' }).click();
+
+  await expect
+    .poll(() => person.call('GET /api/me'))
+    .toMatchObject({ notifications: { reminders: false, messagesByMail: false, messages: true } });
+});
+
+test('a phone number is added with a code to each contact', async ({ world, openApp }) => {
+  const person = await world.person();
+  const page = await openApp(person, '/settings');
+  await page.getByRole('button', { name: /^Phone/ }).click();
+  await page.getByLabel('New phone number').fill('209.555.0142');
+  await page.getByRole('button', { name: 'Send codes' }).click();
+  await page.getByLabel(person.contact).waitFor();
+
+  await page.getByLabel(person.contact).fill(world.outbox.latestCode(person.contact));
+  await page.getByLabel('555-0142').fill(world.outbox.latestCode('+12095550142'));
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Phone (209) 555-0142' })).toBeVisible();
+});
+
+test('the data download holds the account', async ({ world, openApp }) => {
+  const person = await world.person();
+  const page = await openApp(person, '/settings');
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Download my data' }).click();
+
+  const data = await json(await (await download).createReadStream());
+  expect(JSON.stringify(data)).toContain(person.contact);
+});
+
+test('deleting the account returns to Welcome', async ({ world, openApp }) => {
+  const page = await openApp(await world.person(), '/settings');
+
+  await pressAndConfirm(page, 'Delete account');
+
+  await expect(page.getByText('Sign in or join')).toBeVisible();
+  expect(await world.db.selectFrom('users').select('id').execute()).toEqual([]);
+});
