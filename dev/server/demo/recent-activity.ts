@@ -1,5 +1,6 @@
 // The last day: chats, pending requests, an alert and a report, so that no screen starts empty.
 
+import assert from 'node:assert';
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import type { DemoAccounts, DemoCarpools, DemoRoutes } from './demo-accounts';
 import type { DemoServer } from './demo-user';
@@ -15,6 +16,7 @@ interface DemoState extends DemoAccounts {
 
 async function addPickupChat({ rider, driver, carpools, rewindClock }: DemoState): Promise<void> {
   const { id, conversationId } = carpools.demoRider.request;
+  assert(conversationId, `Request ${id} has no conversationId`);
   rewindClock(20 * HOUR_MS);
   await rider.sendMessage(conversationId, 'Hi David! They closed the sidewalk at our corner.');
   await rider.sendMessage(conversationId, 'Could we meet at the bus stop instead?');
