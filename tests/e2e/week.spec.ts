@@ -89,7 +89,7 @@ test('My week is readable offline, with skipping disabled', async ({ world, open
   await page.routeWebSocket('**/api/socket', (socket) => socket.close());
 
   await page.goto('/week');
-  await expect(page.getByText('You’re offline. Showing')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'offline' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Thursday, March 11, ride skipped' })).toBeVisible();
   await expect(getRideCard(page)).toContainText('8ABC123');
   await expect(page.getByRole('button', { name: 'Can’t go' })).toBeDisabled();

@@ -2,6 +2,7 @@ import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatButton } from '@/components/rides/chat-button';
+import { SafetyButton } from '@/components/safety/safety-button';
 import { Button } from '@/components/shared/button';
 import { Card } from '@/components/shared/card';
 import { Fact } from '@/components/shared/fact';
@@ -14,9 +15,15 @@ interface RiderCardProps {
   request: SeatRequest;
   onEditPickup: () => void;
   onRemove: () => void;
+  onOpenSafety: () => void;
 }
 
-export function RiderCard({ request, onEditPickup, onRemove }: RiderCardProps): ReactNode {
+export function RiderCard({
+  request,
+  onEditPickup,
+  onRemove,
+  onOpenSafety,
+}: RiderCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDays, formatTime } = useFormatters();
   const { rider, route, pickup, conversationId } = request;
@@ -31,10 +38,13 @@ export function RiderCard({ request, onEditPickup, onRemove }: RiderCardProps): 
           conversationId !== null && <ChatButton conversationId={conversationId} name={name} />
         }
       />
-      <Column gap="xs">
-        <Fact icon="time-outline" text={formatTime(pickup.time ?? route.departTime)} />
-        <Fact icon="location-outline" text={pickup.place || route.originLabel} />
-      </Column>
+      <Row>
+        <Column grow gap="xs">
+          <Fact icon="time-outline" text={formatTime(pickup.time ?? route.departTime)} />
+          <Fact icon="location-outline" text={pickup.place || route.originLabel} />
+        </Column>
+        <SafetyButton onPress={onOpenSafety} />
+      </Row>
       <Row wrap>
         <Button
           compact

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompletionSheet } from '@/components/rides/completion-sheet';
 import { RetryBanner } from '@/components/rides/retry-banner';
+import { SafetySheet } from '@/components/safety/safety-sheet';
 import { AppText } from '@/components/shared/app-text';
 import { Banner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
@@ -23,7 +24,8 @@ import { RiderCard } from './rider-card';
 import { SeatsByDayCard } from './seats-by-day-card';
 
 type OpenSheet =
-  { kind: 'completion'; ride: Ride } | { kind: 'pickup' | 'remove'; request: SeatRequest };
+  | { kind: 'completion'; ride: Ride }
+  | { kind: 'pickup' | 'remove' | 'safety'; request: SeatRequest };
 
 function openInbox(): void {
   setRole('driver');
@@ -90,6 +92,7 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
             request={request}
             onEditPickup={() => setSheet({ kind: 'pickup', request })}
             onRemove={() => setSheet({ kind: 'remove', request })}
+            onOpenSafety={() => setSheet({ kind: 'safety', request })}
           />
         )}
         empty={
@@ -106,6 +109,9 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
       {sheet?.kind === 'pickup' && <PickupSheet request={sheet.request} onClose={closeSheet} />}
       {sheet?.kind === 'remove' && (
         <RemoveRiderSheet request={sheet.request} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'safety' && sheet.request.rider && (
+        <SafetySheet person={sheet.request.rider} onClose={closeSheet} />
       )}
     </Screen>
   );
