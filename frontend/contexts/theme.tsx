@@ -16,7 +16,7 @@ const ThemeContext = createContext(createTheme('light', false));
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useWindowDimensions().width <= NARROW_SCREEN_WIDTH;
   const theme = useMemo(() => createTheme(scheme, isNarrow), [scheme, isNarrow]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

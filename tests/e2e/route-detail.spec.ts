@@ -1,6 +1,6 @@
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
-import { getRequestCard } from './support/rider-steps';
+import { getRequestCard, getResultCards, runSearch } from './support/rider-steps';
 
 const CAR = { make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' };
 const getRequestButton = (page) => page.getByRole('button', { name: 'Request seat' });
@@ -132,4 +132,17 @@ test('a shared link opens its route after sign-in', async ({ world, openApp }) =
     page.getByRole('heading', { name: `From ${route.originLabel} to ${route.destLabel}` }),
   ).toBeVisible();
   await expect(getRequestButton(page)).toBeEnabled();
+});
+
+test('blocking the driver returns to results without their route', async ({ world, openApp }) => {
+  await postRoute(await world.person({ displayName: 'Diego' }));
+  const page = await openApp(await world.person());
+  await runSearch(page);
+  await getResultCards(page).click();
+
+  await page.getByRole('button', { name: 'Block or report' }).click();
+  await page.getByRole('button', { name: 'Block Diego' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'No rides within 5 km yet' })).toBeVisible();
 });

@@ -206,3 +206,14 @@ test('a cold start offline shows the last search and the requests, read-only', a
     getRequestCard(page, 'Diego').getByRole('button', { name: 'Cancel' }),
   ).toBeDisabled();
 });
+
+test('offering an empty search as a route fills in the editor', async ({ world, openApp }) => {
+  const page = await openApp(await world.person());
+  await runSearch(page, { days: [2] });
+
+  await page.getByRole('button', { name: 'Offer this route' }).click();
+
+  await expect(getPlaceField(page, 'From')).toContainText('Delta College');
+  await expect(getPlaceField(page, 'To')).toContainText('Stockton Airport');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Tuesday');
+});

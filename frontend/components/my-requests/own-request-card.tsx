@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuotedText } from '@/components/requests/quoted-text';
+import { SafetyButton } from '@/components/safety/safety-button';
 import { Button } from '@/components/shared/button';
 import { Card } from '@/components/shared/card';
 import { Divider, Row } from '@/components/shared/layout';
@@ -34,7 +35,11 @@ export function OwnRequestCard({ request, onAction }: OwnRequestCardProps): Reac
       {status === 'pending' && <QuotedText label={t('myRequests.note')} text={request.note} />}
       {!isOpen && <QuotedText label={t('myRequests.reason')} text={request.declineReason} />}
       <Divider />
-      <PersonRow person={route.driver} description={t('myRequests.requestedOn', { date })} />
+      <PersonRow
+        person={route.driver}
+        description={t('myRequests.requestedOn', { date })}
+        trailing={route.driver && <SafetyButton onPress={() => onAction('safety')} />}
+      />
       <Row wrap>
         <Button
           compact

@@ -1,9 +1,10 @@
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { ReactNode } from 'react';
+import { SafetySheet } from '@/components/safety/safety-sheet';
 import { CancelRequestSheet } from './cancel-request-sheet';
 import { DropDaysSheet } from './drop-days-sheet';
 
-export type RequestAction = 'cancel' | 'dropDays';
+export type RequestAction = 'cancel' | 'dropDays' | 'safety';
 
 interface RequestActionSheetProps {
   action: RequestAction;
@@ -16,10 +17,13 @@ export function RequestActionSheet({
   request,
   onClose,
 }: RequestActionSheetProps): ReactNode {
+  const { driver } = request.route;
   switch (action) {
     case 'cancel':
       return <CancelRequestSheet request={request} onClose={onClose} />;
     case 'dropDays':
       return <DropDaysSheet request={request} onClose={onClose} />;
+    case 'safety':
+      return driver && <SafetySheet person={driver} onClose={onClose} />;
   }
 }

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
-import { PricedTrip } from '@/components/routes/priced-trip';
-import { ScheduleFacts } from '@/components/routes/schedule-facts';
+import { RouteSummary } from '@/components/routes/route-summary';
 import { Badge } from '@/components/shared/badge';
 import { Icon } from '@/components/shared/icon';
 import { Column, Row } from '@/components/shared/layout';
@@ -29,8 +28,7 @@ export function RequestedRoute({ request }: { request: SeatRequest }): ReactNode
         </Row>
         {!route.deleted && <Icon name="chevron-forward" size={18} color="muted" />}
       </Row>
-      <PricedTrip route={route} />
-      <ScheduleFacts route={route} days={request.days} />
+      <RouteSummary route={route} days={request.days} />
     </Column>
   );
 

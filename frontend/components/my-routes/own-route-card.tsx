@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PricedTrip } from '@/components/routes/priced-trip';
-import { ScheduleFacts } from '@/components/routes/schedule-facts';
+import { RouteSummary } from '@/components/routes/route-summary';
 import { AppText } from '@/components/shared/app-text';
 import { Badge } from '@/components/shared/badge';
 import { Button } from '@/components/shared/button';
@@ -71,10 +70,8 @@ export function OwnRouteCard({ route, onOpenOptions }: OwnRouteCardProps): React
           />
         </View>
       </Row>
-      <PricedTrip route={route} />
-      <ScheduleFacts route={route}>
-        <Fact icon="people-outline" text={t('myRoutes.seatCount', { count: route.seats })} />
-      </ScheduleFacts>
+      <RouteSummary route={route} />
+      <Fact icon="people-outline" text={t('myRoutes.seatCount', { count: route.seats })} />
       {pendingCount > 0 && <PendingRequestsLink count={pendingCount} />}
       <Row wrap>
         <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IS_MAP_AVAILABLE } from '@/components/map/map-availability';
 import { RouteMap } from '@/components/map/route-map';
+import { SafetyButton } from '@/components/safety/safety-button';
 import { BackButton } from '@/components/shared/back-button';
 import { IconButton } from '@/components/shared/icon-button';
 import { Row } from '@/components/shared/layout';
@@ -15,10 +16,11 @@ import { useStyles } from './styles/route-detail-header.styles';
 
 interface RouteDetailHeaderProps {
   route: Route;
-  isOwnRoute: boolean;
+  /** Omit for the viewer's own route. */
+  onOpenSafety?: () => void;
 }
 
-export function RouteDetailHeader({ route }: RouteDetailHeaderProps): ReactNode {
+export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const shareRoute = useRouteSharing(route);
@@ -33,6 +35,7 @@ export function RouteDetailHeader({ route }: RouteDetailHeaderProps): ReactNode 
         label={t('routeDetail.share')}
         onPress={shareRoute}
       />
+      {onOpenSafety && <SafetyButton variant="header" onPress={onOpenSafety} />}
     </Row>
   );
 

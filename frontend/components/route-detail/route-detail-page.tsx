@@ -21,9 +21,15 @@ interface RouteDetailPageProps {
   route: DisplayedRoute;
   query: UseQueryResult;
   preferredDays: number[];
+  onOpenSafety: () => void;
 }
 
-export function RouteDetailPage({ route, query, preferredDays }: RouteDetailPageProps): ReactNode {
+export function RouteDetailPage({
+  route,
+  query,
+  preferredDays,
+  onOpenSafety,
+}: RouteDetailPageProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -49,7 +55,9 @@ export function RouteDetailPage({ route, query, preferredDays }: RouteDetailPage
     <Screen footer={footer}>
       <ScrollPage
         ref={scrollViewRef}
-        hero={<RouteDetailHeader route={route} isOwnRoute={isOwnRoute} />}
+        hero={
+          <RouteDetailHeader route={route} onOpenSafety={isOwnRoute ? undefined : onOpenSafety} />
+        }
       >
         {isPaused && (
           <Banner tone="warning" icon="pause-circle-outline" message={t('routeDetail.paused')} />

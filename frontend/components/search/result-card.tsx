@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
-import { PricedTrip } from '@/components/routes/priced-trip';
-import { ScheduleFacts } from '@/components/routes/schedule-facts';
+import { RouteSummary } from '@/components/routes/route-summary';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
 import { Fact } from '@/components/shared/fact';
@@ -41,10 +40,8 @@ export function ResultCard({ route, search, isSelected }: ResultCardProps): Reac
           <RequestStatusBadge status={route.myRequest.status} />
         </Row>
       )}
-      <PricedTrip route={route} />
-      <ScheduleFacts route={route}>
-        <Fact icon="people-outline" text={seats} />
-      </ScheduleFacts>
+      <RouteSummary route={route} />
+      <Fact icon="people-outline" text={seats} />
       <Divider />
       <PersonRow person={route.driver} description={distance} />
     </Card>

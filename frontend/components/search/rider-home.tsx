@@ -2,7 +2,6 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextRideCard } from '@/components/rides/next-ride-card';
-import { ScrollPage } from '@/components/shared/scroll-page';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { ownRequestsQuery } from '@/services/api/own-requests';
 import { setLastSearch, useLastSearch } from '@/services/last-search';
@@ -43,9 +42,5 @@ export function RiderHome(): ReactNode {
     </>
   );
 
-  return isFolded ? (
-    <SearchResults hero={hero} search={search} onSearch={runSearch} />
-  ) : (
-    <ScrollPage hero={hero} />
-  );
+  return <SearchResults hero={hero} search={search} onSearch={runSearch} />;
 }

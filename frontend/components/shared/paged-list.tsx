@@ -41,6 +41,7 @@ export function PagedList<Item>({
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refreshItems(): void {
+    if (!query.isEnabled) return;
     setIsRefreshing(true);
     void query.refetch().then(() => setIsRefreshing(false));
   }

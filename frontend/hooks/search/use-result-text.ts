@@ -5,6 +5,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { formatMiles } from '@/utils/format-miles';
 import { getAvailableDays, getFullDays, getSeatsLeft } from '@/utils/seat-availability';
 
+const SAME_PLACE_RADIUS_KM = 0.1;
+
 interface ResultText {
   seats: string;
   distance: string;
@@ -31,10 +33,14 @@ export function useResultText(route: FoundRoute, matchingDays: number[]): Result
       ? t('search.result.withFullDays', { seats: freeSeats, days: formatDays(fullDays) })
       : freeSeats;
 
-  const distance = t('search.result.distance', {
-    originMiles: formatMiles(route.originDistanceKm),
-    destinationMiles: formatMiles(route.destDistanceKm),
-  });
+  const isSameDestination = route.destDistanceKm < SAME_PLACE_RADIUS_KM;
+  const distance = t(
+    isSameDestination ? 'search.result.sameDestination' : 'search.result.distance',
+    {
+      originMiles: formatMiles(route.originDistanceKm),
+      destinationMiles: formatMiles(route.destDistanceKm),
+    },
+  );
 
   const clauses = [
     t('common.trip', { origin: route.originLabel, destination: route.destLabel }),

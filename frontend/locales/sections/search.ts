@@ -25,6 +25,7 @@ export const search = defineStrings({
       seatRange: '{{min}} to {{max}} seats left',
       withFullDays: '{{seats}} (full {{days}})',
       distance: 'Starts {{originMiles}} mi away · ends {{destinationMiles}} mi away',
+      sameDestination: 'Starts {{originMiles}} mi away · same destination',
       ownRequest: 'your request: {{status}}',
     },
     empty: {
@@ -69,6 +70,7 @@ export const search = defineStrings({
       seatRange: 'Quedan de {{min}} a {{max}} lugares',
       withFullDays: '{{seats}} (lleno {{days}})',
       distance: 'Sale a {{originMiles}} mi · llega a {{destinationMiles}} mi',
+      sameDestination: 'Sale a {{originMiles}} mi · mismo destino',
       ownRequest: 'tu solicitud: {{status}}',
     },
     empty: {

@@ -3,12 +3,15 @@ import type { WiderSearch } from '@tuleruta/contract/schemas/search';
 import { toSearchQuery, type TripSearch } from '@/utils/trip-search';
 import { createPagedQuery, createQuery, type ApiQuery, type PagedQuery } from './queries';
 
-export const getSearchResultsQuery = (search: TripSearch): PagedQuery<FoundRoute> =>
-  createPagedQuery('POST /api/routes/search', {
+/** Disabled while `search` is null. */
+export const getSearchResultsQuery = (search: TripSearch | null): PagedQuery<FoundRoute> => ({
+  ...createPagedQuery('POST /api/routes/search', {
     topic: 'routes',
-    input: { body: toSearchQuery(search) },
+    input: search ? { body: toSearchQuery(search) } : undefined,
     persist: true,
-  });
+  }),
+  enabled: search !== null,
+});
 
 export const getWiderSearchQuery = (search: TripSearch): ApiQuery<WiderSearch> =>
   createQuery('POST /api/routes/search/wider', {

@@ -2,5 +2,5 @@ import { SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(() => ({
-  facts: { columnGap: SPACE.lg, rowGap: SPACE.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
 }));

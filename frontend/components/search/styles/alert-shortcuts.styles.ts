@@ -11,9 +11,7 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     alignItems: 'center',
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
+    backgroundColor: colors.neutralTint,
   },
   shortcut: {
     flex: 1,

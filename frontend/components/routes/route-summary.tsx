@@ -1,0 +1,40 @@
+import type { Route } from '@tuleruta/contract/schemas/routes';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/shared/app-text';
+import { Column, Row } from '@/components/shared/layout';
+import { TripLine } from '@/components/shared/trip-line';
+import { useScheduleText } from '@/hooks/routes/use-schedule-text';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
+import { PricePill } from './price-pill';
+
+interface RouteSummaryProps {
+  route: Route;
+  /** Shown instead of the route's days, such as the days of one request. */
+  days?: number[];
+}
+
+/** The top of a route's card: when it runs, its price, and both ends. */
+export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
+  const schedule = useScheduleText({ ...route, days: days ?? route.days });
+  const trip = {
+    originLabel: shortenPlaceLabel(route.originLabel),
+    destLabel: shortenPlaceLabel(route.destLabel),
+  };
+  return (
+    <Column gap="md">
+      <Row>
+        <Column grow>
+          <AppText variant="title">{schedule.departTime}</AppText>
+          <AppText color="muted">
+            <AppText variant="label" color="primary">
+              {schedule.days}
+            </AppText>
+            {` · ${schedule.returnTrip}`}
+          </AppText>
+        </Column>
+        <PricePill price={route.pricePerSeat} />
+      </Row>
+      <TripLine trip={trip} />
+    </Column>
+  );
+}
