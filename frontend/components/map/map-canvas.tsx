@@ -67,7 +67,8 @@ function NativeMap({
         latitudeDelta: north - south,
         longitudeDelta: east - west,
       }}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      // Android applies this to a map that is null until it is ready.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -1,4 +1,4 @@
-import { haversineKm, KM_PER_MILE, type Point } from '@tuleruta/contract/geo';
+import { haversineKm, type Point } from '@tuleruta/contract/geo';
 import type { Place } from '@tuleruta/contract/schemas/places';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { Banner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import type { PlacePickerState } from '@/hooks/places/use-place-picker';
+import { formatMiles } from '@/utils/format-miles';
 import { PlaceList } from './place-list';
 import { useStyles } from './styles/place-picker.styles';
 
@@ -23,7 +24,7 @@ export function PublicSpotStep({ picker, point, spots }: PublicSpotStepProps): R
   function describeSpot(spot: Place): string {
     if (spot.kind === 'area') return t('places.publicSpots.area');
     return t('places.publicSpots.distance', {
-      miles: (haversineKm(point, spot) / KM_PER_MILE).toFixed(1),
+      miles: formatMiles(haversineKm(point, spot)),
     });
   }
 

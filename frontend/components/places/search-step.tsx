@@ -1,8 +1,8 @@
 // The picker's first step: a text field over either its matches or the shortcuts.
 
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, ScrollView, View } from 'react-native';
+import { Linking, Platform, ScrollView, View, type TextInput } from 'react-native';
 import { IS_MAP_AVAILABLE } from '@/components/map/map-availability';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
@@ -25,6 +25,11 @@ export function SearchStep({ picker }: { picker: PlacePickerState }): ReactNode 
   const isOnline = useIsOnline();
   const search = usePlaceSearch(picker.text);
   const hasCachedMatches = search.isCurrent && search.query.data !== undefined;
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (picker.positionFailure) inputRef.current?.focus();
+  }, [picker.positionFailure]);
 
   function renderChoices(): ReactNode {
     if (picker.isLoadingSpots) return <Skeleton cardCount={2} />;
@@ -49,6 +54,7 @@ export function SearchStep({ picker }: { picker: PlacePickerState }): ReactNode 
     <>
       <View style={styles.searchField}>
         <TextField
+          ref={inputRef}
           autoFocus
           autoCorrect={false}
           enterKeyHint="search"

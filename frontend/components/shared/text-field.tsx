@@ -1,5 +1,5 @@
 import { textLength } from '@tuleruta/contract/text';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import type { FieldProps } from '@/hooks/use-form-field';
@@ -14,6 +14,7 @@ interface TextFieldProps extends FieldProps<string>, Omit<TextInputProps, 'value
   hint?: string;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
   characterLimit?: number;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
