@@ -3,7 +3,7 @@
 import { CITY_CENTER, KM_PER_DEGREE_LAT, toRadians, type Point } from '@tuleruta/contract/geo';
 import type { Route, TripEnds } from '@tuleruta/contract/schemas/routes';
 
-export type MapResult = TripEnds & Pick<Route, 'id' | 'pickupRadiusKm' | 'departTime'>;
+export type MapResult = TripEnds & Pick<Route, 'id' | 'pickupRadiusKm'>;
 
 export interface MapContent {
   origin?: Point | null;
@@ -17,7 +17,7 @@ export interface MapContent {
 export type MapMarker = { key: string; point: Point } & (
   | { kind: 'origin' | 'destination' | 'dropOff' }
   | { kind: 'result'; nextResultId: string; resultCount: number }
-  | { kind: 'selectedResult'; nextResultId: string; departTime: string }
+  | { kind: 'selectedResult'; nextResultId: string }
 );
 
 export interface MapBounds {
@@ -97,7 +97,7 @@ function createResultMarkers(results: MapResult[], selected: MapResult | undefin
     const marker = { point: getOrigin(nextResult), nextResultId: nextResult.id };
     // Android draws a marker once, as a bitmap, so its key changes with its content.
     return selected && selectedIndex >= 0
-      ? { ...marker, key: selected.id, kind: 'selectedResult', departTime: selected.departTime }
+      ? { ...marker, key: selected.id, kind: 'selectedResult' }
       : { ...marker, key: `${key}:${group.length}`, kind: 'result', resultCount: group.length };
   });
 }

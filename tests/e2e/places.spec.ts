@@ -6,13 +6,16 @@ import { choosePlace, getPlaceField, openPlacePicker } from './support/place-ste
 import { DEFAULT_SEARCH, getResultCards, runSearch } from './support/rider-steps';
 
 const OUTSIDE_MESSAGE = /outside the service area/;
-const locateAt = (latitude, longitude) => ({ geolocation: { latitude, longitude }, permissions: ['geolocation'] });
+const locateAt = (latitude, longitude) => ({
+  geolocation: { latitude, longitude },
+  permissions: ['geolocation'],
+});
 
 /** Completes the search form and gives the origin that it sends. */
 async function getSubmittedOrigin(page) {
   await choosePlace(page, 'To', DEFAULT_SEARCH.destination);
   await page.getByRole('checkbox', { name: 'Monday' }).setChecked(true);
-  const searchRequest = page.waitForRequest('**/api/search');
+  const searchRequest = page.waitForRequest('**/api/routes/search');
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   const { originLat, originLng } = (await searchRequest).postDataJSON();
   return { lat: originLat, lng: originLng };
@@ -25,7 +28,10 @@ async function openPinMap(page) {
   return picker;
 }
 
-test('acceptance check 11: with location denied, a typed address still finds a route', async ({ world, openApp }) => {
+test('acceptance check 11: with location denied, a typed address still finds a route', async ({
+  world,
+  openApp,
+}) => {
   await postRoute(await world.person());
   const page = await openApp(await world.person(), '/', { permissions: [] });
   const picker = await openPlacePicker(page, 'From');

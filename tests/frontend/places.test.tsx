@@ -66,7 +66,9 @@ describe('PlaceField', () => {
     await enterText('Address, corner or place', 'delta college');
     await pressControl(/^Delta College, Stockton/);
 
-    expect(onChange).toHaveBeenCalledWith(expect.objectContaining({ label: 'Delta College, Stockton' }));
+    expect(onChange).toHaveBeenCalledWith(
+      expect.objectContaining({ label: 'Delta College, Stockton' }),
+    );
   });
 
   test('a public field replaces the current position with a spot at least 200 m away', async () => {
@@ -84,7 +86,7 @@ describe('PlaceField', () => {
     const onChange = await openPicker({ isPublic: true });
 
     await enterText('Address, corner or place', '5151 Pacific Ave');
-    await pressControl(/^5151 Pacific/);
+    await pressControl(/^5151 North Pacific/);
 
     await screen.findByText('Choose a public spot nearby');
     expect(onChange).not.toHaveBeenCalled();
@@ -133,7 +135,10 @@ describe('PlaceField', () => {
     await openPicker();
     await pressControl(/Choose on the map/);
 
-    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 38.58, longitude: -121.49 });
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
+      latitude: 38.58,
+      longitude: -121.49,
+    });
 
     expect(screen.getByText(/outside the service area/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
@@ -163,17 +168,25 @@ describe('RouteMap', () => {
     [null, 'first'],
     ['first', 'second'],
     ['second', 'first'],
-  ])('with %s selected, the marker of a shared corner selects %s', async (selectedId, expectedId) => {
-    enableMap();
-    const onSelect = jest.fn();
-    const trip = { originLat: HOME.lat, originLng: HOME.lng, destLat: AIRPORT.lat, destLng: AIRPORT.lng };
-    const results = ['first', 'second'].map((id) => ({ ...trip, id, pickupRadiusKm: 1, departTime: '07:30' }));
-    await renderAsync(<RouteMap results={results} selectedId={selectedId} onSelect={onSelect} />);
+  ])(
+    'with %s selected, the marker of a shared corner selects %s',
+    async (selectedId, expectedId) => {
+      enableMap();
+      const onSelect = jest.fn();
+      const trip = {
+        originLat: HOME.lat,
+        originLng: HOME.lng,
+        destLat: AIRPORT.lat,
+        destLng: AIRPORT.lng,
+      };
+      const results = ['first', 'second'].map((id) => ({ ...trip, id, pickupRadiusKm: 1 }));
+      await renderAsync(<RouteMap results={results} selectedId={selectedId} onSelect={onSelect} />);
 
-    fireEvent.press(screen.UNSAFE_getByType('Marker'));
+      fireEvent.press(screen.getByTestId(/result$/i, { includeHiddenElements: true }));
 
-    expect(onSelect).toHaveBeenCalledWith(expectedId);
-  });
+      expect(onSelect).toHaveBeenCalledWith(expectedId);
+    },
+  );
 });
 
 test.each(['light', 'dark'])('the %s Delta scene is at most 60 paths', async (scheme) => {

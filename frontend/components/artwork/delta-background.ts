@@ -108,9 +108,9 @@ export const FAR_SHORE_LAYERS: PathLayer<ScenePaint>[] = [
   {
     color: 'bird',
     path:
-      transformPath(CRANE_WINGS_UP, 474, 70, 0.85) +
-      transformPath(CRANE_WINGS_DOWN, 428, 82, 0.62) +
-      transformPath(CRANE_WINGS_UP, 420, 58, 0.48),
+      transformPath(CRANE_WINGS_UP, 463, 72, 0.85) +
+      transformPath(CRANE_WINGS_DOWN, 420, 86, 0.62) +
+      transformPath(CRANE_WINGS_UP, 422, 56, 0.48),
   },
   {
     color: 'farRidge',

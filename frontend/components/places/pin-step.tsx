@@ -22,7 +22,9 @@ export function PinStep({ picker, initialPoint }: PinStepProps): ReactNode {
 
   return (
     <Column grow gap="sm" style={styles.pinStep}>
-      <AppText color="muted">{t('places.pin.hint')}</AppText>
+      <AppText color="muted" maxFontSizeMultiplier={1.3}>
+        {t('places.pin.hint')}
+      </AppText>
       <Column grow>
         <RouteMap pointPicker={{ initialPoint, onChange: setPoint }} />
         <Column style={styles.mapNotice}>

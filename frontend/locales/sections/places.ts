@@ -4,7 +4,7 @@ export const places = defineStrings({
   en: {
     placeholder: { origin: 'Where do you start?', destination: 'Where are you going?' },
     searchLabel: 'Address, corner or place',
-    searchExample: 'Hammer & West, Delta College…',
+    searchExample: 'Like “Hammer & West”',
     useLocation: 'Use my location',
     locating: 'Finding your location…',
     chooseOnMap: 'Choose on the map',
@@ -42,7 +42,7 @@ export const places = defineStrings({
   es: {
     placeholder: { origin: '¿De dónde sales?', destination: '¿A dónde vas?' },
     searchLabel: 'Dirección, esquina o sitio',
-    searchExample: 'Hammer y West, Delta College…',
+    searchExample: 'Como “Hammer y West”',
     useLocation: 'Usar mi ubicación',
     locating: 'Buscando tu ubicación…',
     chooseOnMap: 'Elegir en el mapa',

@@ -23,6 +23,7 @@ function selectLabels(
   map: LeafletMap,
   context: CanvasRenderingContext2D,
   labels: MapLabel[],
+  coveredHeight: number,
 ): MapLabel[] {
   const zoom = map.getZoom();
   const viewport = map.getBounds();
@@ -37,7 +38,9 @@ function selectLabels(
         ...rotateBox({ x, y, width, height: LABEL_HEIGHT + LABEL_GAP / 2 }, toRadians(label.angle)),
       };
     });
-  return selectFittingBoxes(boxes, map.getSize()).map(({ label }) => label);
+  return selectFittingBoxes(boxes, map.getSize().subtract([0, coveredHeight])).map(
+    ({ label }) => label,
+  );
 }
 
 /** Paints at the origin of `context`: highway numbers on a shield, other names with a halo. */
@@ -66,11 +69,12 @@ function paintLabel(
   context.fillText(text, 0, 0);
 }
 
-/** Returns a function that removes what was drawn. */
+/** Leaves the bottom `coveredHeight` clear. Returns a function that removes what was drawn. */
 export function drawBasemapLabels(
   map: LeafletMap,
   labels: MapLabel[],
   colors: MapColors,
+  coveredHeight: number,
 ): () => void {
   const canvas = DomUtil.create('canvas', '', map.getPane(LABEL_PANE));
 
@@ -83,7 +87,7 @@ export function drawBasemapLabels(
     canvas.style.width = `${size.x}px`;
     DomUtil.setPosition(canvas, map.containerPointToLayerPoint([0, 0]));
 
-    for (const label of selectLabels(map, context, labels)) {
+    for (const label of selectLabels(map, context, labels, coveredHeight)) {
       const { x, y } = map.latLngToContainerPoint(label.at);
       context.resetTransform();
       context.scale(devicePixelRatio, devicePixelRatio);

@@ -113,7 +113,7 @@ function MapContent({
       { paddingTopLeft: [left, top], paddingBottomRight: [right, bottom], animate: false },
     );
   }, [map, south, west, north, east, top, right, bottom, left]);
-  useBasemapLayers(map, basemap);
+  useBasemapLayers(map, basemap, bottom);
   useTripLayers(map, overlays);
 
   return overlays.markers.map((marker, index) => (

@@ -11,7 +11,7 @@ import type { MapOverlays } from '@/utils/map-overlays';
 import { drawBasemapLabels } from './basemap-labels';
 import { drawBasemapShapes } from './basemap-shapes';
 
-export function useBasemapLayers(map: LeafletMap, basemap: Basemap): void {
+export function useBasemapLayers(map: LeafletMap, basemap: Basemap, coveredHeight: number): void {
   const colors = MAP_COLORS[useTheme().scheme];
   const isZoomedIn = useSyncExternalStore(
     (onChange) => {
@@ -35,12 +35,13 @@ export function useBasemapLayers(map: LeafletMap, basemap: Basemap): void {
       map,
       parts.flatMap(({ labels }) => labels),
       colors,
+      coveredHeight,
     );
     return () => {
       removeShapes();
       removeLabels();
     };
-  }, [map, basemap, detail, colors]);
+  }, [map, basemap, detail, colors, coveredHeight]);
 }
 
 export function useTripLayers(map: LeafletMap, { line, circle }: MapOverlays): void {

@@ -3,8 +3,6 @@ import { MAP_COLORS } from '@/constants/map-colors';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-const CALLOUT_HEIGHT = 26;
-
 const createDisc = (size: number, borderWidth: number): ViewStyle => ({
   minWidth: size,
   minHeight: size,
@@ -21,11 +19,8 @@ export const useStyles = createStyles(({ scheme, colors }) => {
     destination: { alignItems: 'center' },
     dropOff: { ...createDisc(14, 2), borderColor: pinOutline, backgroundColor: colors.primary },
     result: { ...createDisc(22, 1.5), borderColor: colors.primary, backgroundColor: colors.card },
-    // The padding mirrors the callout, which keeps the dot under it at the centre.
-    selectedResult: { alignItems: 'center', paddingBottom: CALLOUT_HEIGHT },
-    callout: {
-      ...createDisc(CALLOUT_HEIGHT, 2),
-      paddingHorizontal: SPACE.sm,
+    selectedResult: {
+      ...createDisc(30, 2),
       borderColor: pinOutline,
       backgroundColor: colors.primary,
     },
