@@ -48,3 +48,8 @@ jest.mock('@/root/route-files', () => ({
 }));
 
 jest.mock('react-native-maps', () => require('./maps-mock'));
+
+// On Android, importing datetimepicker requires these native modules to exist.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  require('react-native').NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}

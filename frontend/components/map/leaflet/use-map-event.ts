@@ -1,15 +1,14 @@
 import type { LeafletEvent, Map as LeafletMap } from 'leaflet';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 export function useMapEvent<Event extends LeafletEvent>(
   map: LeafletMap,
   eventName: string,
   onEvent: (event: Event) => void,
 ): void {
-  const handleEvent = useEffectEvent(onEvent);
   useEffect(() => {
-    const listener = (event: LeafletEvent): void => handleEvent(event as Event);
+    const listener = (event: LeafletEvent): void => onEvent(event as Event);
     map.on(eventName, listener);
     return () => void map.off(eventName, listener);
-  }, [map, eventName]);
+  }, [map, eventName, onEvent]);
 }

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 import { MAP_COLORS } from '@/constants/map-colors';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
 const createDisc = (size: number, borderWidth: number): ViewStyle => ({
