@@ -71,7 +71,8 @@ test('an offline sign-out revokes the token once the connection returns', async 
 }) => {
   const person = await world.person();
   const page = await openApp(person, '/profile');
-  await page.waitForLoadState('networkidle');
+  await page.getByRole('button', { name: 'Sign out' }).waitFor();
+  await page.evaluate(() => document.fonts.ready);
   await page.context().setOffline(true);
   await pressAndConfirm(page, 'Sign out');
   await expect(page.getByText('Sign in or join')).toBeVisible();

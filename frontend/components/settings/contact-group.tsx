@@ -6,6 +6,7 @@ import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { useAccount } from '@/contexts/account';
 import { featuresQuery } from '@/services/api/account';
+import { formatPhoneNumber } from '@/utils/format-phone-number';
 
 export function ContactGroup(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function ContactGroup(): ReactNode {
         <MenuRow
           icon="call-outline"
           label={t('settings.contact.phone')}
-          description={phone ?? t('settings.contact.missing')}
+          description={phone ? formatPhoneNumber(phone) : t('settings.contact.missing')}
           onPress={() => router.push('/settings/contact?kind=phone')}
         />
       )}

@@ -6,6 +6,7 @@ import { Field } from '@/components/shared/field';
 import { TextField } from '@/components/shared/text-field';
 import { useAccount } from '@/contexts/account';
 import type { ContactChangeForm } from '@/hooks/account/use-contact-change';
+import { formatPhoneNumber } from '@/utils/format-phone-number';
 
 const INPUT_PROPS = {
   phone: { icon: 'call-outline', inputMode: 'tel', autoComplete: 'tel' },
@@ -42,7 +43,7 @@ export function NewContactFields({
           />
           <ChoiceRow
             role="radio"
-            label={phone}
+            label={formatPhoneNumber(phone)}
             value={form.via.value === 'sms'}
             onChange={() => form.via.onChange('sms')}
           />

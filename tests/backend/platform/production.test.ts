@@ -1,36 +1,19 @@
 // The production entry point, as two processes that start together on an empty database.
 
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { backendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { temporaryDatabase } from '../../../dev/server/databases';
 import { findFreePort } from '../../../dev/server/ports';
 import { Outbox } from '../../../dev/server/stand-ins/outbox';
+import { spawnProductionServer } from '../support/production-process';
 
 const STARTUP_TIMEOUT_MS = 50_000;
+const NODE_ARGUMENTS = ['--import', 'tsx', backendPath('src/main.ts')];
 
 const outbox = new Outbox();
 let servers;
-
-function spawnServer(databaseUrl, smtpUrl, port) {
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', backendPath('src/main.ts')], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      DATABASE_URL: databaseUrl,
-      PORT: String(port),
-      SMTP_URL: smtpUrl,
-      MAIL_FROM: 'rides@example.org',
-      SUPPORT_EMAIL: 'help@example.org',
-      PUBLIC_URL: url,
-      SECRET_KEY: 'k'.repeat(32),
-    },
-  });
-  return { child, client: new ApiClient(url), log: text(child.stdout), exit: once(child, 'exit') };
-}
 
 async function signIn({ client }, contact) {
   await client.call('POST /api/auth/code', { body: { contact } });
@@ -43,7 +26,9 @@ beforeAll(async () => {
   const database = await temporaryDatabase();
   const smtpUrl = await outbox.start();
   const ports = await Promise.all([findFreePort(), findFreePort()]);
-  servers = ports.map((port) => spawnServer(database.url, smtpUrl, port));
+  servers = ports.map((port) =>
+    spawnProductionServer(NODE_ARGUMENTS, { databaseUrl: database.url, smtpUrl, port }),
+  );
   return async () => {
     for (const { child } of servers) child.kill('SIGKILL');
     await Promise.all([outbox.stop(), database.release()]);

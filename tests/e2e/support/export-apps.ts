@@ -1,9 +1,17 @@
+import { execSync } from 'node:child_process';
 import path from 'node:path';
 import { exportWebApp } from '../../../dev/server/expo';
 
+const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
+
 /** WEB_BUILD names an export to use as it is, which saves a minute while writing tests. */
-export const DEV_APP = process.env.WEB_BUILD ?? path.join(import.meta.dirname, '../../../dev/dist');
+export const DEV_APP = process.env.WEB_BUILD ?? path.join(ROOT_DIRECTORY, 'dev/dist');
 
 export default async function exportApps() {
-  if (!process.env.WEB_BUILD) await exportWebApp('dev', DEV_APP);
+  if (process.env.WEB_BUILD) return;
+  await exportWebApp('dev', DEV_APP);
+  execSync('npm run build', {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, API_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
 }

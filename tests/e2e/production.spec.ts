@@ -1,0 +1,47 @@
+// What `npm run build && npm start` serves, with real SMTP and no stand-in.
+
+import { backendPath } from '@tuleruta/backend/infrastructure/paths';
+import { temporaryDatabase } from '../../dev/server/databases';
+import { findFreePort } from '../../dev/server/ports';
+import { Outbox } from '../../dev/server/stand-ins/outbox';
+import { spawnProductionServer } from '../backend/support/production-process';
+import { completeProfile, signInThroughScreens } from './support/account-steps';
+import { addRouteThroughScreens, getInboxCard } from './support/driver-steps';
+import { expect, test as base } from './support/fixtures';
+import { getRequestCard, getResultCards, runSearch } from './support/rider-steps';
+
+const test = base.extend({
+  async world({}, use) {
+    const database = await temporaryDatabase();
+    const outbox = new Outbox();
+    const { child, client, exit } = spawnProductionServer([backendPath('dist/main.js')], {
+      databaseUrl: database.url,
+      smtpUrl: await outbox.start(),
+      port: await findFreePort(),
+    });
+    await expect(() => client.call('GET /api/health')).toPass();
+    await use({ url: client.url, outbox });
+    child.kill();
+    await exit;
+    await Promise.all([outbox.stop(), database.release()]);
+  },
+});
+
+test('a driver posts a route, and a rider finds it and gets a seat', async ({ world, openApp }) => {
+  const driverPage = await openApp(null);
+  await signInThroughScreens(driverPage, world.outbox, 'rosa@example.org');
+  await completeProfile(driverPage, 'Rosa', 'Driver');
+  await addRouteThroughScreens(driverPage, { isFirstRoute: true, destination: 'Amazon SCK1' });
+
+  const riderPage = await openApp(null);
+  await signInThroughScreens(riderPage, world.outbox, 'ana@example.org');
+  await completeProfile(riderPage, 'Ana');
+  await runSearch(riderPage, { destination: 'Amazon SCK1' });
+  await getResultCards(riderPage).click();
+  await riderPage.getByRole('button', { name: 'Request seat' }).click();
+
+  await driverPage.getByRole('tab', { name: 'Requests, 1 new' }).click();
+  await getInboxCard(driverPage, 'Ana').getByRole('button', { name: 'Accept' }).click();
+
+  await expect(getRequestCard(riderPage, 'Rosa')).toContainText('Accepted');
+});
