@@ -18,8 +18,6 @@ const CONCURRENCY = 4;
 // With the worker's exponential backoff, the last try comes after about a day.
 const MAX_ATTEMPTS = 14;
 const RESTART_MS = 1000;
-// Polling stands in for LISTEN after an outage, since the worker is slow to listen again.
-const POLL_INTERVAL_MS = 1000;
 
 /** Given a transaction, the jobs exist only if it commits. */
 export async function enqueue<Payload>(
@@ -84,7 +82,7 @@ export class JobQueue {
     await this.working;
   }
 
-  // The worker shuts itself down when the database goes away in the middle of a job.
+  // The worker shuts down during a database outage, so this loop restarts it.
   private async keepWorking(context: Context): Promise<void> {
     const stopRequested = new Promise<'stop'>((resolve) => {
       this.requestStop = () => resolve('stop');
@@ -113,6 +111,8 @@ export class JobQueue {
   private startRunner(context: Context): Promise<Runner> {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.lastWorkerPoolId = workerPool.id));
+    // A restart recovers from an outage sooner than the worker's own backoff, which reaches a minute.
+    events.once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
     const toTask =
       (job: Job<unknown>): Task =>
       (payload) =>
@@ -125,7 +125,6 @@ export class JobQueue {
       pgPool: context.pool,
       events,
       concurrency: CONCURRENCY,
-      pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
       // Without batching, the worker does not await the query that records a job's result, so a
       // database outage at that moment is an unhandled rejection, which ends the process.
