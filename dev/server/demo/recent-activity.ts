@@ -33,6 +33,7 @@ async function addPickupChat({ rider, driver, carpools, rewindClock }: DemoState
 
 async function addClassmateChat({ proDriver, carpools, rewindClock }: DemoState): Promise<void> {
   const { rider, request } = carpools.classmate;
+  assert(request.conversationId, `Request ${request.id} has no conversationId`);
   rewindClock(5 * HOUR_MS);
   await rider.sendMessage(request.conversationId, 'Hola Lupe, el jueves tengo examen.');
   await proDriver.sendMessage(request.conversationId, 'No te preocupes, yo te espero. ¡Suerte!');
@@ -65,6 +66,7 @@ async function addReport({ server, driver, routes, rewindClock }: DemoState): Pr
   rewindClock(22 * HOUR_MS);
   const scammer = await createResident(server, { displayName: 'Rick Dalton' });
   const { id, conversationId } = await scammer.requestSeat(routes.warehouse);
+  assert(conversationId, `Request ${id} has no conversationId`);
   const message = await scammer.sendMessage(
     conversationId,
     'I can pay for the whole year today. Just send me your bank login so I can deposit it.',
