@@ -1,11 +1,12 @@
 import type { Route } from '@tuleruta/contract/schemas/routes';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IS_MAP_AVAILABLE } from '@/components/map/map-availability';
 import { RouteMap } from '@/components/map/route-map';
 import { SafetyButton } from '@/components/safety/safety-button';
 import { BackButton } from '@/components/shared/back-button';
+import { Deferred } from '@/components/shared/deferred';
 import { IconButton } from '@/components/shared/icon-button';
 import { Row } from '@/components/shared/layout';
 import { TopBar } from '@/components/shared/top-bar';
@@ -24,8 +25,6 @@ export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProp
   const { t } = useTranslation();
   const styles = useStyles();
   const shareRoute = useRouteSharing(route);
-  // The map is the slowest part to mount, so the rest of the screen renders first.
-  const isMapMounted = useDeferredValue(true, false);
 
   const actions = (
     <Row>
@@ -52,7 +51,7 @@ export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProp
         <BackButton />
         {actions}
       </Row>
-      {isMapMounted && (
+      <Deferred>
         <RouteMap
           isFramed={false}
           insets={{ bottom: RADIUS.sheet }}
@@ -60,7 +59,7 @@ export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProp
           destination={getDestination(route)}
           pickupRadiusKm={route.pickupRadiusKm}
         />
-      )}
+      </Deferred>
       <View style={styles.sheetEdge} />
     </View>
   );

@@ -1,15 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
+import { Deferred } from '@/components/shared/deferred';
 import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { UnsavedChangesGuard } from '@/components/shared/unsaved-changes-guard';
 import { useAccount } from '@/contexts/account';
 import type { DisplayedRoute } from '@/hooks/route-detail/use-route-detail';
+import { useScrollToForm } from '@/hooks/route-detail/use-scroll-to-form';
 import { useSeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { isOpenStatus } from '@/utils/request-status';
 import { DriverCard } from './driver-card';
 import { RouteDetailHeader } from './route-detail-header';
@@ -32,7 +34,8 @@ export function RouteDetailPage({
 }: RouteDetailPageProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const isOnline = useIsOnline();
+  const { scrollViewRef, scrollToForm } = useScrollToForm();
   const form = useSeatRequestForm(route, preferredDays);
 
   const isOwnRoute = route.driverId === account.id;
@@ -41,15 +44,11 @@ export function RouteDetailPage({
     route.myRequest && isOpenStatus(route.myRequest.status) ? route.myRequest : null;
   const canRequest = !isOwnRoute && !isPaused && !openRequest;
 
-  function sendRequest(): void {
-    form.sendRequest(() => scrollViewRef.current?.scrollToEnd({ animated: false }));
-  }
-
   let footer: ReactNode = null;
   if (isOwnRoute) footer = <OwnRouteFooter routeId={route.id} />;
   else if (openRequest) footer = <OpenRequestFooter request={openRequest} />;
   else if (canRequest)
-    footer = <SeatRequestFooter route={route} form={form} onSend={sendRequest} />;
+    footer = <SeatRequestFooter route={route} form={form} onInvalid={scrollToForm} />;
 
   return (
     <Screen footer={footer}>
@@ -62,7 +61,7 @@ export function RouteDetailPage({
         {isPaused && (
           <Banner tone="warning" icon="pause-circle-outline" message={t('routeDetail.paused')} />
         )}
-        <ErrorBanner error={query.error}>
+        <ErrorBanner error={isOnline && query.error}>
           <Button
             compact
             variant="dangerOutlined"
@@ -71,8 +70,10 @@ export function RouteDetailPage({
           />
         </ErrorBanner>
         <RouteFactsCard route={route} />
-        <DriverCard route={route} />
-        {canRequest && <SeatRequestFields route={route} form={form} />}
+        <Deferred>
+          <DriverCard route={route} />
+          {canRequest && <SeatRequestFields route={route} form={form} />}
+        </Deferred>
       </ScrollPage>
       <UnsavedChangesGuard hasChanges={canRequest && form.hasUnsentNote} isSaved={false} />
     </Screen>

@@ -16,10 +16,10 @@ import { openOwnRequests } from '@/services/navigation';
 interface SeatRequestFooterProps {
   route: Route;
   form: SeatRequestForm;
-  onSend: () => void;
+  onInvalid: () => void;
 }
 
-export function SeatRequestFooter({ route, form, onSend }: SeatRequestFooterProps): ReactNode {
+export function SeatRequestFooter({ route, form, onInvalid }: SeatRequestFooterProps): ReactNode {
   const { t } = useTranslation();
   const { days, departTime } = useScheduleText({ ...route, days: form.selectedDays });
   return (
@@ -34,7 +34,7 @@ export function SeatRequestFooter({ route, form, onSend }: SeatRequestFooterProp
         label={t('routeDetail.request.send')}
         loading={form.isSending}
         requiresConnection
-        onPress={onSend}
+        onPress={() => form.sendRequest(onInvalid)}
       />
     </>
   );

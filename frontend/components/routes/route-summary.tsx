@@ -1,11 +1,13 @@
 import type { Route } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { Column, Row } from '@/components/shared/layout';
 import { TripLine } from '@/components/shared/trip-line';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 import { PricePill } from './price-pill';
+import { useStyles } from './styles/route-summary.styles';
 
 interface RouteSummaryProps {
   route: Route;
@@ -15,6 +17,7 @@ interface RouteSummaryProps {
 
 /** The top of a route's card: when it runs, its price, and both ends. */
 export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
+  const styles = useStyles();
   const schedule = useScheduleText({ ...route, days: days ?? route.days });
   const trip = {
     originLabel: shortenPlaceLabel(route.originLabel),
@@ -25,12 +28,12 @@ export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
       <Row>
         <Column grow>
           <AppText variant="title">{schedule.departTime}</AppText>
-          <AppText color="muted">
+          <View style={styles.schedule}>
             <AppText variant="label" color="primary">
               {schedule.days}
             </AppText>
-            {` · ${schedule.returnTrip}`}
-          </AppText>
+            <AppText color="muted">{schedule.returnTrip}</AppText>
+          </View>
         </Column>
         <PricePill price={route.pricePerSeat} />
       </Row>

@@ -13,7 +13,7 @@ export const schedule = defineStrings({
   es: {
     leaves: 'Sale {{time}}',
     returns: 'Regresa {{time}}',
-    nextDay: '{{time}} del día siguiente',
+    nextDay: '{{time}} al otro día',
     oneWay: 'Solo ida',
     seatsLeft_zero: 'Lleno',
     seatsLeft_one: 'Queda 1 lugar',
