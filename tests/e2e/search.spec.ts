@@ -119,15 +119,19 @@ test('an empty search says how many rides a wider time finds, and shows them in 
 });
 
 test('an alert is a shortcut to its search until it is removed', async ({ world, openApp }) => {
+  await postRoute(await world.person(), { departTime: '08:20' });
   const rider = await world.person();
   const page = await openApp(rider);
   await runSearch(page);
   await page.getByRole('button', { name: 'Alert me' }).click();
   await expect(page.getByText('Your alert is on.')).toBeVisible();
-  await postRoute(await world.person());
+  await page.getByRole('button', { name: /^Widen the time/ }).click();
+  await expect(getResultCards(page)).toHaveCount(1);
 
   await page.getByRole('button', { name: /^Search alert: From .*Delta College/ }).click();
-  await expect(getResultCards(page)).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /^Change search/ })).toContainText(
+    /7:00\sAM to 8:00\sAM/,
+  );
 
   await page.getByRole('button', { name: /^Remove alert/ }).click();
   await expect(page.getByRole('group', { name: 'Your alerts' })).toBeHidden();

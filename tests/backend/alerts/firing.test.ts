@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { settle } from '../../../dev/server/settle';
+import { SocketClient } from '../../../dev/server/socket-client';
 import { kmNorth, postRoute, requestSeat, seatRider, subscribe, TRIP } from '../support/carpool';
 import { decideRequest, editRoute, listNotices } from '../support/route-api';
 import { sharedWorld } from '../support/shared-world';
@@ -169,4 +170,17 @@ describe('an alert does not fire', () => {
     await setSuspendedAt(null);
     expect(await getAlertedRouteIds(rider)).toEqual([]);
   });
+});
+
+test("a match invalidates the rider's search results over the socket", async () => {
+  await saveAlert(rider);
+  const socket = await SocketClient.connect(rider);
+  onTestFinished(() => socket.close());
+
+  await postRoute(driver);
+  await world.settle();
+
+  await expect
+    .poll(() => socket.getFrames('changed').flatMap(({ topics }) => topics))
+    .toContain('routes');
 });

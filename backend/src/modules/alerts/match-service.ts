@@ -21,6 +21,12 @@ async function processBatch(work: Work): Promise<number> {
   const sequenceNumbers = await lockChecks(work.db, BATCH_SIZE);
   const matches = await recordMatches(work.db, sequenceNumbers);
   await notify(work, matches.map(toNotice));
+  // Replaces an empty search that is still on the rider's screen.
+  if (matches.length > 0)
+    work.changed(
+      matches.map(({ userId }) => userId),
+      'routes',
+    );
   return sequenceNumbers.length;
 }
 
