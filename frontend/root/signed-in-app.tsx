@@ -2,13 +2,16 @@ import './zod-config';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { User } from '@tuleruta/contract/schemas/users';
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ProfileSetup } from '@/components/profile/profile-setup';
 import { AccountContext } from '@/contexts/account';
 import { useInitialLocation } from '@/hooks/use-initial-location';
 import { queryClient } from '@/services/query-client';
 import { getPersistOptions } from '@/services/query-persistence';
 import { routeFiles } from './route-files';
+
+// Each render of ExpoRoot rebuilds the routes and remounts every screen, discarding open forms.
+const MemoizedExpoRoot = memo(ExpoRoot);
 
 // Data restored from the device may have changed while the app was closed.
 const markRestoredDataStale = (): void =>
@@ -24,7 +27,7 @@ export default function SignedInApp({ user }: { user: User }): ReactNode {
     >
       <AccountContext value={user}>
         {user.profileComplete ? (
-          <ExpoRoot context={routeFiles} location={location} />
+          <MemoizedExpoRoot context={routeFiles} location={location} />
         ) : (
           <ProfileSetup />
         )}

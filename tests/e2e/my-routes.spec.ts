@@ -50,16 +50,6 @@ test('pausing names the accepted riders first', async ({ world, openApp }) => {
   await expect(getRouteCard(page)).toContainText('Paused');
 });
 
-test('a paused route resumes without a confirmation', async ({ world, openApp }) => {
-  const driver = await createConfirmedDriver(world);
-  await postRoute(driver, { status: 'paused' });
-  const page = await openApp(driver);
-
-  await chooseRouteOption(page, 'Resume route');
-
-  await expect(getRouteCard(page)).toContainText('Active');
-});
-
 test('deleting names the riders and cancels their requests', async ({ world, openApp }) => {
   const driver = await createConfirmedDriver(world);
   const rider = await world.person({ displayName: 'Ana' });

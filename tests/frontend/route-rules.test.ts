@@ -156,3 +156,11 @@ test('a staff grant hides an expired subscription and ends on its Stockton date'
 
   expect(summaries).toEqual([{ source: 'granted', state: 'ends', date: '2027-03-05' }]);
 });
+
+test('a cancelled subscription ends instead of renewing', () => {
+  const subscription = { plan: 'yearly', status: 'cancelled', expiresAt: '2027-04-01T20:00:00Z' };
+
+  const summaries = summarizeProStatus({ subscription, grantedUntil: null });
+
+  expect(summaries).toEqual([{ source: 'yearly', state: 'ends', date: '2027-04-01' }]);
+});

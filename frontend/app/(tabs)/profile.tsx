@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CarMenuRow } from '@/components/profile/car-menu-row';
 import { IdentityCard } from '@/components/profile/identity-card';
 import { SignOutButton } from '@/components/settings/sign-out-button';
 import { MenuGroup } from '@/components/shared/menu-group';
@@ -12,7 +13,7 @@ import { useAccount } from '@/contexts/account';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const { car, isStaff } = useAccount();
+  const { isStaff } = useAccount();
   return (
     <Screen>
       <ScrollPage hero={<TabHero title={t('profile.title')} />}>
@@ -50,12 +51,7 @@ export default function ProfileScreen(): ReactNode {
           />
         </MenuGroup>
         <MenuGroup title={t('profile.groups.driving')}>
-          <MenuRow
-            icon="car-outline"
-            label={t('profile.car.title')}
-            description={car ? `${car.make} ${car.model}` : t('profile.car.summary')}
-            onPress={() => router.push('/settings/car')}
-          />
+          <CarMenuRow />
           <MenuRow
             icon="star-outline"
             label="TuleRuta Pro"

@@ -4,18 +4,16 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuotedText } from '@/components/requests/quoted-text';
-import { RequestStatusBadge } from '@/components/requests/request-status-badge';
 import { TrackRecordFacts } from '@/components/requests/track-record';
-import { ScheduleFacts } from '@/components/routes/schedule-facts';
 import { SafetyButton } from '@/components/safety/safety-button';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { Card } from '@/components/shared/card';
 import { Divider, Row } from '@/components/shared/layout';
 import { PersonRow } from '@/components/shared/person-row';
-import { TripLine } from '@/components/shared/trip-line';
 import { useFormatters } from '@/hooks/use-formatters';
-import { SeatAvailability } from './seat-availability';
+import { AcceptWarning } from './accept-warning';
+import { RequestSummary } from './request-summary';
 
 interface RequestCardProps {
   request: SeatRequest;
@@ -62,7 +60,6 @@ function MessageButton({ request }: { request: SeatRequest }): ReactNode {
     <Button
       compact
       variant="outlined"
-      icon="chatbubble-outline"
       label={t('inbox.message')}
       onPress={() => router.navigate(`/chat/${request.conversationId}`)}
     />
@@ -82,30 +79,29 @@ export function PendingRequestCard({
   return (
     <RiderCard request={request} onOpenSafety={onOpenSafety}>
       {request.rider && <TrackRecordFacts role="rider" record={request.rider.record} />}
-      <QuotedText label={t('inbox.note')} text={request.note} />
       <Divider />
-      <TripLine trip={request.route} />
-      <ScheduleFacts route={request.route} days={request.days} />
-      <SeatAvailability request={request} />
+      <RequestSummary request={request} />
+      <QuotedText label={t('inbox.note')} text={request.note} />
+      <AcceptWarning request={request} />
       <ErrorBanner error={acceptError} />
-      <Button
-        icon="checkmark"
-        label={t('inbox.accept')}
-        loading={isAccepting}
-        disabled={isAcceptDisabled}
-        requiresConnection
-        onPress={onAccept}
-      />
       <Row wrap>
-        <MessageButton request={request} />
         <Button
           compact
           variant="dangerOutlined"
-          icon="close"
           label={t('inbox.decline')}
           disabled={isAccepting}
           requiresConnection
           onPress={onDecline}
+        />
+        <MessageButton request={request} />
+        <Button
+          compact
+          icon="checkmark"
+          label={t('inbox.accept')}
+          loading={isAccepting}
+          disabled={isAcceptDisabled}
+          requiresConnection
+          onPress={onAccept}
         />
       </Row>
     </RiderCard>
@@ -116,16 +112,10 @@ export function AnsweredRequestCard({ request, onOpenSafety }: RequestCardProps)
   const { t } = useTranslation();
   return (
     <RiderCard request={request} onOpenSafety={onOpenSafety}>
-      <TripLine trip={request.route} />
-      <ScheduleFacts route={request.route} days={request.days} />
+      <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
       <QuotedText label={t('inbox.reason')} text={request.declineReason} />
-      <Row wrap spaceBetween>
-        <RequestStatusBadge status={request.status} />
-        <Row>
-          <MessageButton request={request} />
-        </Row>
-      </Row>
+      <MessageButton request={request} />
     </RiderCard>
   );
 }

@@ -4,6 +4,7 @@ import type { Person } from '@tuleruta/contract/schemas/users';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { RequestList } from '@/components/requests/request-list';
 import { SafetySheet } from '@/components/safety/safety-sheet';
 import { Button } from '@/components/shared/button';
@@ -13,10 +14,16 @@ import { inboxQuery } from '@/services/api/requests';
 import { DeclineSheet } from './decline-sheet';
 import { AnsweredRequestCard, PendingRequestCard } from './received-request-card';
 
+const DOUBLE_TAP_WINDOW_MS = 500;
+
 export function RequestInbox(): ReactNode {
   const { t } = useTranslation();
   const query = useInfiniteQuery(inboxQuery);
   const acceptance = useRequestDecision('accept');
+  // The next request moves into an accepted one's position, where a double tap would accept it too.
+  const [wasJustAccepting] = useDebounce(acceptance.isPending, DOUBLE_TAP_WINDOW_MS, {
+    leading: true,
+  });
   const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
   const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
 
@@ -30,7 +37,7 @@ export function RequestInbox(): ReactNode {
       <PendingRequestCard
         request={request}
         isAccepting={isAcceptTarget && acceptance.isPending}
-        isAcceptDisabled={acceptance.isPending}
+        isAcceptDisabled={acceptance.isPending || wasJustAccepting}
         acceptError={isAcceptTarget ? acceptance.error : null}
         onAccept={() => acceptance.mutate({ params: { id: request.id }, body: {} })}
         onDecline={() => setRequestToDecline(request)}

@@ -16,11 +16,11 @@ const APPEARANCES = {
 
 function AffectedRiderRow({ rider }: { rider: AffectedRider }): ReactNode {
   const { t } = useTranslation();
-  const { formatDays } = useFormatters();
+  const { formatWeekday } = useFormatters();
   const { request, effect, droppedDays, losesPickupTime } = rider;
   const status = request.status === 'accepted' ? 'accepted' : 'pending';
   const effectText = t(`myRoutes.effects.${status}.${effect}`, {
-    days: formatDays(effect === 'daysDropped' ? droppedDays : request.days),
+    days: droppedDays.map((day) => formatWeekday(day, 'long')).join(', '),
   });
   return (
     <PersonRow

@@ -2,12 +2,15 @@ import type { OwnRoute } from '@tuleruta/contract/schemas/routes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { UpgradeDialog } from '@/components/pro/upgrade-dialog';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
+import { Row } from '@/components/shared/layout';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { TripLine } from '@/components/shared/trip-line';
+import { useTheme } from '@/contexts/theme';
 import { useRouteDeletion } from '@/hooks/routes/use-route-deletion';
 import { useRouteUpdate } from '@/hooks/routes/use-route-update';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -27,6 +30,7 @@ interface RouteOptionsSheetProps {
 
 export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isUpgradePromptOpen, setIsUpgradePromptOpen] = useState(false);
   const { action, icon, nextStatus } = STATUS_TOGGLES[route.status];
@@ -38,7 +42,8 @@ export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): R
     },
     onError: (error) => setIsUpgradePromptOpen(getFailureCode(error) === 'ROUTE_LIMIT'),
   });
-  const isDisabled = !isOnline || update.isPending || deletion.isPending;
+  const isPending = update.isPending || deletion.isPending;
+  const isDisabled = !isOnline || isPending;
 
   function openPreview(): void {
     onClose();
@@ -47,7 +52,10 @@ export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): R
 
   return (
     <BottomSheet title={t('myRoutes.options')} onClose={onClose}>
-      <TripLine trip={route} />
+      <Row>
+        <TripLine trip={route} />
+        {isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+      </Row>
       <MenuGroup>
         <MenuRow icon="eye-outline" label={t('myRoutes.preview')} onPress={openPreview} />
         <MenuRow

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/shared/layout';
 import { PublicPageLinks } from '@/components/shared/public-page-links';
 import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
+import { useAccount } from '@/contexts/account';
 import { useFormatters } from '@/hooks/use-formatters';
 import { summarizeProStatus, type ProSummary } from '@/utils/pro-status';
 import { PlanComparison } from './plan-comparison';
@@ -19,7 +20,7 @@ function StatusCard({ source, state, date }: ProSummary): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
-    <Card frosted>
+    <Card>
       <Row gap="md">
         <IconTile icon="star" tone={state === 'ended' ? 'neutral' : 'pro'} size={48} />
         <Column grow>
@@ -44,22 +45,26 @@ interface ProPageProps extends PropsWithChildren {
 /** What the Pro screen shows in every state. `children` are the actions of the current one. */
 export function ProPage({ status, footer, children }: ProPageProps): ReactNode {
   const { t } = useTranslation();
+  const { isPro } = useAccount();
   const summaries = status ? summarizeProStatus(status) : [];
   const hero = (
-    <Hero eyebrow={t('pro.eyebrow')} title="TuleRuta Pro" leading={<BackButton />}>
-      {summaries.map((summary) => (
-        <StatusCard key={summary.source} {...summary} />
-      ))}
-      <GraceBanner />
-      <ChooseRoutesBanner />
-      <Card frosted>
-        <PlanComparison />
-      </Card>
-    </Hero>
+    <Hero
+      eyebrow={t('pro.eyebrow')}
+      title={t(isPro ? 'pro.memberTitle' : 'pro.offerTitle')}
+      leading={<BackButton />}
+    />
   );
   return (
     <Screen footer={footer}>
       <ScrollPage hero={hero}>
+        {summaries.map((summary) => (
+          <StatusCard key={summary.source} {...summary} />
+        ))}
+        <GraceBanner />
+        <ChooseRoutesBanner />
+        <Card>
+          <PlanComparison />
+        </Card>
         {children}
         <PublicPageLinks pages={['terms', 'privacy', 'support']} />
       </ScrollPage>

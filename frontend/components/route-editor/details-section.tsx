@@ -1,6 +1,7 @@
 import { LIMITS } from '@tuleruta/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CarMenuRow } from '@/components/profile/car-menu-row';
 import { Card } from '@/components/shared/card';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { SwitchRow } from '@/components/shared/switch-row';
@@ -25,6 +26,7 @@ export function DetailsSection({ control }: { control: RouteFormControl }): Reac
         />
       </Card>
       <MenuGroup>
+        <CarMenuRow />
         <SwitchRow
           icon={isActive.value ? 'eye-outline' : 'eye-off-outline'}
           label={t('routeEditor.fields.isActive')}

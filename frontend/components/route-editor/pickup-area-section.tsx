@@ -11,12 +11,12 @@ import type { RouteFormControl } from '@/hooks/routes/use-route-form';
 import { useFormField } from '@/hooks/use-form-field';
 import { formatMiles } from '@/utils/format-miles';
 
-const MAP_HEIGHT = 180;
+const MAP_HEIGHT = 220;
 const RADIUS_STEP_KM = 0.5;
 
 export function PickupAreaSection({ control }: { control: RouteFormControl }): ReactNode {
   const { t } = useTranslation();
-  const [origin, destination] = useWatch({ control, name: ['origin', 'destination'] });
+  const origin = useWatch({ control, name: 'origin' });
   const { value: radiusKm, onChange } = useFormField(control, 'pickupRadiusKm');
   const label = t('routeEditor.fields.pickupRadiusKm');
   const radiusText = t('routeEditor.radius', {
@@ -39,14 +39,7 @@ export function PickupAreaSection({ control }: { control: RouteFormControl }): R
           {t('routeEditor.radiusHint')}
         </AppText>
       </Column>
-      {origin && (
-        <RouteMap
-          height={MAP_HEIGHT}
-          origin={origin}
-          destination={destination}
-          pickupRadiusKm={radiusKm}
-        />
-      )}
+      {origin && <RouteMap height={MAP_HEIGHT} origin={origin} pickupRadiusKm={radiusKm} />}
       <Slider
         label={label}
         valueText={radiusText}

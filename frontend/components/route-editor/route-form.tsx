@@ -81,16 +81,13 @@ export function RouteForm({
       />
     </>
   );
-  const hero = (
-    <Hero eyebrow={t('routeEditor.eyebrow')} title={title} leading={<BackButton />}>
-      {notice}
-      <TripSection control={control} />
-    </Hero>
-  );
+  const hero = <Hero eyebrow={t('routeEditor.eyebrow')} title={title} leading={<BackButton />} />;
 
   return (
     <Screen footer={footer}>
       <ScrollPage ref={scrollRef} hero={hero}>
+        {notice}
+        <TripSection control={control} />
         <PickupAreaSection control={control} />
         <PriceSection control={control} />
         <DetailsSection control={control} />

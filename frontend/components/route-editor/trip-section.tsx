@@ -23,7 +23,7 @@ export function TripSection({ control }: { control: RouteFormControl }): ReactNo
     departTime.value && returnTime.value && returnsNextDay(departTime.value, returnTime.value);
 
   return (
-    <Card frosted>
+    <Card>
       <PlaceField isPublic end="origin" label={t('routeEditor.fields.origin')} {...origin} />
       <PlaceField
         isPublic

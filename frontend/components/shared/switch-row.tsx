@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import type { IconName } from './icon';
@@ -44,6 +44,7 @@ export function SwitchRow({
         disabled={disabled}
         trackColor={{ false: colors.fieldBorder, true: colors.primary }}
         thumbColor={colors.onHeader}
+        {...Platform.select({ web: { activeThumbColor: colors.onHeader } })}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, type ApiMutation } from '@/hooks/use-api-mutation';
-import { cacheRequest, inboxQuery } from '@/services/api/requests';
+import { upsertCachedItem } from '@/services/api/paged-cache';
+import { inboxQuery } from '@/services/api/requests';
 import { showToast } from '@/services/toast';
 
 type Decision = 'accept' | 'decline';
@@ -13,7 +14,7 @@ export function useRequestDecision(
   return useApiMutation(`POST /api/requests/:id/${decision}`, {
     invalidates: ['requests', 'routes', 'rides'],
     onSuccess: (request) => {
-      cacheRequest(inboxQuery, request);
+      upsertCachedItem(inboxQuery, request);
       showToast(t(`inbox.toasts.${decision}`, { name: request.rider?.displayName }));
       onSuccess?.();
     },

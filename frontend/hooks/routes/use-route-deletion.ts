@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { callApi } from '@/services/api/client';
 import { fetchOpenRequests } from '@/services/api/requests';
+import { deleteRoute } from '@/services/api/routes';
 import { showToast } from '@/services/toast';
 import { findRidersAffectedByDeletion } from '@/utils/route-changes';
 import { useGuardedMutation, type GuardedMutation } from './use-guarded-mutation';
@@ -10,7 +10,7 @@ export function useRouteDeletion(onDeleted: () => void): GuardedMutation<string>
   const { t } = useTranslation();
   return useGuardedMutation({
     fetchAffectedRiders: async (id) => findRidersAffectedByDeletion(await fetchOpenRequests(id)),
-    applyChange: (id) => callApi('DELETE /api/routes/:id', { params: { id } }),
+    applyChange: deleteRoute,
     alwaysConfirms: true,
     onSuccess: () => {
       showToast(t('myRoutes.deletedToast'));

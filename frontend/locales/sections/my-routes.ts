@@ -24,7 +24,7 @@ export const myRoutes = defineStrings({
     edit: 'Edit',
     options: 'Route options',
     share: 'Share route',
-    preview: 'See it as riders do',
+    preview: 'View route',
     pause: 'Pause route',
     pauseHint: 'Stops its rides and hides it from search.',
     resume: 'Resume route',
@@ -57,10 +57,10 @@ export const myRoutes = defineStrings({
     },
     effects: {
       accepted: {
-        closed: 'Loses their seat ({{days}})',
+        closed: 'Loses their seat',
         daysDropped: 'Loses {{days}} and keeps the other days',
         paused: 'Keeps their seat, with no rides until you resume',
-        notified: 'Keeps their seat ({{days}})',
+        notified: 'Keeps their seat',
       },
       pending: {
         closed: 'Their pending request is closed',
@@ -94,7 +94,7 @@ export const myRoutes = defineStrings({
     edit: 'Editar',
     options: 'Opciones de la ruta',
     share: 'Compartir ruta',
-    preview: 'Verla como pasajero',
+    preview: 'Ver ruta',
     pause: 'Pausar ruta',
     pauseHint: 'Detiene sus viajes y la oculta de las búsquedas.',
     resume: 'Reanudar ruta',
@@ -127,14 +127,14 @@ export const myRoutes = defineStrings({
     },
     effects: {
       accepted: {
-        closed: 'Pierde su lugar ({{days}})',
-        daysDropped: 'Pierde {{days}} y conserva los demás días',
+        closed: 'Pierde su lugar',
+        daysDropped: 'Pierde el {{days}} y conserva los demás días',
         paused: 'Conserva su lugar, sin viajes hasta que reanudes',
-        notified: 'Conserva su lugar ({{days}})',
+        notified: 'Conserva su lugar',
       },
       pending: {
         closed: 'Se cierra su solicitud pendiente',
-        daysDropped: 'Su solicitud pendiente pierde {{days}}',
+        daysDropped: 'Su solicitud pendiente pierde el {{days}}',
         paused: 'Su solicitud sigue pendiente',
         notified: 'Su solicitud sigue pendiente',
       },

@@ -2,7 +2,9 @@ import { defineStrings } from '../define-strings';
 
 export const pro = defineStrings({
   en: {
-    eyebrow: 'For drivers',
+    eyebrow: 'TuleRuta for drivers',
+    offerTitle: 'Go Pro',
+    memberTitle: 'You’re Pro',
     seePro: 'See Pro',
     notNow: 'Not now',
     comparison: {
@@ -82,6 +84,8 @@ export const pro = defineStrings({
   },
   es: {
     eyebrow: 'Para quien maneja',
+    offerTitle: 'Hazte Pro',
+    memberTitle: 'Eres Pro',
     seePro: 'Ver Pro',
     notNow: 'Ahora no',
     comparison: {

@@ -2,12 +2,13 @@
 
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import { queryClient } from '../query-client';
-import { cacheRequest, getRequestsQuery } from './requests';
+import { upsertCachedItem } from './paged-cache';
+import { getRequestsQuery } from './requests';
 
 export const ownRequestsQuery = getRequestsQuery({ as: 'rider', order: 'status' });
 
 export const cacheOwnRequest = (request: SeatRequest): void =>
-  cacheRequest(ownRequestsQuery, request);
+  upsertCachedItem(ownRequestsQuery, request);
 
 export function findOwnRequests(routeId: string): SeatRequest[] {
   const pages = queryClient.getQueryData(ownRequestsQuery.queryKey)?.pages ?? [];

@@ -7,6 +7,7 @@ import type {
 } from '@tuleruta/contract/schemas/routes';
 import { getRouteChanges, hasChanges } from '@/utils/route-changes';
 import { callApi } from './client';
+import { removeCachedItem, upsertCachedItem } from './paged-cache';
 import { createPagedQuery, createQuery, fetchAllPages, type ApiQuery } from './queries';
 
 export const ownRoutesQuery = createPagedQuery('GET /api/routes/mine', {
@@ -29,11 +30,20 @@ export const getRouteSnapshotQuery = (id: string): UseQueryOptions<RouteDetail> 
   gcTime: 0,
 });
 
-export const updateRoute = (id: string, changes: RouteChanges): Promise<OwnRoute> =>
-  callApi('PATCH /api/routes/:id', { params: { id }, body: changes });
+export async function updateRoute(id: string, changes: RouteChanges): Promise<OwnRoute> {
+  const route = await callApi('PATCH /api/routes/:id', { params: { id }, body: changes });
+  upsertCachedItem(ownRoutesQuery, route);
+  return route;
+}
+
+export async function deleteRoute(id: string): Promise<void> {
+  await callApi('DELETE /api/routes/:id', { params: { id } });
+  removeCachedItem(ownRoutesQuery, id);
+}
 
 export async function createRoute(fields: RouteFields, clientId: string): Promise<OwnRoute> {
   const route = await callApi('POST /api/routes', { body: { ...fields, clientId } });
+  upsertCachedItem(ownRoutesQuery, route);
   // A retry after a lost response returns the first attempt's route, without edits made since.
   const laterEdits = getRouteChanges(route, fields);
   return hasChanges(laterEdits) ? updateRoute(route.id, laterEdits) : route;
