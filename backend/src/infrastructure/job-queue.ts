@@ -1,6 +1,6 @@
 // Work that must happen even if it fails at first, such as a push or an e-mail.
 
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
@@ -17,7 +17,7 @@ export interface Job<Payload> {
 const CONCURRENCY = 4;
 // With the worker's exponential backoff, the last try comes after about a day.
 const MAX_ATTEMPTS = 14;
-const RESTART_MS = 1000;
+const RESTART_MS = 500;
 
 /** Given a transaction, the jobs exist only if it commits. */
 export async function enqueue<Payload>(
@@ -95,7 +95,9 @@ export class JobQueue {
       try {
         await this.releaseInterruptedJobs(jobContext);
         const runner = await this.startRunner(jobContext);
-        if ((await Promise.race([runner.promise, stopRequested])) === 'stop') await runner.stop();
+        // Not `runner.promise`, which never settles if two results could not be recorded.
+        const shutdownStarted = once(runner.events, 'pool:gracefulShutdown');
+        if ((await Promise.race([shutdownStarted, stopRequested])) === 'stop') await runner.stop();
       } catch (err) {
         context.log.warn({ err }, 'job worker stopped');
       }
@@ -112,6 +114,7 @@ export class JobQueue {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.lastWorkerPoolId = workerPool.id));
     // A restart recovers from an outage sooner than the worker's own backoff, which reaches a minute.
+    events.once('pool:listen:error', ({ workerPool }) => void workerPool.gracefulShutdown());
     events.once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
     const toTask =
       (job: Job<unknown>): Task =>

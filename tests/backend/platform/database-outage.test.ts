@@ -53,20 +53,27 @@ test('requests get 503 during an outage, and succeed after it', async () => {
   await expect.poll(async () => (await user.send('GET /api/me')).status).toBe(200);
 });
 
-test('the job queue resumes after an outage that interrupts a job', async () => {
+test.each([
+  ['finishes during the outage', () => Promise.resolve()],
+  ['never finishes', () => new Promise(() => undefined)],
+])('the job queue resumes after an outage, if a job %s', async (_description, getSendResult) => {
   const { world, proxy } = await startProxiedWorld();
   const driver = await world.person();
   await driver.call('PUT /api/me/push-token', { body: { token: 'device' } });
   const route = await postRoute(driver);
-  const rider = await world.person();
-
   const warn = vi.spyOn(world.context.log, 'warn');
-  world.push.once('push', proxy.disconnect);
-  await Promise.allSettled([once(world.push, 'push'), requestSeat(rider, route)]);
+  vi.spyOn(world.push, 'send').mockImplementationOnce(() => {
+    proxy.disconnect();
+    return getSendResult();
+  });
+
+  // The outage can start before the response is sent.
+  await Promise.allSettled([requestSeat(await world.person(), route)]);
   await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
   proxy.reconnect();
 
   const { id } = await requestSeat(await world.person(), route);
-  await world.settle();
-  expect(world.push.sentTo(driver.id).map(({ data }) => data.requestId)).toContain(id);
+  await expect
+    .poll(() => world.push.sentTo(driver.id).map(({ data }) => data.requestId))
+    .toContain(id);
 });
