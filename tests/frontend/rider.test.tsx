@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Share } from 'react-native';
+import { clearSession, startSession } from '@/services/session';
 import { postRoute, requestSeat } from '../backend/support/carpool';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
 
@@ -58,4 +59,16 @@ test('a rider cancels a request', async () => {
   await pressControl('Cancel request');
 
   expect(await screen.findByText('Cancelled requests')).toBeOnTheScreen();
+});
+
+test('the next account opens on Home, not on the route that the previous account had open', async () => {
+  const route = await postRoute(await createPerson({ displayName: 'Rosa' }));
+  const nextRider = await createPerson({ displayName: 'Luis' });
+  await renderApp(await createPerson({ displayName: 'Ana' }), `/route/${route.id}`);
+  await screen.findByText('Request seat');
+
+  await act(clearSession);
+  await act(async () => startSession(nextRider.token, await nextRider.call('GET /api/me')));
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
