@@ -11,26 +11,13 @@ import {
 } from '../backend/support/conversation';
 import { getBubble, getComposer, sendChatMessage } from './support/chat-steps';
 import { expect, test } from './support/fixtures';
+import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 
 async function sendAs(person, conversationId: string, bodies: string[]) {
   const socket = await SocketClient.connect(person);
   await sendAll(socket, conversationId, bodies);
   socket.close();
 }
-
-/** Cuts the page off from the API and its socket, but not from the app's files. Reloads the page. */
-async function disconnectFromServer(page: Page) {
-  let isReachable = false;
-  await page.route('**/api/**', (route) => (isReachable ? route.continue() : route.abort()));
-  await page.routeWebSocket('**/api/socket', (socket) =>
-    isReachable ? socket.connectToServer() : socket.close(),
-  );
-  await page.reload();
-  return { reconnect: () => (isReachable = true) };
-}
-
-const waitUntilStored = (page: Page, text: string) =>
-  expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
 
 test('acceptance check 8: a message sent offline shows "Sending", then is delivered once', async ({
   world,

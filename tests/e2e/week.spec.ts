@@ -1,6 +1,7 @@
 import { createCarpool, listSkippedDates, setPickup, skipDate } from '../backend/rides/support';
 import { postRoute } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
+import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 import { getDialogButton, getNextRide, getRideCard, skipSelectedRide } from './support/ride-steps';
 
 const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
@@ -84,11 +85,10 @@ test('My week is readable offline, with skipping disabled', async ({ world, open
   const { rider, route } = await createDetailedCarpool(world);
   await skipDate(rider, route, '2027-03-11');
   const page = await openApp(rider);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('GET /api/rides'));
-  await page.route('**/api/**', (request) => request.abort());
-  await page.routeWebSocket('**/api/socket', (socket) => socket.close());
+  await waitUntilStored(page, '8ABC123');
+  await disconnectFromServer(page);
 
-  await page.goto('/week');
+  await page.getByRole('button', { name: 'My week' }).click();
   await expect(page.getByRole('status').filter({ hasText: 'offline' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Thursday, March 11, ride skipped' })).toBeVisible();
   await expect(getRideCard(page)).toContainText('8ABC123');

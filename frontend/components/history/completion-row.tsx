@@ -2,8 +2,8 @@ import type { Completion } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
-import { Badge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
+import { Column } from '@/components/shared/layout';
 import { PersonRow } from '@/components/shared/person-row';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -29,11 +29,14 @@ export function CompletionRow({ completion, isFirstOfDate }: CompletionRowProps)
           description={t(`history.description.${role}`, { destination: destLabel })}
           trailing={
             role === 'driver' && (
-              <Badge
-                icon="ribbon"
-                tone="positive"
-                label={t('history.pointsAwarded', { points: pointsAwarded })}
-              />
+              <Column centered>
+                <AppText variant="section" color="primary">
+                  +{pointsAwarded}
+                </AppText>
+                <AppText variant="caption" color="muted">
+                  {t('history.pointUnit')}
+                </AppText>
+              </Column>
             )
           }
         />

@@ -3,35 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
-import { Column, Divider, Row } from '@/components/shared/layout';
+import { Figure } from '@/components/shared/figure';
+import { Divider, Row } from '@/components/shared/layout';
 import { useAccount } from '@/contexts/account';
+import { useFormatters } from '@/hooks/use-formatters';
 
 export function TotalsCard(): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { ridesCompleted, points } = useAccount();
   return (
-    <Card>
+    <Card testID="history-totals">
       <Row>
-        <Total value={ridesCompleted} label={t('history.rideTotal')} />
-        <Total value={points} label={t('history.pointTotal')} />
+        <Figure label={t('profile.figures.rides')} value={formatNumber(ridesCompleted)} />
+        <Figure label={t('profile.figures.points')} value={formatNumber(points)} />
       </Row>
       <Divider />
       <AppText variant="caption" color="muted" centered>
         {t('history.pointRule', POINTS_PER_RIDE)}
       </AppText>
     </Card>
-  );
-}
-
-function Total({ value, label }: { value: number; label: string }): ReactNode {
-  return (
-    <Column grow centered accessible role="group" aria-label={`${label}: ${value}`}>
-      <AppText variant="hero" color="primary">
-        {value}
-      </AppText>
-      <AppText variant="label" color="muted" centered>
-        {label}
-      </AppText>
-    </Column>
   );
 }

@@ -5,22 +5,10 @@ import { AppText } from '@/components/shared/app-text';
 import { Avatar } from '@/components/shared/avatar';
 import { ProBadge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
+import { Figure } from '@/components/shared/figure';
 import { Column, Divider, Row } from '@/components/shared/layout';
 import { useAccount } from '@/contexts/account';
 import { useFormatters } from '@/hooks/use-formatters';
-
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Column accessible grow centered>
-      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.3}>
-        {value}
-      </AppText>
-      <AppText variant="caption" color="muted">
-        {label}
-      </AppText>
-    </Column>
-  );
-}
 
 export function IdentityCard(): ReactNode {
   const { t } = useTranslation();

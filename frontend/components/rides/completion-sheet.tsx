@@ -6,11 +6,8 @@ import { ErrorBanner } from '@/components/shared/banner';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { Button } from '@/components/shared/button';
 import { ChoiceRow } from '@/components/shared/choice-row';
-import { Fact } from '@/components/shared/fact';
-import { Column } from '@/components/shared/layout';
 import { useCompletion } from '@/hooks/rides/use-completion';
-import { useFormatters } from '@/hooks/use-formatters';
-import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
+import { RideSummary } from './ride-summary';
 
 interface CompletionSheetProps {
   ride: Ride;
@@ -19,7 +16,6 @@ interface CompletionSheetProps {
 
 export function CompletionSheet({ ride, onClose }: CompletionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
   const { selectedIds, setSelected, mutation, submitCompletion } = useCompletion(ride, onClose);
 
   function describeSeat({ completed, skipped }: RideSeat): string | undefined {
@@ -42,13 +38,7 @@ export function CompletionSheet({ ride, onClose }: CompletionSheetProps): ReactN
 
   return (
     <BottomSheet title={t('rides.completion.title')} footer={footer} onClose={onClose}>
-      <Column gap="xs">
-        <Fact
-          icon="calendar-outline"
-          text={`${capitalizeFirstLetter(formatDate(ride.date, 'long'))} · ${formatTime(ride.departTime)}`}
-        />
-        <Fact icon="location-outline" text={ride.destLabel} />
-      </Column>
+      <RideSummary ride={ride} />
       {ride.seats.map((seat) => (
         <ChoiceRow
           key={seat.requestId}

@@ -8,7 +8,7 @@ import { NextRideDetails } from './next-ride-details';
 import { WeekLink } from './week-link';
 
 /** Leads Home for both roles. Renders nothing for a person without rides. */
-export function NextRideCard(): ReactNode {
+export function NextRideCard({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
   const { rides, now, today } = useUpcomingRides();
   if (rides.length === 0) return null;
   const nextLeg = findNextLeg(rides, now);
@@ -20,7 +20,7 @@ export function NextRideCard(): ReactNode {
       ))}
       <Card testID="next-ride">
         <WeekLink nextLeg={nextLeg} />
-        {nextLeg && <NextRideDetails {...nextLeg} />}
+        {nextLeg && !isCollapsed && <NextRideDetails {...nextLeg} />}
         <CompletionShortcuts rides={rides} today={today} />
       </Card>
     </>

@@ -7,18 +7,17 @@ import { Chip } from '@/components/shared/chip';
 import { Fact } from '@/components/shared/fact';
 import { Column, Divider, Row } from '@/components/shared/layout';
 import { TripLine } from '@/components/shared/trip-line';
-import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
 import type { RideLeg } from '@/utils/rides';
 import { DriverRow } from './driver-row';
+import { RideFacts } from './ride-facts';
 
 export function NextRideDetails({ ride, leg }: RideLeg): ReactNode {
-  const { formatCash } = useRideFormatters();
   const destLabel = leg.isReturn ? meetingOf(ride).place : ride.destLabel;
   return (
     <>
       <Column gap="sm">
         <TripLine trip={{ originLabel: leg.place, destLabel }} />
-        {!leg.isReturn && <Fact icon="cash-outline" text={formatCash(ride)} />}
+        <RideFacts ride={ride} isReturn={leg.isReturn} />
       </Column>
       <Divider />
       {ride.role === 'rider' ? <DriverRow ride={ride} /> : <RiderChips seats={ride.seats} />}
@@ -29,24 +28,30 @@ export function NextRideDetails({ ride, leg }: RideLeg): ReactNode {
 function RiderChips({ seats }: { seats: RideSeat[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row wrap>
-      {seats.map(({ requestId, conversationId, skipped, rider: { displayName: name } }) =>
-        skipped ? (
+    <Column gap="sm">
+      <Row wrap>
+        {seats
+          .filter((seat) => !seat.skipped)
+          .map(({ requestId, conversationId, rider }) => (
+            <Chip
+              key={requestId}
+              icon="chatbubble-outline"
+              label={rider.displayName}
+              aria-label={t('rides.message', { name: rider.displayName })}
+              onPress={() => router.push(`/chat/${conversationId}`)}
+            />
+          ))}
+      </Row>
+      {seats
+        .filter((seat) => seat.skipped)
+        .map(({ requestId, rider }) => (
           <Fact
             key={requestId}
+            gap="sm"
             icon="close-circle-outline"
-            text={t('rides.riderSkipped', { name })}
+            text={t('rides.riderSkipped', { name: rider.displayName })}
           />
-        ) : (
-          <Chip
-            key={requestId}
-            icon="chatbubble-outline"
-            label={name}
-            aria-label={t('rides.message', { name })}
-            onPress={() => router.push(`/chat/${conversationId}`)}
-          />
-        ),
-      )}
-    </Row>
+        ))}
+    </Column>
   );
 }

@@ -2,11 +2,13 @@ import { isCompleted } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
 import { Chip } from '@/components/shared/chip';
-import { Column, Row } from '@/components/shared/layout';
+import { Column } from '@/components/shared/layout';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
+import { useStyles } from './styles/catch-up-card.styles';
 
 interface CatchUpCardProps {
   rides: Ride[];
@@ -15,6 +17,7 @@ interface CatchUpCardProps {
 
 export function CatchUpCard({ rides, onSelect }: CatchUpCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatRelativeDate } = useRideFormatters();
   return (
     <Card>
@@ -24,7 +27,7 @@ export function CatchUpCard({ rides, onSelect }: CatchUpCardProps): ReactNode {
         </AppText>
         <AppText color="muted">{t('routeRiders.catchUp.body')}</AppText>
       </Column>
-      <Row wrap>
+      <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.chips}>
         {rides.map((ride) => (
           <Chip
             key={ride.date}
@@ -34,7 +37,7 @@ export function CatchUpCard({ rides, onSelect }: CatchUpCardProps): ReactNode {
             onPress={() => onSelect(ride)}
           />
         ))}
-      </Row>
+      </ScrollView>
     </Card>
   );
 }

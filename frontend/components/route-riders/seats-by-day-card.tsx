@@ -34,7 +34,7 @@ export function SeatsByDayCard({ route, acceptedRequests }: SeatsByDayCardProps)
               <Badge
                 icon={count > 0 ? 'person-add' : 'people'}
                 tone={count > 0 ? 'positive' : 'neutral'}
-                label={t('routeRiders.seats.left', { count })}
+                label={t('schedule.seatsLeft', { count })}
               />
             </Row>
             <AppText color="muted">{names.join(', ') || t('routeRiders.seats.nobody')}</AppText>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextRideCard } from '@/components/rides/next-ride-card';
 import { RoleHero } from '@/components/tabs/role-hero';
+import { useToday } from '@/hooks/use-now';
 import { ownRequestsQuery } from '@/services/api/own-requests';
 import { setLastSearch, useLastSearch } from '@/services/last-search';
 import type { TripSearch } from '@/utils/trip-search';
@@ -15,19 +16,23 @@ export function RiderHome(): ReactNode {
   const { t } = useTranslation();
   const search = useLastSearch();
   const [isEditing, setIsEditing] = useState(false);
+  const today = useToday();
+  // For the rest of the day of a search, the next ride leaves room for the results.
+  const [searchDate, setSearchDate] = useState<string | null>(null);
   const isFolded = search !== null && !isEditing;
   // Keeps the stored requests current for offline use, even if their tab is never opened.
   useInfiniteQuery({ ...ownRequestsQuery, notifyOnChangeProps: [] });
 
   function runSearch(nextSearch: TripSearch): void {
     setLastSearch(nextSearch);
+    setSearchDate(today);
     setIsEditing(false);
   }
 
   const hero = (
     <>
       <RoleHero title={t('search.title')}>
-        <NextRideCard />
+        <NextRideCard isCollapsed={searchDate === today} />
         {isFolded ? (
           <SearchSummary search={search} onPress={() => setIsEditing(true)} />
         ) : (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CancellationBanner } from '@/components/rides/cancellation-banner';
 import { DriverRow } from '@/components/rides/driver-row';
+import { RideFacts } from '@/components/rides/ride-facts';
 import { AppText } from '@/components/shared/app-text';
 import { Badge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
@@ -41,7 +42,7 @@ export function RideCard({ ride, today, onSkip }: RideCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const { formatCash, formatRelativeDate, formatReturn } = useRideFormatters();
+  const { formatRelativeDate, formatReturn } = useRideFormatters();
   const meeting = meetingOf(ride);
   const status = getRideStatus(ride);
   const returnText = formatReturn(ride);
@@ -62,8 +63,10 @@ export function RideCard({ ride, today, onSkip }: RideCardProps): ReactNode {
       </Row>
       <Column gap="sm">
         <TripLine trip={{ originLabel: meeting.place, destLabel: ride.destLabel }} />
-        {!ride.skipped && returnText !== null && <Fact icon="return-down-back" text={returnText} />}
-        {isSharedRide(ride) && <Fact icon="cash-outline" text={formatCash(ride)} />}
+        {!ride.skipped && returnText !== null && (
+          <Fact gap="sm" icon="return-down-back" text={returnText} />
+        )}
+        {isSharedRide(ride) && <RideFacts ride={ride} />}
       </Column>
       <Divider />
       {ride.role === 'rider' ? <DriverRow ride={ride} /> : <SeatRows ride={ride} />}

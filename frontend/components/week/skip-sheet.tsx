@@ -2,9 +2,9 @@ import { isLateSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RideSummary } from '@/components/rides/ride-summary';
 import { ReasonSheet } from '@/components/shared/reason-sheet';
 import { useApiMutation } from '@/hooks/use-api-mutation';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/services/toast';
 import { LateSkipWarning } from './late-skip-warning';
@@ -13,7 +13,6 @@ const REASON_KEYS = { rider: ['sick', 'schedule'], driver: ['sick', 'schedule', 
 
 export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const now = useNow();
   const mutation = useApiMutation('PUT /api/routes/:id/skips/:date', {
     invalidates: ['rides'],
@@ -25,7 +24,7 @@ export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }
 
   return (
     <ReasonSheet
-      title={t('week.skip.title', { date: formatDate(ride.date) })}
+      title={t('week.skip.title')}
       message={t(`week.skip.message.${ride.role}`, { name: ride.driver.displayName })}
       suggestions={REASON_KEYS[ride.role].map((key) => t(`week.skip.reasons.${key}`))}
       confirmLabel={t('week.skip.confirm')}
@@ -35,6 +34,7 @@ export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }
       }
       onClose={onClose}
     >
+      <RideSummary ride={ride} />
       {isLateSkip(ride, now) && <LateSkipWarning />}
     </ReasonSheet>
   );

@@ -13,9 +13,6 @@ export const routeRiders = defineStrings({
     seats: {
       title: 'Seats by day',
       nobody: 'No riders',
-      left_zero: 'Full',
-      left_one: '{{count}} seat left',
-      left_other: '{{count}} seats left',
     },
     listTitle: 'Your riders',
     empty: {
@@ -58,9 +55,6 @@ export const routeRiders = defineStrings({
     seats: {
       title: 'Lugares por día',
       nobody: 'Sin pasajeros',
-      left_zero: 'Lleno',
-      left_one: 'Queda {{count}} lugar',
-      left_other: 'Quedan {{count}} lugares',
     },
     listTitle: 'Tus pasajeros',
     empty: {
@@ -79,7 +73,7 @@ export const routeRiders = defineStrings({
       saved: 'Encuentro guardado',
     },
     remove: {
-      action: 'Quitar de la ruta',
+      action: 'Quitar',
       actionFor: 'Quitar de la ruta a {{name}}',
       title: '¿Quitar a {{name}}?',
       message: 'Pierde su lugar todos los días de esta ruta y le avisamos de inmediato.',

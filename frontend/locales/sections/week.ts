@@ -27,7 +27,7 @@ export const week = defineStrings({
     seat: { skipped: 'Can’t go', seen: 'Has seen that you can’t go', unseen: 'Hasn’t seen it yet' },
     skip: {
       action: 'Can’t go',
-      title: 'Can’t go on {{date}}?',
+      title: 'Can’t go?',
       message: {
         rider: 'We’ll tell {{name}} right away. You keep your seat on your other days.',
         driver: 'We’ll tell your riders right away, and show you who has seen it.',
@@ -105,7 +105,7 @@ export const week = defineStrings({
     seat: { skipped: 'No puede ir', seen: 'Ya vio que no puedes ir', unseen: 'Aún no lo ha visto' },
     skip: {
       action: 'No puedo ir',
-      title: '¿No puedes ir el {{date}}?',
+      title: '¿No puedes ir?',
       message: {
         rider: 'Le avisamos a {{name}} de inmediato. Conservas tu lugar los demás días.',
         driver: 'Les avisamos a tus pasajeros de inmediato y te mostramos quién ya lo vio.',

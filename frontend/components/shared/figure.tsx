@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { AppText } from './app-text';
+import { Column } from './layout';
+
+/** A large value over its label. Several share a `Row`. */
+export function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column accessible grow centered>
+      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.3}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+    </Column>
+  );
+}

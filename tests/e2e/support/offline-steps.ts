@@ -1,0 +1,15 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Cuts the page off from the API and its socket, but not from the app's files. Reloads the page. */
+export async function disconnectFromServer(page: Page) {
+  let isReachable = false;
+  await page.route('**/api/**', (route) => (isReachable ? route.continue() : route.abort()));
+  await page.routeWebSocket('**/api/socket', (socket) =>
+    isReachable ? socket.connectToServer() : socket.close(),
+  );
+  await page.reload();
+  return { reconnect: () => (isReachable = true) };
+}
+
+export const waitUntilStored = (page: Page, text: string) =>
+  expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);

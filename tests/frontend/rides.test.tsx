@@ -1,0 +1,55 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { addDays } from '@tuleruta/contract/calendar';
+import { Linking, Platform, Share } from 'react-native';
+import { createCarpool, EVERY_DAY, listRides, listSkippedDates } from '../backend/rides/support';
+import { createPerson, pressControl, renderApp } from './support/app';
+
+const createDailyCarpool = () => createCarpool({ person: createPerson }, { days: EVERY_DAY });
+
+afterEach(() => jest.restoreAllMocks());
+
+async function pickDate(fieldName, date) {
+  await pressControl(fieldName);
+  const { onChange } = screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(async () => onChange({ type: 'set' }, new Date(`${date}T12:00:00`)));
+  if (Platform.OS === 'ios') await pressControl('Done');
+}
+
+test('a driver completes today from Home', async () => {
+  const { driver } = await createDailyCarpool();
+  await renderApp(driver);
+  await pressControl('Mark today completed');
+  await pressControl('Confirm 1 rider');
+  expect(await screen.findByText('Ride completed: +10 points')).toBeOnTheScreen();
+});
+
+test("a range is skipped with the platform's date picker", async () => {
+  const { rider } = await createDailyCarpool();
+  const [{ date: today }] = await listRides(rider);
+  const expectedDates = [addDays(today, 3), addDays(today, 4)];
+  await renderApp(rider, '/week');
+  await pressControl(/^Skip several days/);
+  await pickDate(/^First day off/, expectedDates[0]);
+  await pickDate(/^Last day off/, expectedDates[1]);
+  await pressControl('Skip these days');
+  await screen.findByText('Skipped dates');
+  expect(await listSkippedDates(rider)).toEqual(expectedDates);
+});
+
+test("a ride's details go to the system's share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderApp((await createDailyCarpool()).rider, '/week');
+  await pressControl('Share ride');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Driver: Marta') });
+});
+
+test('a phone without a webcal handler is told to copy the calendar link', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No Activity found'));
+  await renderApp((await createDailyCarpool()).rider, '/week');
+  await pressControl(/^Add to calendar/);
+  await pressControl('Create my private link');
+  await pressControl('Open in my calendar');
+  expect(await screen.findByText(/Copy the link and add it/)).toBeOnTheScreen();
+  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^webcal:\/\/.*\.ics$/));
+});
