@@ -1,6 +1,5 @@
 // The production entry point, as two processes that start together on an empty database.
 
-import { once } from 'node:events';
 import { backendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
