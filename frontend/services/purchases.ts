@@ -23,7 +23,7 @@ function forgetReceipt(receipt: string): void {
   if (useReceiptStore.getState().receipt === receipt) useReceiptStore.setState({ receipt: null });
 }
 
-export async function verifyReceipt(receipt: string): Promise<Subscription> {
+async function verifyReceipt(receipt: string): Promise<Subscription> {
   try {
     const subscription = await callApi('POST /api/subscription', { body: { receipt } });
     await invalidateTopics(['subscription', 'me']);
@@ -33,6 +33,12 @@ export async function verifyReceipt(receipt: string): Promise<Subscription> {
     if (!isTransientError(error)) forgetReceipt(receipt);
     throw error;
   }
+}
+
+export function retryVerification(): void {
+  const { receipt } = useReceiptStore.getState();
+  // After a transient failure the receipt stays stored, and the Pro screen offers a manual retry.
+  if (receipt) verifyReceipt(receipt).catch(() => undefined);
 }
 
 export async function purchasePlan(billing: BillingService, plan: Plan): Promise<PurchaseOutcome> {

@@ -34,7 +34,7 @@ export function RouteListHeader({ routes, onAddRoute }: RouteListHeaderProps): R
           {describeUsage()}
         </AppText>
       </Column>
-      <Row>
+      <Column>
         <Button
           compact
           icon="add"
@@ -42,7 +42,7 @@ export function RouteListHeader({ routes, onAddRoute }: RouteListHeaderProps): R
           requiresConnection
           onPress={onAddRoute}
         />
-      </Row>
+      </Column>
     </Row>
   );
 }
