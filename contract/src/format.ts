@@ -58,9 +58,12 @@ export const formatWeekday = (
   style: WeekdayStyle = 'short',
 ): string => WEEKDAY[style](language).format(new Date(addDays(A_SUNDAY, day)));
 
-/** "Mon–Fri" for three or more days in a row, otherwise "Mon, Wed". Takes sorted days. */
+/** Whether the sorted `days` are three or more in a row. */
+export const isDayRange = (days: readonly number[]): boolean =>
+  days.length >= 3 && days.every((day, index) => day - index === days[0]);
+
+/** "Mon–Fri" for a range, otherwise "Mon, Wed". Takes sorted days. */
 export function formatDays(days: readonly number[], language: Language): string {
   const names = days.map((day) => formatWeekday(day, language));
-  const inARow = days.length >= 3 && days.every((day, index) => day - index === days[0]);
-  return inARow ? `${names[0]}–${names[names.length - 1]}` : names.join(', ');
+  return isDayRange(days) ? `${names[0]}–${names[names.length - 1]}` : names.join(', ');
 }

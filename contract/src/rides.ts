@@ -51,7 +51,7 @@ export interface Leg extends Meeting {
   isReturn: boolean;
 }
 
-function isBeforeInstant(meeting: Meeting, instant: Date): boolean {
+export function isBeforeInstant(meeting: Meeting, instant: Date): boolean {
   const { date, time } = wallClock(instant);
   return `${meeting.date} ${meeting.time}` < `${date} ${time}`;
 }

@@ -2,6 +2,7 @@
 
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
+import { isDatabaseRefusal } from '@tuleruta/backend/infrastructure/program';
 import pg from 'pg';
 
 export interface OwnDatabase {
@@ -10,28 +11,28 @@ export interface OwnDatabase {
   release(): Promise<void>;
 }
 
-const LOGIN_REFUSED = /^28|^42501$/;
-
-const serverUrl = (): string =>
+export const getServerUrl = (): string =>
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(process.env.PGUSER ?? userInfo().username)}@127.0.0.1:5432/postgres`;
 
 function urlOf(name: string): string {
-  const url = new URL(serverUrl());
+  const url = new URL(getServerUrl());
   url.pathname = `/${name}`;
   return url.href;
 }
 
 async function onServer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: serverUrl(), connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({
+    connectionString: getServerUrl(),
+    connectionTimeoutMillis: 10_000,
+  });
   try {
     await client.connect();
     return await client.query(statement, values);
   } catch (error) {
-    const { code = '', message } = error as pg.DatabaseError;
-    if (!LOGIN_REFUSED.test(code) && !message.startsWith('SASL')) throw error;
+    if (!(error instanceof Error && isDatabaseRefusal(error))) throw error;
     throw new Error(
-      `PostgreSQL refused (${message}). Set DATABASE_URL to a login that may create databases, ` +
+      `PostgreSQL refused (${error.message}). Set DATABASE_URL to a login that may create databases, ` +
         'such as postgres://postgres:password@127.0.0.1:5432/postgres.',
     );
   } finally {

@@ -2,9 +2,8 @@
 
 import { backendPath } from '@tuleruta/backend/infrastructure/paths';
 import { temporaryDatabase } from '../../dev/server/databases';
-import { findFreePort } from '../../dev/server/ports';
+import { startProductionProcess } from '../../dev/server/production-process';
 import { Outbox } from '../../dev/server/stand-ins/outbox';
-import { spawnProductionServer } from '../backend/support/production-process';
 import { completeProfile, signInThroughScreens } from './support/account-steps';
 import { addRouteThroughScreens, getInboxCard } from './support/driver-steps';
 import { expect, test as base } from './support/fixtures';
@@ -14,12 +13,10 @@ const test = base.extend({
   async world({}, use) {
     const database = await temporaryDatabase();
     const outbox = new Outbox();
-    const { child, client, exit } = spawnProductionServer([backendPath('dist/main.js')], {
-      databaseUrl: database.url,
-      smtpUrl: await outbox.start(),
-      port: await findFreePort(),
+    const { child, client, exit } = await startProductionProcess([backendPath('dist/main.js')], {
+      DATABASE_URL: database.url,
+      SMTP_URL: await outbox.start(),
     });
-    await expect(() => client.call('GET /api/health')).toPass();
     await use({ url: client.url, outbox });
     child.kill();
     await exit;

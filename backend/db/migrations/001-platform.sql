@@ -1,3 +1,10 @@
+DO $$ BEGIN
+  IF getdatabaseencoding() <> 'UTF8' THEN
+    RAISE 'The database of DATABASE_URL is encoded in %. Create it with ENCODING UTF8.',
+      getdatabaseencoding();
+  END IF;
+END $$;
+
 CREATE TYPE language AS ENUM ('en', 'es');
 CREATE TYPE role AS ENUM ('rider', 'driver');
 

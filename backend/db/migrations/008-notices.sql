@@ -7,6 +7,9 @@ CREATE TABLE notices (
   actor_id uuid REFERENCES users ON DELETE SET NULL,
   route_id uuid REFERENCES routes ON DELETE CASCADE,
   request_id uuid REFERENCES seat_requests ON DELETE SET NULL,
+  -- The route's labels when the notice was stored. A blocked user must not see later ones.
+  origin_label text,
+  dest_label text,
   details jsonb NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
   seen_at timestamptz,

@@ -5,6 +5,9 @@ CREATE TABLE ride_completions (
   driver_id uuid REFERENCES users ON DELETE SET NULL,
   client_id uuid,
   date date NOT NULL,
+  -- Copied from the route, so that a later edit does not rewrite where the ride went.
+  origin_label text NOT NULL,
+  dest_label text NOT NULL,
   points_awarded integer NOT NULL,
   created_at timestamptz NOT NULL,
   UNIQUE (route_id, date, rider_id)

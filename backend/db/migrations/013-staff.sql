@@ -29,6 +29,9 @@ CREATE TABLE daily_figures (
 CREATE FUNCTION without_accents(text) RETURNS text IMMUTABLE PARALLEL SAFE
   RETURN regexp_replace(normalize($1, NFD), '[\u0300-\u036f]', '', 'g');
 
-CREATE INDEX users_by_name ON users USING gin (to_tsvector('simple', without_accents(display_name)));
+-- Stored, so that a search for a common name can filter the newest users and stop after one page.
+ALTER TABLE users ADD name_terms tsvector
+  GENERATED ALWAYS AS (to_tsvector('simple', without_accents(display_name))) STORED;
+CREATE INDEX ON users USING gin (name_terms);
 CREATE INDEX ON users (created_at, id);
 CREATE INDEX ON users (created_at, id) WHERE suspended_at IS NOT NULL;

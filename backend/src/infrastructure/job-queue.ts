@@ -116,6 +116,8 @@ export class JobQueue {
     // A restart recovers from an outage sooner than the worker's own backoff, which reaches a minute.
     events.once('pool:listen:error', ({ workerPool }) => void workerPool.gracefulShutdown());
     events.once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
+    // Otherwise such a worker rejects, which graphile-worker prints to stderr past its logger.
+    events.on('worker:getJob:error', ({ worker }) => void worker.release(true));
     const toTask =
       (job: Job<unknown>): Task =>
       (payload) =>

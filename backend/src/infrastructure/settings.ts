@@ -14,6 +14,7 @@ const schema = z.object({
   SUPPORT_EMAIL: z.email('must be an e-mail address'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must look like https://rides.example.org' })
+    .regex(/^[^/]*(\/\/[^/]+\/*)?$/, 'must have no path: the app is served at the root')
     .transform((url) => new URL(url).origin),
   SECRET_KEY: z.string().min(32, 'must be at least 32 characters: try `openssl rand -hex 32`'),
   SMS_GATEWAY_ADDRESS: z
@@ -39,11 +40,15 @@ const schema = z.object({
 export type Settings = z.infer<typeof schema>;
 type Environment = Record<string, string | undefined>;
 
-function read<T>(wanted: z.ZodType<T>, environment: Environment): T {
+// `docker run --env-file` keeps the quotes that a shell or systemd would remove.
+const tidyValue = (value = ''): string | undefined =>
+  value.trim().replace(/^(["'])(.*)\1$/, '$2') || undefined;
+
+function parseEnvironment<T>(settingsSchema: z.ZodType<T>, environment: Environment): T {
   const given = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    Object.entries(environment).map(([name, value]) => [name, tidyValue(value)]),
   );
-  const result = wanted.safeParse(given);
+  const result = settingsSchema.safeParse(given);
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
@@ -53,8 +58,9 @@ function read<T>(wanted: z.ZodType<T>, environment: Environment): T {
 }
 
 /** Throws one error that names every missing or wrong setting. */
-export const readSettings = (environment: Environment): Settings => read(schema, environment);
+export const readSettings = (environment: Environment): Settings =>
+  parseEnvironment(schema, environment);
 
 /** For commands, which need the database and nothing else. */
 export const readDatabaseUrl = (environment: Environment): string =>
-  read(schema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+  parseEnvironment(schema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;

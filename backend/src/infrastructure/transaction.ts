@@ -44,6 +44,16 @@ async function runUnder<T>(lock: string, context: Context, steps: Steps<T>): Pro
 export const transact = <T>(context: Context, steps: Steps<T>): Promise<T> =>
   runUnder(SHARE_WRITE_LOCK, context, steps);
 
+/** Repeats `processBatch`, one transaction each, until it returns a row count below `batchSize`. */
+export async function transactInBatches(
+  context: Context,
+  batchSize: number,
+  processBatch: Steps<number>,
+): Promise<void> {
+  let rowCount = batchSize;
+  while (rowCount === batchSize) rowCount = await transact(context, processBatch);
+}
+
 /** Holds off every other write: for rare changes that no lock order suits, as deleting an account. */
 export const transactAlone = <T>(context: Context, steps: Steps<T>): Promise<T> =>
   runUnder(OWN_WRITE_LOCK, context, steps);

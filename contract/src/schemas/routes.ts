@@ -6,17 +6,17 @@ import {
   id,
   instant,
   latitude,
+  line,
   longitude,
   note,
   numberIn,
-  text,
   time,
 } from './fields';
 import { car, person, trackRecord } from './users';
 
 export const routeStatus = z.enum(['active', 'paused']);
 export const requestStatus = z.enum(['pending', 'accepted', 'declined', 'cancelled', 'removed']);
-export const placeLabel = text(LIMITS.placeLabel);
+export const placeLabel = line(LIMITS.placeLabel);
 
 export const tripEnds = z.object({
   originLat: latitude,

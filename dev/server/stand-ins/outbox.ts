@@ -60,6 +60,10 @@ export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
     return new Promise((resolve) => this.smtp.close(resolve));
   }
 
+  [Symbol.asyncDispose](): Promise<void> {
+    return this.stop();
+  }
+
   latestCode(to: string): string {
     return findLatestCode(this.items, to);
   }

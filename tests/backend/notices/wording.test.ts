@@ -8,7 +8,7 @@ const DETAILS: Partial<NoticeDetails> = {
   request_accepted: { days: [1, 2, 3] },
   request_days_dropped: { days: [5] },
   pickup_changed: { place: '', time: null },
-  route_edited: { before: { seats: 3 }, after: { seats: 2 } },
+  route_edited: { before: { pricePerSeat: 3 }, after: { pricePerSeat: 2 } },
   ride_skipped: { dates: ['2027-03-02'] },
   ride_restored: { dates: ['2027-03-02', '2027-03-03'] },
   ride_reminder: { date: '2027-03-02', time: '13:15', place: '' },
@@ -67,4 +67,18 @@ test('Spanish says "a la" for one o\'clock only', () => {
   const at = (time) => word('ride_reminder', 'es', { details: { ...DETAILS.ride_reminder, time } });
   expect(at('13:15')).toContain('a la 1:15');
   expect(at('11:15')).toContain('a las 11:15');
+});
+
+test.each([
+  [[2], 'on Tuesdays', 'los martes'],
+  [[0, 6], 'on Sundays and Saturdays', 'los domingos y sábados'],
+  [[1, 3, 5], 'on Mondays, Wednesdays, and Fridays', 'los lunes, miércoles y viernes'],
+  [[1, 2, 3, 4, 5], 'from Monday to Friday', 'de lunes a viernes'],
+])('weekdays %j read "%s" and "%s"', (days, english, spanish) => {
+  expect(word('request_created', 'en', { details: { days } })).toContain(`To ride ${english} on`);
+  expect(word('request_created', 'es', { details: { days } })).toContain(`Para ir ${spanish} en`);
+});
+
+test('a Spanish date is written in full', () => {
+  expect(word('ride_skipped', 'es')).toContain('Marta no puede manejar el martes 2 de marzo |');
 });

@@ -106,9 +106,22 @@ describe('the service area', () => {
     '1 Main St, Fresno, CA 93721',
     '95814',
     'San José',
+    'Santa Cruz',
+    'Reno, NV',
+    'reno nevada',
+    'Portland, OR',
+    '12 Main St, Lodi NJ 07644',
+    'Tijuana, México',
   ])('excludes "%s"', (text) => {
     expect(getMatches(text).code).toBe('OUTSIDE_SERVICE_AREA');
   });
+
+  test.each(['12 Xqzzy Ct', '12 Xqzzy St, Ma', '12 Vermont', 'Xqzzy y Vermont', 'calle Vermont'])(
+    'is not blamed for "%s", whose last word need not be a state',
+    (text) => {
+      expect(getMatches(text).code).toBeUndefined();
+    },
+  );
 
   test('offers no local street for an address in an outside town', () => {
     expect(getLabels('123 Main St, Sacramento')).toEqual([]);

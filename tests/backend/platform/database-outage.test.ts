@@ -40,6 +40,13 @@ async function startProxiedWorld() {
   return { world, proxy };
 }
 
+async function countLockWaits(world) {
+  const { rowCount } = await world.context.pool.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}
+
 test('requests get 503 during an outage, and succeed after it', async () => {
   const { world, proxy } = await startProxiedWorld();
   const user = await world.person();
@@ -76,4 +83,20 @@ test.each([
   await expect
     .poll(() => world.push.sentTo(driver.id).map(({ data }) => data.requestId))
     .toContain(id);
+});
+
+test('an outage prints nothing outside the structured log', async () => {
+  const { world, proxy } = await startProxiedWorld();
+  const trace = vi.spyOn(console, 'trace');
+  onTestFinished(() => trace.mockRestore());
+  const warn = vi.spyOn(world.context.log, 'warn');
+  // Holds the workers in their poll for jobs, so that the outage interrupts it.
+  const client = await world.context.pool.connect();
+  await client.query('BEGIN; LOCK graphile_worker.jobs');
+  await expect.poll(() => countLockWaits(world)).toBeGreaterThan(0);
+
+  proxy.disconnect();
+  client.release(true);
+  await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
+  expect(trace).not.toHaveBeenCalled();
 });

@@ -58,6 +58,16 @@ describe('with no optional service', () => {
     expect(documented).toEqual(expect.arrayContaining(Object.keys(endpoints)));
   });
 
+  test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+    'an empty body labelled %s is accepted',
+    async (contentType) => {
+      const { token } = await world.person();
+      const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+      const response = await fetch(`${world.url}/api/rides/calendar`, { method: 'POST', headers });
+      expect(response.status).toBe(200);
+    },
+  );
+
   test('metrics need their token', async () => {
     expect((await (await world.person({ isStaff: true })).send('GET /metrics')).status).toBe(404);
     const { body } = await new ApiClient(world.url, METRICS_TOKEN).send('GET /metrics');

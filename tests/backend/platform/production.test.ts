@@ -1,14 +1,12 @@
 // The production entry point, as two processes that start together on an empty database.
 
 import { backendPath } from '@tuleruta/backend/infrastructure/paths';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { temporaryDatabase } from '../../../dev/server/databases';
-import { findFreePort } from '../../../dev/server/ports';
+import { startProductionProcess } from '../../../dev/server/production-process';
 import { Outbox } from '../../../dev/server/stand-ins/outbox';
-import { spawnProductionServer } from '../support/production-process';
 
-const STARTUP_TIMEOUT_MS = 50_000;
 const NODE_ARGUMENTS = ['--import', 'tsx', backendPath('src/main.ts')];
 
 const outbox = new Outbox();
@@ -23,21 +21,14 @@ async function signIn({ client }, contact) {
 
 beforeAll(async () => {
   const database = await temporaryDatabase();
-  const smtpUrl = await outbox.start();
-  const ports = await Promise.all([findFreePort(), findFreePort()]);
-  servers = ports.map((port) =>
-    spawnProductionServer(NODE_ARGUMENTS, { databaseUrl: database.url, smtpUrl, port }),
+  const environment = { DATABASE_URL: database.url, SMTP_URL: await outbox.start() };
+  servers = await Promise.all(
+    [1, 2].map(() => startProductionProcess(NODE_ARGUMENTS, environment)),
   );
   return async () => {
     for (const { child } of servers) child.kill('SIGKILL');
     await Promise.all([outbox.stop(), database.release()]);
   };
-});
-
-beforeAll(async () => {
-  for (const { client } of servers) {
-    await vi.waitFor(() => client.call('GET /api/health'), STARTUP_TIMEOUT_MS);
-  }
 });
 
 test('a session from one process is valid on the other', async () => {
@@ -68,7 +59,8 @@ test('the log holds no contact, token or typed place', async () => {
   await user.call('GET /api/places', { query: { q: 'Weberstown' } });
   server.child.kill('SIGTERM');
 
-  const log = await server.log;
+  await server.exit;
+  const log = server.logLines.join('\n');
   expect(log).toContain('"route":"/api/places"');
   for (const value of ['private@', user.token, 'Weberstown']) expect(log).not.toContain(value);
 });

@@ -1,5 +1,8 @@
-import { readSettings } from '@tuleruta/backend/infrastructure/settings';
+import { migrate } from '@tuleruta/backend/infrastructure/database/migrate';
+import { explainFailure } from '@tuleruta/backend/infrastructure/program';
+import { readDatabaseUrl, readSettings } from '@tuleruta/backend/infrastructure/settings';
 import { expect, test } from 'vitest';
+import { getServerUrl } from '../../../dev/server/databases';
 
 test('one error names every missing or wrong setting, and quotes no value', () => {
   const read = () =>
@@ -34,4 +37,28 @@ test('six settings are enough', () => {
     PUBLIC_URL: 'https://rides.example.org',
     SUPPORT_EMAIL: 'help@example.org',
   });
+});
+
+test('a quoted value is read without its quotes', () => {
+  expect(readDatabaseUrl({ DATABASE_URL: '"postgres:///tuleruta"' })).toBe('postgres:///tuleruta');
+});
+
+test('a PUBLIC_URL with a path is refused', () => {
+  expect(() => readSettings({ PUBLIC_URL: 'https://example.org/rides' })).toThrow(
+    'PUBLIC_URL must have no path',
+  );
+});
+
+test.each([
+  ['a missing database', { pathname: '/tuleruta_absent' }],
+  ['an unknown role', { username: 'tuleruta_absent' }],
+])('%s is blamed on DATABASE_URL', async (_description, urlParts) => {
+  const { href } = Object.assign(new URL(getServerUrl()), urlParts);
+  expect(await migrate(href).catch(explainFailure)).toMatch(/^PostgreSQL refused DATABASE_URL/);
+});
+
+test('a password that is not percent-encoded is explained, and not quoted', async () => {
+  expect(await migrate('postgres://user:se/cr#et@127.0.0.1/db').catch(explainFailure)).toBe(
+    'DATABASE_URL is not a valid URL. Percent-encode its user and password.',
+  );
 });

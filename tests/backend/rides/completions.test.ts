@@ -182,6 +182,15 @@ describe('history', () => {
     ]);
   });
 
+  test('a completion keeps its destination after the route is edited', async () => {
+    const { driver, rider, route } = await createCarpool(world);
+    await completeRide(driver, route, MONDAY, [rider]);
+    await editRoute(driver, route, { destLabel: 'Delta College' });
+    expect((await rider.call('GET /api/completions')).items).toMatchObject([
+      { destLabel: route.destLabel },
+    ]);
+  });
+
   test('pages list every completion once, newest first', async () => {
     const { driver, rider, route } = await createCarpool(world, { days: EVERY_DAY });
     const dates = datesBetween(MONDAY, '2027-03-23');

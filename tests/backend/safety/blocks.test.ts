@@ -1,5 +1,7 @@
-import { DAY_MS } from '@tuleruta/contract/calendar';
+import { endpoints } from '@tuleruta/contract/api';
+import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, test } from 'vitest';
+import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat, SEARCH, seatRider } from '../support/carpool';
 import { sharedWorld } from '../support/shared-world';
 
@@ -67,4 +69,54 @@ test('a year after the deletion, the block is forgotten', async () => {
   await world.advance(366 * DAY_MS);
   expect(await blocksOf(await world.signIn(driver.contact))).toEqual([]);
   expect(await world.db.selectFrom('retainedContacts').selectAll().execute()).toEqual([]);
+});
+
+test('no list shows a blocked rider where the route goes now', async () => {
+  const { driver, rider, route } = await carpool();
+  const params = { id: route.id };
+  await driver.call('POST /api/routes/:id/completions', {
+    params,
+    body: { date: '2027-03-01', riderIds: [rider.id] },
+  });
+  await block(driver, rider);
+  await driver.call('PATCH /api/routes/:id', {
+    params,
+    body: { originLabel: 'Hidden corner', destLabel: 'Hidden workplace' },
+  });
+
+  const listEndpoints = Object.keys(endpoints).filter((name) => /^GET [^:]+$/.test(name));
+  for (const endpoint of listEndpoints) {
+    const { body } = await rider.send(endpoint, { query: { as: 'rider' } });
+    expect.soft(JSON.stringify({ body }), endpoint).not.toContain('Hidden');
+  }
+});
+
+test("a blocked user's unread message is not announced by e-mail", async () => {
+  const { driver, rider } = await carpool();
+  await sendSingleMessage(rider, (await latestRequest(rider)).conversationId, 'Answer me');
+  await block(driver, rider);
+  await world.advance(3 * MINUTE_MS);
+
+  const mail = world.outbox.items.filter(({ to }) => to === driver.contact);
+  expect(mail.filter(({ subject }) => subject.startsWith('New message'))).toEqual([]);
+});
+
+test("a blocker who takes over the deleted account's contact is not blocked", async () => {
+  const { driver, rider } = await carpool();
+  await block(driver, rider);
+  await rider.call('DELETE /api/me');
+
+  const { contact } = rider;
+  await driver.call('POST /api/me/contact-codes', { body: { contact } });
+  const [currentCode, newCode] = [driver.contact, contact].map((to) => world.outbox.latestCode(to));
+  await driver.call('PUT /api/me/contact', { body: { contact, currentCode, newCode } });
+  expect(await blocksOf(driver)).toEqual([]);
+});
+
+test('a skip does not tell a blocked rider that the route is paused', async () => {
+  const { driver, rider, route } = await carpool();
+  await block(driver, rider);
+  const params = { id: route.id, date: '2027-03-02' };
+  await driver.call('PATCH /api/routes/:id', { params, body: { status: 'paused' } });
+  expect((await rider.send('PUT /api/routes/:id/skips/:date', { params })).status).toBe(403);
 });

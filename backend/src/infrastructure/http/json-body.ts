@@ -17,6 +17,11 @@ export function readJsonBodies(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => parse(request, body || '{}', done),
   );
+  // Some clients, such as axios in Node, label even an empty body as a form.
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body ? new Refusal('INVALID_INPUT') : null),
+  );
+  app.removeContentTypeParser('text/plain');
   app.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};
     done(isNestedPast(request.body, MAX_NESTING) ? new Refusal('INVALID_INPUT') : undefined);

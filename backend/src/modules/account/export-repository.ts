@@ -41,6 +41,12 @@ const SECTION_QUERIES: Record<string, SectionQuery> = {
       .orderBy('date'),
   skips: (db, userId) =>
     db.selectFrom('skips').selectAll().where('userId', '=', userId).orderBy('date'),
+  skipAcknowledgements: (db, userId) =>
+    db
+      .selectFrom('skipAcknowledgements')
+      .select(['routeId', 'date'])
+      .where('riderId', '=', userId)
+      .orderBy('date'),
   alerts: (db, userId) =>
     db.selectFrom('alerts').selectAll().where('userId', '=', userId).orderBy('createdAt'),
   notices: (db, userId) =>

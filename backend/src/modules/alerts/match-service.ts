@@ -1,7 +1,7 @@
 // Compares changed routes with the saved alerts, outside the request that changed them.
 
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
 import { hasPendingChecks, lockChecks, recordMatches, type AlertMatch } from './match-repository';
 
@@ -34,7 +34,7 @@ export const matchAlerts: Sweep = {
   name: 'match alerts',
   everySeconds: 1,
   async run(context) {
-    let hasMore = await hasPendingChecks(context.db);
-    while (hasMore) hasMore = (await transact(context, processBatch)) === BATCH_SIZE;
+    if (!(await hasPendingChecks(context.db))) return;
+    await transactInBatches(context, BATCH_SIZE, processBatch);
   },
 };

@@ -28,6 +28,17 @@ const isReadOnly = sql<boolean>`(
   ) > 0
 )`;
 
+/** While the parties have a block, a label is read from the snapshot that the block took. */
+const selectLabel = (column: 'origin_label' | 'dest_label') => sql<string>`coalesce(
+  (
+    SELECT route_snapshot ->> ${sql.lit(column)} FROM seat_requests AS request
+    JOIN blocked_pairs ON user_id = conversations.driver_id AND other_id = conversations.rider_id
+    WHERE (request.route_id, request.rider_id) = (conversations.route_id, conversations.rider_id)
+    ORDER BY request.created_at DESC LIMIT 1
+  ),
+  ${sql.ref(`routes.${column}`)}
+)`;
+
 const hasParty = (userId: string) =>
   sql<boolean>`${userId}::uuid IN (conversations.driver_id, conversations.rider_id)`;
 
@@ -37,8 +48,8 @@ const selectConversations = (db: Database, userId: string) =>
     .innerJoin('routes', 'routes.id', 'conversations.routeId')
     .selectAll('conversations')
     .select((eb) => [
-      'routes.originLabel',
-      'routes.destLabel',
+      selectLabel('origin_label').as('originLabel'),
+      selectLabel('dest_label').as('destLabel'),
       personWithId('conversations.driverId').as('driver'),
       personWithId('conversations.riderId').as('rider'),
       isReadOnly.as('readOnly'),
@@ -72,7 +83,11 @@ export const findConversation = (
 ): Promise<ConversationRow | undefined> =>
   selectConversations(db, userId).where('conversations.id', '=', id).executeTakeFirst();
 
-export async function isConversationParty(db: Database, userId: string, id: string): Promise<boolean> {
+export async function isConversationParty(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<boolean> {
   const row = await db
     .selectFrom('conversations')
     .select('id')

@@ -6,7 +6,7 @@ import type { PushPayload } from '@tuleruta/contract/schemas/notices';
 import type { Context } from '../../infrastructure/context';
 import { enqueue, type Job } from '../../infrastructure/job-queue';
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { findUser, type UserRow } from '../users/repository';
 import { toNotificationSettings } from '../users/views';
 import { cancelMail, findNotices, lockDueForMail } from './repository';
@@ -118,8 +118,7 @@ export const queueDueMail: Sweep = {
   name: 'queue due mail',
   everySeconds: 10,
   async run(context) {
-    for (const queueBatch of [queueNoticeMail, queueUnreadMail]) {
-      while ((await transact(context, queueBatch)) === BATCH);
-    }
+    await transactInBatches(context, BATCH, queueNoticeMail);
+    await transactInBatches(context, BATCH, queueUnreadMail);
   },
 };

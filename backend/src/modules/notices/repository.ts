@@ -10,8 +10,6 @@ import type { NewNotice } from './rules';
 export interface NoticeRow extends Selectable<Notices> {
   kind: NoticeKind;
   actorName: string | null;
-  originLabel: string | null;
-  destLabel: string | null;
 }
 
 type StoredNotice = Pick<NoticeRow, 'id' | 'userId' | 'kind'>;
@@ -27,9 +25,8 @@ const selectNotices = (db: Database): SelectQueryBuilder<DB, 'notices', NoticeRo
   db
     .selectFrom('notices')
     .leftJoin('users', 'users.id', 'notices.actorId')
-    .leftJoin('routes', 'routes.id', 'notices.routeId')
     .selectAll('notices')
-    .select(['users.displayName as actorName', 'routes.originLabel', 'routes.destLabel'])
+    .select('users.displayName as actorName')
     .$narrowType<{ kind: NoticeKind }>() as SelectQueryBuilder<DB, 'notices', NoticeRow>;
 
 /** One parameter however many notices there are. */
@@ -39,12 +36,15 @@ export async function insertNotices(
   times: { createdAt: Date; mailAt: Date },
 ): Promise<StoredNotice[]> {
   const { rows } = await sql<StoredNotice>`
-    INSERT INTO notices
-      (user_id, kind, role, actor_id, route_id, request_id, details, created_at, mail_at)
-    SELECT "userId", kind, role, "actorId", "routeId", "requestId", coalesce(details, '{}'),
-      ${times.createdAt}, ${times.mailAt}
+    INSERT INTO notices (user_id, kind, role, actor_id, route_id, request_id, origin_label,
+      dest_label, details, created_at, mail_at)
+    SELECT "userId", kind, role, "actorId", "routeId", "requestId", origin_label, dest_label,
+      coalesce(details, '{}'), ${times.createdAt}, ${times.mailAt}
     FROM jsonb_to_recordset(${JSON.stringify(notices)}) AS given ("userId" uuid, kind text,
       role role, "actorId" uuid, "routeId" uuid, "requestId" uuid, details jsonb)
+    LEFT JOIN LATERAL (
+      SELECT origin_label, dest_label FROM routes WHERE id = "routeId" LIMIT 1
+    ) AS route ON true
     RETURNING id, user_id, kind`.execute(db);
   return rows;
 }
@@ -118,8 +118,7 @@ export const lockDueForMail = (
 export async function eraseTypedText(db: Database, actorId: string): Promise<void> {
   await sql`
     UPDATE notices
-    SET details = jsonb_set(details - 'reason' #- '{before,notes}' #- '{after,notes}',
-      '{place}', '""', create_if_missing => false)
+    SET details = jsonb_set(details - 'reason', '{place}', '""', create_if_missing => false)
     WHERE actor_id = ${actorId}`.execute(db);
 }
 

@@ -1,6 +1,7 @@
 // What each kind of notice holds, and who wants to hear of it by which channel.
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, wallClock } from '@tuleruta/contract/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
+import { isBeforeInstant } from '@tuleruta/contract/rides';
 import type { NoticeKind, NoticeTarget } from '@tuleruta/contract/schemas/notices';
 import type { RouteFields } from '@tuleruta/contract/schemas/routes';
 import type { NotificationSettings } from '@tuleruta/contract/schemas/users';
@@ -87,8 +88,5 @@ export function isTooLate(
   { kind, details }: { kind: NoticeKind; details: unknown },
   now: Date,
 ): boolean {
-  if (kind !== 'ride_reminder') return false;
-  const ride = details as NoticeDetails[typeof kind];
-  const { date, time } = wallClock(now);
-  return `${ride.date} ${ride.time}` < `${date} ${time}`;
+  return kind === 'ride_reminder' && isBeforeInstant(details as NoticeDetails[typeof kind], now);
 }

@@ -12,11 +12,14 @@ export interface UnreadThread {
   senderName: string | null;
 }
 
+/** Leaves out blocked pairs, so that no push or e-mail names a sender after the block. */
 export async function findUnreadThreads(db: Database, userIds: string[]): Promise<UnreadThread[]> {
   const { rows } = await sql<UnreadThread>`
     SELECT conversation_id, user_id, role, unread, users.display_name AS sender_name
-    FROM unread_threads LEFT JOIN users ON users.id = sender_id
-    WHERE user_id = ANY(${userIds})`.execute(db);
+    FROM unread_threads AS thread LEFT JOIN users ON users.id = sender_id
+    WHERE user_id = ANY(${userIds}) AND NOT EXISTS (
+      SELECT FROM blocked_pairs WHERE user_id = thread.user_id AND other_id = sender_id
+    )`.execute(db);
   return rows;
 }
 

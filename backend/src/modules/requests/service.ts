@@ -165,6 +165,7 @@ export function setPickup(
   pickup: Pickup,
 ): Promise<SeatRequest> {
   const { place: pickupPlace, time: pickupTime } = pickup;
+  refuseSlurs({ place: pickupPlace });
   return transact(context, async (work) => {
     const { request } = (await lockOpenRequest(work, target, 'driver')) ?? refuse('NOT_A_RIDER');
     if (request.status !== 'accepted') refuse('NOT_A_RIDER');

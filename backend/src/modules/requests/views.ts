@@ -8,6 +8,7 @@ import { toTrackRecord } from './track-record';
 const applySnapshot = (route: RouteViewRow, { routeSnapshot }: RequestCardRow): RouteViewRow => ({
   ...route,
   ...(routeSnapshot as Partial<RouteViewRow>),
+  updatedAt: route.createdAt,
 });
 
 export const toSeatRequest = (row: RequestCardRow, route: RouteViewRow): SeatRequest => ({

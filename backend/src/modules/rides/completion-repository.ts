@@ -6,10 +6,10 @@ import * as z from 'zod';
 import type { Database } from '../../infrastructure/database/connection';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
 import type { RideCompletions } from '../../infrastructure/database/schema';
-import type { UserRow } from '../users/repository';
+import { personWithId, type PersonRow } from '../users/repository';
 
 export interface CompletionRow extends Omit<Completion, 'other'> {
-  other: Pick<UserRow, 'id' | 'displayName' | 'photoId'> | null;
+  other: PersonRow | null;
 }
 
 const dateAndId = z.tuple([date, id]);
@@ -67,12 +67,9 @@ export async function listCompletions(
       AND ${after ? sql`(date, id) < (${after[0]}, ${after[1]})` : sql`true`}
     ${newest})`;
   const { rows } = await sql<CompletionRow>`
-    SELECT done.id, route_id, rider_id, done.driver_id, date, points_awarded, role, origin_label,
-      dest_label,
-      (SELECT to_json(person) FROM (
-        SELECT id, display_name, photo_id FROM users WHERE id = other_id) person) AS other
+    SELECT id, route_id, rider_id, driver_id, date, points_awarded, role, origin_label, dest_label,
+      ${personWithId('otherId')} AS other
     FROM (${side('driver', 'rider')} UNION ALL ${side('rider', 'driver')}) done
-    JOIN routes ON routes.id = route_id
     ${newest}`.execute(db);
   return toPage(rows, (row) => [row.date, row.id]);
 }

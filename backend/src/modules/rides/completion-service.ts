@@ -47,7 +47,17 @@ export function completeRide(
 
     const riders = people.filter((person) => person !== driver);
     const each = await pointsPerRider(work, driverId, date);
-    const row = { routeId, driverId, clientId, date, pointsAwarded: each, createdAt: work.now };
+    const { originLabel, destLabel } = ride;
+    const row = {
+      routeId,
+      driverId,
+      clientId,
+      date,
+      originLabel,
+      destLabel,
+      pointsAwarded: each,
+      createdAt: work.now,
+    };
     await insertCompletions(
       work.db,
       riders.map((rider) => ({ ...row, riderId: rider.id })),

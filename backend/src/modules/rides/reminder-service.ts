@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, shifted, stocktonDate } from '@tuleruta/contract/calendar';
 import { meetingOf, ownSeat } from '@tuleruta/contract/rides';
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
 import {
   BATCH,
@@ -15,14 +15,6 @@ import { planReminders, reminderSpan, type Reminder } from './reminder-rules';
 import { schedulesOfRoutes } from './ride-repository';
 
 const KEEP_SENT_DAYS = 7;
-
-/** Each batch commits by itself and says how many rows it claimed. */
-const inBatches =
-  (batch: (work: Work) => Promise<number>): Sweep['run'] =>
-  async (context) => {
-    let claimed = BATCH;
-    while (claimed === BATCH) claimed = await transact(context, batch);
-  };
 
 function toNotice({ userId, ride }: Reminder): NewNotice {
   const { role, routeId } = ride;
@@ -79,13 +71,13 @@ async function nudge(work: Work): Promise<number> {
 export const sendReminders: Sweep = {
   name: 'send reminders',
   everySeconds: 30,
-  run: inBatches(remind),
+  run: (context) => transactInBatches(context, BATCH, remind),
 };
 
 export const nudgeDrivers: Sweep = {
   name: 'nudge drivers',
   everySeconds: 60,
-  run: inBatches(nudge),
+  run: (context) => transactInBatches(context, BATCH, nudge),
 };
 
 export const forgetOldReminders: Sweep = {

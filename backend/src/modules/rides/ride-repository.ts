@@ -1,13 +1,11 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
-import type { RouteStatus } from '../../infrastructure/database/schema';
 import { toCar, toPerson } from '../users/views';
 import type { Schedule, Span } from './ride-rules';
 
 export interface RouteHead {
   driverId: string | null;
-  status: RouteStatus;
 }
 
 /** The lock also holds the route's seats, skips and completions still. */
@@ -18,11 +16,20 @@ export const findRoute = (
 ): Promise<RouteHead | undefined> =>
   db
     .selectFrom('routes')
-    .select(['driverId', 'status'])
+    .select('driverId')
     .where('id', '=', id)
     .where('deletedAt', 'is', null)
     .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
+
+export async function hasSeat(db: Database, routeId: string, riderId: string): Promise<boolean> {
+  const seat = await db
+    .selectFrom('seatRequests')
+    .select('id')
+    .where(({ and }) => and({ routeId, riderId, status: 'accepted' }))
+    .executeTakeFirst();
+  return seat !== undefined;
+}
 
 // A skip that was undone and made again has to be seen again.
 const seenBy = sql<string[]>`ARRAY(

@@ -6,8 +6,9 @@ import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
 import { transact, type Work } from '../../infrastructure/transaction';
 import { notify } from '../notices/service';
+import { refuseSlurs } from '../users/slurs';
 import { planChecks } from './reminder-repository';
-import { findRoute, schedulesOfRoutes } from './ride-repository';
+import { findRoute, hasSeat, schedulesOfRoutes } from './ride-repository';
 import { ridesOf, type Span } from './ride-rules';
 import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
 import {
@@ -24,11 +25,10 @@ export interface SkipTarget extends Span {
 }
 
 async function lockOwnRides(work: Work, { userId, routeId, ...span }: SkipTarget): Promise<Ride[]> {
-  if (!(await findRoute(work.db, routeId, { lock: true }))) refuse('NOT_FOUND');
+  const route = (await findRoute(work.db, routeId, { lock: true })) ?? refuse('NOT_FOUND');
+  if (route.driverId !== userId && !(await hasSeat(work.db, routeId, userId))) refuse('FORBIDDEN');
   requireSkippable(span, stocktonDate(work.now));
   const schedule = (await schedulesOfRoutes(work.db, [routeId], span))[0] ?? refuse('ROUTE_PAUSED');
-  const people = [schedule.trip.driver, ...schedule.seats.map((seat) => seat.rider)];
-  if (!people.some(({ id }) => id === userId)) refuse('FORBIDDEN');
   return ridesOf(schedule, userId);
 }
 
@@ -55,6 +55,7 @@ function refreshOtherSide(work: Work, rides: Ride[]): void {
 
 export function skipDates(context: Context, target: SkipTarget, reason?: string): Promise<void> {
   const { userId, routeId } = target;
+  refuseSlurs({ reason });
   return transact(context, async (work) => {
     const rides = newlySkipped(await lockOwnRides(work, target));
     const row = { routeId, userId, createdAt: work.now };

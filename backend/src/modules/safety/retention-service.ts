@@ -40,7 +40,8 @@ export const restoreSafetyRecord: OnContactClaimed = async ({ db, now }, userId,
   if (retained.expiresAt > now) {
     if (retained.suspended) refuse('SUSPENDED');
     for (const block of await listBlocksAgainst(db, retained.formerUserId)) {
-      await insertBlock(db, { ...block, blockedId: userId });
+      // The blocker may be the one who claims the contact, as with a recycled phone number.
+      if (block.blockerId !== userId) await insertBlock(db, { ...block, blockedId: userId });
     }
   }
   await retention.dropOrphanedBlocks(db, retained.formerUserId);

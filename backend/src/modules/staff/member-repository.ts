@@ -21,7 +21,7 @@ const FILTERS: Record<MemberFilter, Expression<SqlBool>> = {
 
 /** Every typed word starts a word of the name, whatever its case and accents. */
 const isNamed = (typed: string): Expression<SqlBool> => sql`
-  to_tsvector('simple', without_accents(display_name)) @@ regexp_replace(
+  name_terms @@ regexp_replace(
     plainto_tsquery('simple', without_accents(${typed}))::text, '''( |$)', ''':*\\1', 'g'
   )::tsquery`;
 

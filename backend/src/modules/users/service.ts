@@ -24,7 +24,12 @@ export function updateProfile(
   changes: ProfileChanges,
 ): Promise<User> {
   const { acceptTerms, confirmDriver, notifications, car, ...plain } = changes;
-  refuseSlurs({ displayName: plain.displayName });
+  refuseSlurs({
+    displayName: plain.displayName,
+    'car.make': car?.make,
+    'car.model': car?.model,
+    'car.color': car?.color,
+  });
   return transact(context, async (work) => {
     const user = await lockCaller(work.db, id);
     return changeUser(work, id, {

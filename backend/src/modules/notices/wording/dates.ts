@@ -1,20 +1,57 @@
-import { formatDate } from '@tuleruta/contract/format';
+import { formatDate, formatWeekday, isDayRange } from '@tuleruta/contract/format';
 import { LOCALES, type Language } from '@tuleruta/contract/language';
 
-const MOST_LISTED = 3;
+const MAX_LISTED_DATES = 3;
 
-const RANGE: Record<Language, (count: number, first: string, last: string) => string> = {
-  en: (count, first, last) => `${count} dates, ${first} to ${last}`,
-  es: (count, first, last) => `${count} fechas, del ${first} al ${last}`,
-};
+interface DateGrammar {
+  nameDate(date: string): string;
+  onDates(names: string[]): string;
+  onDateRange(count: number, first: string, last: string): string;
+  onWeekdays(names: string[]): string;
+  onWeekdayRange(first: string, last: string): string;
+}
 
 export const formatList = (items: string[], language: Language): string =>
   new Intl.ListFormat(LOCALES[language]).format(items);
 
-/** A few dates by name; many by their count and their ends. */
-export function formatDates(dates: string[], language: Language): string {
-  const names = dates.toSorted().map((date) => formatDate(date, language));
-  return names.length > MOST_LISTED
-    ? RANGE[language](names.length, names[0] ?? '', names.at(-1) ?? '')
-    : formatList(names, language);
+const pluralize = (name: string): string => (name.endsWith('s') ? name : `${name}s`);
+
+const GRAMMARS: Record<Language, DateGrammar> = {
+  en: {
+    nameDate: (date) => formatDate(date, 'en'),
+    onDates: (names) => `on ${formatList(names, 'en')}`,
+    onDateRange: (count, first, last) => `on ${count} dates, ${first} to ${last}`,
+    onWeekdays: (names) => `on ${formatList(names.map(pluralize), 'en')}`,
+    onWeekdayRange: (first, last) => `from ${first} to ${last}`,
+  },
+  es: {
+    // In full, because "mar" abbreviates both martes and marzo.
+    nameDate: (date) => formatDate(date, 'es', 'long').replace(',', ''),
+    onDates: (names) =>
+      formatList(
+        names.map((name) => `el ${name}`),
+        'es',
+      ),
+    onDateRange: (count, first, last) => `en ${count} fechas, del ${first} al ${last}`,
+    onWeekdays: (names) => `los ${formatList(names.map(pluralize), 'es')}`,
+    onWeekdayRange: (first, last) => `de ${first} a ${last}`,
+  },
+};
+
+/** An adverbial phrase, such as "el martes 2 de marzo". Many dates give their count and ends. */
+export function formatOnDates(dates: string[], language: Language): string {
+  const grammar = GRAMMARS[language];
+  const names = dates.toSorted().map(grammar.nameDate);
+  return names.length > MAX_LISTED_DATES
+    ? grammar.onDateRange(names.length, names[0] ?? '', names.at(-1) ?? '')
+    : grammar.onDates(names);
+}
+
+/** An adverbial phrase, such as "los martes" or "from Monday to Friday". `days` must be sorted. */
+export function formatOnWeekdays(days: number[], language: Language): string {
+  const grammar = GRAMMARS[language];
+  const names = days.map((day) => formatWeekday(day, language, 'long'));
+  return isDayRange(days)
+    ? grammar.onWeekdayRange(names[0] ?? '', names.at(-1) ?? '')
+    : grammar.onWeekdays(names);
 }

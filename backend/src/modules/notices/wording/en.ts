@@ -1,17 +1,17 @@
-import { formatDate, formatDays, formatTime } from '@tuleruta/contract/format';
+import { formatTime } from '@tuleruta/contract/format';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
-import { formatDates } from './dates';
+import { formatOnDates, formatOnWeekdays } from './dates';
 import type { Phrasebook } from './phrasebook';
 
 export const en: Phrasebook = {
   notices: {
     request_created: ({ name, to }, { days }) => ({
       title: `${name} asked for a seat`,
-      body: `${formatDays(days, 'en')}, on your route to ${to}`,
+      body: `To ride ${formatOnWeekdays(days, 'en')} on your route to ${to}`,
     }),
     request_accepted: ({ name, to }, { days }) => ({
       title: `${name} accepted your request`,
-      body: `You have a seat to ${to} on ${formatDays(days, 'en')}. Say hello and agree where to meet`,
+      body: `You have a seat to ${to} ${formatOnWeekdays(days, 'en')}. Say hello and agree where to meet`,
     }),
     request_declined: ({ name, to }) => ({
       title: `${name} declined your request`,
@@ -26,7 +26,7 @@ export const en: Phrasebook = {
       body: `You no longer have a seat to ${to}, so don't wait for this ride`,
     }),
     request_days_dropped: ({ name, to }, { days }) => ({
-      title: `${name} dropped ${formatDays(days, 'en')}`,
+      title: `${name} no longer rides ${formatOnWeekdays(days, 'en')}`,
       body: `The other days to ${to} stay the same`,
     }),
     request_unanswered: ({ name, to }) => ({
@@ -54,7 +54,7 @@ export const en: Phrasebook = {
       body: `There are no more rides to ${to} on it, so don't wait for one. Search for another route`,
     }),
     ride_skipped: ({ name, role, to }, { dates }) => ({
-      title: `${name} can't ${role === 'rider' ? 'drive' : 'ride'} on ${formatDates(dates, 'en')}`,
+      title: `${name} can't ${role === 'rider' ? 'drive' : 'ride'} ${formatOnDates(dates, 'en')}`,
       body:
         role === 'rider'
           ? `You'll need another way to ${to}. You keep your seat`
@@ -62,10 +62,10 @@ export const en: Phrasebook = {
     }),
     ride_restored: ({ name, role, to }, { dates }) => ({
       title: `${name} can ${role === 'rider' ? 'drive' : 'ride'} after all`,
-      body: `The ride to ${to} is back on for ${formatDates(dates, 'en')}`,
+      body: `The ride to ${to} is back ${formatOnDates(dates, 'en')}`,
     }),
     ride_reminder: ({ role, from, to }, { date, time, place }) => ({
-      title: `${role === 'rider' ? 'Your ride is' : 'You drive'} on ${formatDate(date, 'en')} at ${formatTime(time, 'en')}`,
+      title: `${role === 'rider' ? 'Your ride is' : 'You drive'} ${formatOnDates([date], 'en')} at ${formatTime(time, 'en')}`,
       body: `From ${place || from} to ${to}. Can't go? Let ${role === 'rider' ? 'your driver' : 'your riders'} know now`,
     }),
     alert_matched: ({ from, to }) => ({
@@ -73,7 +73,7 @@ export const en: Phrasebook = {
       body: `From ${from} to ${to}. Ask for a seat before it fills`,
     }),
     pro_ending: (_scene, { date }) => ({
-      title: `Your Pro ends on ${formatDate(date, 'en')}`,
+      title: `Your Pro ends ${formatOnDates([date], 'en')}`,
       body: `After that, only ${FREE_ROUTES} of your routes can stay active. Renew to keep them all`,
     }),
     pro_ended: (_scene, { pausedRoutes }) => ({
@@ -93,8 +93,6 @@ export const en: Phrasebook = {
     departTime: 'Departure',
     returnTime: 'Return',
     pricePerSeat: 'Price',
-    pickupRadiusKm: 'Pickup radius',
-    seats: 'Seats',
   },
   change: (before, after) => `now ${after} (was ${before})`,
   oneWay: 'one way',

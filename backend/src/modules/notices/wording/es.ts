@@ -1,6 +1,6 @@
-import { formatDate, formatDays, formatTime } from '@tuleruta/contract/format';
+import { formatTime } from '@tuleruta/contract/format';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
-import { formatDates } from './dates';
+import { formatOnDates, formatOnWeekdays } from './dates';
 import type { Phrasebook } from './phrasebook';
 
 function atTime(time: string): string {
@@ -12,11 +12,11 @@ export const es: Phrasebook = {
   notices: {
     request_created: ({ name, to }, { days }) => ({
       title: `${name} te pidió un lugar`,
-      body: `Para ${formatDays(days, 'es')}, en tu ruta a ${to}`,
+      body: `Para ir ${formatOnWeekdays(days, 'es')} en tu ruta a ${to}`,
     }),
     request_accepted: ({ name, to }, { days }) => ({
       title: `${name} aceptó tu solicitud`,
-      body: `Ya tienes raite a ${to}: ${formatDays(days, 'es')}. Saluda y acuerden dónde verse`,
+      body: `Ya tienes raite a ${to} ${formatOnWeekdays(days, 'es')}. Saluda y acuerden dónde verse`,
     }),
     request_declined: ({ name, to }) => ({
       title: `${name} rechazó tu solicitud`,
@@ -31,7 +31,7 @@ export const es: Phrasebook = {
       body: `Ya no tienes lugar para ir a ${to}, así que no esperes este raite`,
     }),
     request_days_dropped: ({ name, to }, { days }) => ({
-      title: `${name} ya no irá en ${formatDays(days, 'es')}`,
+      title: `${name} ya no irá ${formatOnWeekdays(days, 'es')}`,
       body: `Los demás días a ${to} siguen igual`,
     }),
     request_unanswered: ({ name, to }) => ({
@@ -59,7 +59,7 @@ export const es: Phrasebook = {
       body: `Ya no habrá raite a ${to}, así que no lo esperes. Busca otra ruta`,
     }),
     ride_skipped: ({ name, role, to }, { dates }) => ({
-      title: `${name} no puede ${role === 'rider' ? 'manejar' : 'ir'}: ${formatDates(dates, 'es')}`,
+      title: `${name} no puede ${role === 'rider' ? 'manejar' : 'ir'} ${formatOnDates(dates, 'es')}`,
       body:
         role === 'rider'
           ? `Vas a necesitar otra forma de llegar a ${to}. Conservas tu lugar`
@@ -67,10 +67,10 @@ export const es: Phrasebook = {
     }),
     ride_restored: ({ name, role, to }, { dates }) => ({
       title: `${name} siempre sí puede ${role === 'rider' ? 'manejar' : 'ir'}`,
-      body: `El raite a ${to} sigue en pie: ${formatDates(dates, 'es')}`,
+      body: `El raite a ${to} sigue en pie ${formatOnDates(dates, 'es')}`,
     }),
     ride_reminder: ({ role, from, to }, { date, time, place }) => ({
-      title: `${role === 'rider' ? 'Tu raite es' : 'Das raite'} el ${formatDate(date, 'es')} ${atTime(time)}`,
+      title: `${role === 'rider' ? 'Tu raite es' : 'Das raite'} ${formatOnDates([date], 'es')} ${atTime(time)}`,
       body: `De ${place || from} a ${to}. ¿No puedes ir? Avisa desde ahora`,
     }),
     alert_matched: ({ from, to }) => ({
@@ -78,7 +78,7 @@ export const es: Phrasebook = {
       body: `De ${from} a ${to}. Pide tu lugar antes de que se llene`,
     }),
     pro_ending: (_scene, { date }) => ({
-      title: `Tu Pro termina el ${formatDate(date, 'es')}`,
+      title: `Tu Pro termina ${formatOnDates([date], 'es')}`,
       body: `Después solo podrás tener ${FREE_ROUTES} rutas activas. Renueva para conservarlas todas`,
     }),
     pro_ended: (_scene, { pausedRoutes }) => ({
@@ -98,8 +98,6 @@ export const es: Phrasebook = {
     departTime: 'Salida',
     returnTime: 'Regreso',
     pricePerSeat: 'Precio',
-    pickupRadiusKm: 'Radio de la zona',
-    seats: 'Lugares',
   },
   change: (before, after) => `ahora ${after} (antes ${before})`,
   oneWay: 'solo ida',

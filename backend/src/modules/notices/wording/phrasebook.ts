@@ -18,14 +18,7 @@ export interface Scene {
 }
 
 export type ShownField =
-  | 'originLabel'
-  | 'destLabel'
-  | 'days'
-  | 'departTime'
-  | 'returnTime'
-  | 'pricePerSeat'
-  | 'pickupRadiusKm'
-  | 'seats';
+  'originLabel' | 'destLabel' | 'days' | 'departTime' | 'returnTime' | 'pricePerSeat';
 
 export interface Phrasebook {
   notices: { [Kind in NoticeKind]: (scene: Scene, details: NoticeDetails[Kind]) => Words };

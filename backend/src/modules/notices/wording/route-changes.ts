@@ -22,8 +22,6 @@ export function describeChanges(
     destLabel: String,
     returnTime: (time) => (time ? formatTime(time, language) : book.oneWay),
     pricePerSeat: (dollars) => formatPrice(dollars, language),
-    pickupRadiusKm: (km) => `${km} km`,
-    seats: String,
   };
 
   function describe<Field extends ShownField>(

@@ -47,7 +47,7 @@ export const en: PageText = {
     sections: [
       [
         'Contact details',
-        'We keep your phone number or e-mail address to sign you in and to reach you about your rides. Other riders and drivers never see it. Our mail and text providers get it to deliver what we send.',
+        'We keep your phone number or e-mail address to sign you in and to reach you about your rides. Other riders and drivers never see it. Our staff can look up your account by it. Our mail and text providers get it to deliver what we send.',
       ],
       [
         'Location',
@@ -57,7 +57,7 @@ export const en: PageText = {
       [
         'What you create',
         'People who are signed in can see your name, photo, routes, points, car, when you joined, how many rides you completed, and how many dates you cancelled late as a driver. Only riders you accept see your plate.',
-        'Requests, pickup notes and chats are shown only to the two people involved. They are stored on our server, not end-to-end encrypted. The staff screens show a message only when someone reports it. Photos are stripped of hidden data, such as where they were taken.',
+        'Requests, pickup notes and chats are shown only to the two people involved. They are stored on our server, not end-to-end encrypted. Our staff see a message or a request note only in a report about its writer. Photos are stripped of hidden data, such as where they were taken.',
         'Anyone who has the address of your calendar feed can read your rides. You can revoke it at any time.',
       ],
       [
@@ -74,7 +74,7 @@ export const en: PageText = {
       ],
       [
         'What stays after you delete your account',
-        'Messages you sent stay in the other person\'s thread under "Deleted user", with phone numbers and e-mail addresses masked. Other people keep their own history of requests and rides, without your name.',
+        'Messages you sent stay in the other person\'s thread under "Deleted user", with phone numbers and e-mail addresses masked. Other people keep their own history of requests and rides, including where your routes went, without your name. Reports that you filed, and our staff\'s notes, stay with no link to you and with the same masking.',
         'For safety, two things stay for one year: the copy of anything of yours that was reported, and, if you were suspended or blocked, a keyed hash of your contact details. Signing up again therefore lifts neither a suspension nor a block. Backups hold older data until they are replaced.',
       ],
       [

@@ -47,7 +47,7 @@ export const es: PageText = {
     sections: [
       [
         'Datos de contacto',
-        'Guardamos tu celular o tu correo para que puedas entrar y para avisarte de tus viajes. Quienes viajan o manejan nunca lo ven. Nuestros proveedores de correo y de mensajes de texto lo reciben para entregar lo que te enviamos.',
+        'Guardamos tu celular o tu correo para que puedas entrar y para avisarte de tus viajes. Quienes viajan o manejan nunca lo ven. Nuestro personal puede buscar tu cuenta con ese dato. Nuestros proveedores de correo y de mensajes de texto lo reciben para entregar lo que te enviamos.',
       ],
       [
         'Ubicación',
@@ -57,7 +57,7 @@ export const es: PageText = {
       [
         'Lo que tú creas',
         'Las personas con cuenta pueden ver tu nombre, foto, rutas, puntos y carro, desde cuándo eres miembro, cuántos viajes completaste y cuántas fechas cancelaste tarde al manejar. Solo las personas que aceptas ven tus placas.',
-        'Las solicitudes, las notas de encuentro y los chats se muestran solo a las dos personas involucradas. Se guardan en nuestro servidor, sin cifrado de extremo a extremo. Las pantallas del personal muestran un mensaje solo si alguien lo reporta. A las fotos les quitamos los datos ocultos, como el lugar donde se tomaron.',
+        'Las solicitudes, las notas de encuentro y los chats se muestran solo a las dos personas involucradas. Se guardan en nuestro servidor, sin cifrado de extremo a extremo. Nuestro personal ve un mensaje o la nota de una solicitud solo en un reporte sobre quien lo escribió. A las fotos les quitamos los datos ocultos, como el lugar donde se tomaron.',
         'Quien tenga la dirección de tu calendario puede ver tus viajes. Puedes desactivarla cuando quieras.',
       ],
       [
@@ -74,7 +74,7 @@ export const es: PageText = {
       ],
       [
         'Lo que queda cuando eliminas tu cuenta',
-        'Los mensajes que enviaste se quedan en el chat de la otra persona como "Usuario eliminado", con los teléfonos y correos ocultos. Las demás personas conservan su propio historial de solicitudes y viajes, sin tu nombre.',
+        'Los mensajes que enviaste se quedan en el chat de la otra persona como "Usuario eliminado", con los teléfonos y correos ocultos. Las demás personas conservan su propio historial de solicitudes y viajes, con el origen y el destino de tus rutas, pero sin tu nombre. Los reportes que hiciste y las notas de nuestro personal se quedan sin vínculo contigo y con esos mismos datos ocultos.',
         'Por seguridad, dos cosas se quedan un año: la copia de cualquier contenido tuyo que se haya reportado y, si te suspendieron o te bloquearon, una huella cifrada de tus datos de contacto. Por eso, registrarte de nuevo no quita una suspensión ni un bloqueo. Los respaldos conservan datos anteriores hasta que se reemplazan.',
       ],
       [

@@ -1,6 +1,7 @@
 import type { PlaceMatches } from '@tuleruta/contract/schemas/places';
 import type { Gazetteer } from '../gazetteer';
 import { findCandidates, findUnjoinedCorners, type Candidate } from './candidates';
+import { endsInOtherState } from './other-states';
 import { dropTrailingState, listInterpretations, parseQuery, type Interpretation } from './query';
 import { getLocationCost, rankCandidates, selectSuggestions } from './ranking';
 
@@ -57,6 +58,7 @@ export function suggestPlaces(gazetteer: Gazetteer, text: string): PlaceMatches 
 
   const ranked = search(interpretations);
   if (ranked.length > 0) return toMatches(ranked);
+  if (endsInOtherState(gazetteer, text)) return OUTSIDE;
 
   const repairedWords = gazetteer.lexicon.repairSpacing(dropTrailingState(words));
   const repaired = listInterpretations(gazetteer, repairedWords);

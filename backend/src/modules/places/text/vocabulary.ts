@@ -77,10 +77,13 @@ export const STREET_TYPES = new Set(Object.keys(STREET_TYPE_SYNONYMS));
 /** Joins the two streets of a corner. */
 export const CONJUNCTION = 'and';
 
-/** Spanish speakers put "calle" or "avenida" before a street of any type, so those are here too. */
+/** Spanish speakers put any of these before a street of any type. */
+export const STREET_PREFIXES = ['calle', 'avenida', 'camino', 'callejon', 'calzada'];
+
 export const STOP_WORDS = new Set([
   CONJUNCTION,
   ...['the', 'of', 'on', 'in', 'near', 'corner', 'block', 'state'],
   ...['el', 'la', 'los', 'las', 'de', 'del', 'en', 'por', 'entre', 'cerca', 'cruce', 'cuadra'],
-  ...['numero', 'no', 'calle', 'avenida', 'camino', 'callejon', 'calzada'],
+  ...['numero', 'no'],
+  ...STREET_PREFIXES,
 ]);
