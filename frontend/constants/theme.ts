@@ -70,10 +70,19 @@ const darkColors: Colors = {
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const RADIUS = { field: 12, card: 16, sheet: 24, dialog: 28, pill: 999 } as const;
+// `control` is a pill around one line of text, and a rounded box around several.
+export const RADIUS = {
+  field: 12,
+  card: 16,
+  sheet: 24,
+  control: 26,
+  dialog: 28,
+  pill: 999,
+} as const;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 520;
 export const NARROW_SCREEN_WIDTH = 360;
+export const LARGE_FONT_SCALE = 1.4;
 export const FADE_DURATION_MS = 220;
 export const PRESSED_SCALE = 0.985;
 
@@ -103,6 +112,13 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Headings grow less than body text, so that their words still fit a narrow screen. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.15,
+  title: 1.5,
+  section: 1.75,
+};
+
 /** Background and foreground pairs for badges and banners. */
 export const TONES = {
   positive: { background: 'tint', foreground: 'onTint' },
@@ -110,6 +126,7 @@ export const TONES = {
   warning: { background: 'warningTint', foreground: 'warning' },
   error: { background: 'errorTint', foreground: 'error' },
   pro: { background: 'pro', foreground: 'onPro' },
+  inverse: { background: 'onTint', foreground: 'card' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type Tone = keyof typeof TONES;
@@ -118,4 +135,6 @@ export interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   pageMargin: number;
+  /** The phone's text size is so large that rows stack and decoration gives way to text. */
+  isLargeText: boolean;
 }

@@ -2,22 +2,33 @@ import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } f
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import {
   COLORS,
+  LARGE_FONT_SCALE,
   NARROW_SCREEN_WIDTH,
   SPACE,
   type ColorScheme,
   type Theme,
 } from '@/constants/theme';
 
-function createTheme(scheme: ColorScheme, isNarrow: boolean): Theme {
-  return { scheme, colors: COLORS[scheme], pageMargin: isNarrow ? SPACE.lg : SPACE.xl };
+function createTheme(scheme: ColorScheme, isNarrow: boolean, isLargeText: boolean): Theme {
+  return {
+    scheme,
+    colors: COLORS[scheme],
+    pageMargin: isNarrow ? SPACE.lg : SPACE.xl,
+    isLargeText,
+  };
 }
 
 const ThemeContext = createContext(createTheme('light', false));
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isNarrow = useWindowDimensions().width <= NARROW_SCREEN_WIDTH;
-  const theme = useMemo(() => createTheme(scheme, isNarrow), [scheme, isNarrow]);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width <= NARROW_SCREEN_WIDTH;
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
+  const theme = useMemo(
+    () => createTheme(scheme, isNarrow, isLargeText),
+    [scheme, isNarrow, isLargeText],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline-offset: 2px;
+      }
+      [role='tab']:focus-visible {
+        outline-offset: -4px;
+      }
     </style>
   </head>
   <body>

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/shared/avatar';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { IconButton } from '@/components/shared/icon-button';
-import { Column, Row } from '@/components/shared/layout';
+import { Row } from '@/components/shared/layout';
 import type { FieldProps } from '@/hooks/use-form-field';
 import { pickPhoto } from '@/services/files/pick-photo';
 
@@ -24,18 +24,16 @@ export function PhotoField({
 
   return (
     <>
-      <Row gap="md">
+      <Row wrap gap="md">
         <Avatar person={{ displayName, photoUrl: value }} size={64} />
-        <Column grow>
-          <Button
-            compact
-            variant="tinted"
-            icon="image-outline"
-            label={t(value ? 'profile.changePhoto' : 'profile.addPhoto')}
-            loading={picker.isPending}
-            onPress={picker.mutate}
-          />
-        </Column>
+        <Button
+          compact
+          variant="tinted"
+          icon="image-outline"
+          label={t(value ? 'profile.changePhoto' : 'profile.addPhoto')}
+          loading={picker.isPending}
+          onPress={picker.mutate}
+        />
         {value !== null && (
           <IconButton
             icon="trash-outline"

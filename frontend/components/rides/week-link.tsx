@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
 import { Icon } from '@/components/shared/icon';
-import { Column, Row } from '@/components/shared/layout';
+import { Row } from '@/components/shared/layout';
 import { Touchable } from '@/components/shared/touchable';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -19,18 +19,18 @@ export function WeekLink({ nextLeg }: { nextLeg: RideLeg | undefined }): ReactNo
 
   return (
     <Touchable onPress={() => router.push('/week')} style={styles.link}>
-      <Row gap="xs">
-        <Column grow>
-          <AppText variant="label" color="muted">
-            {nextLeg
-              ? t(`rides.next.${nextLeg.leg.isReturn ? 'return' : nextLeg.ride.role}`)
-              : t('week.dates')}
-          </AppText>
-        </Column>
-        <AppText variant="label" color="primary">
-          {t('week.title')}
+      <Row wrap spaceBetween gap="xs">
+        <AppText variant="label" color="muted">
+          {nextLeg
+            ? t(`rides.next.${nextLeg.leg.isReturn ? 'return' : nextLeg.ride.role}`)
+            : t('week.dates')}
         </AppText>
-        <Icon name="chevron-forward" size={16} />
+        <Row gap="xs">
+          <AppText variant="label" color="primary">
+            {t('week.title')}
+          </AppText>
+          <Icon name="chevron-forward" size={16} />
+        </Row>
       </Row>
       {nextLeg && (
         <AppText variant="title">

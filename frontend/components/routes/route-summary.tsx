@@ -5,7 +5,6 @@ import { AppText } from '@/components/shared/app-text';
 import { Column, Row } from '@/components/shared/layout';
 import { TripLine } from '@/components/shared/trip-line';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
-import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 import { PricePill } from './price-pill';
 import { useStyles } from './styles/route-summary.styles';
 
@@ -19,10 +18,6 @@ interface RouteSummaryProps {
 export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
   const styles = useStyles();
   const schedule = useScheduleText({ ...route, days: days ?? route.days });
-  const trip = {
-    originLabel: shortenPlaceLabel(route.originLabel),
-    destLabel: shortenPlaceLabel(route.destLabel),
-  };
   return (
     <Column gap="md">
       <Row>
@@ -37,7 +32,7 @@ export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
         </Column>
         <PricePill price={route.pricePerSeat} />
       </Row>
-      <TripLine trip={trip} />
+      <TripLine trip={route} />
     </Column>
   );
 }

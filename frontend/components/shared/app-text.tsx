@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import type { ColorName, TextVariant } from '@/constants/theme';
+import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { useStyles } from './styles/app-text.styles';
 
@@ -21,6 +21,7 @@ export function AppText({
   const styles = useStyles();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.base,

@@ -40,7 +40,7 @@ export function BottomSheet({
       >
         <View style={styles.handle} />
         <Row spaceBetween style={styles.header}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" numberOfLines={3}>
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={requestClose} />

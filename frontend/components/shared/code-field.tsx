@@ -40,9 +40,7 @@ export function CodeField({
                 Boolean(error) && fieldStyles.invalidBox,
               ]}
             >
-              <AppText variant="title" maxFontSizeMultiplier={1.5}>
-                {value[index]}
-              </AppText>
+              <AppText variant="title">{value[index]}</AppText>
             </View>
           ))}
         </View>

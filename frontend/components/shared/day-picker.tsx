@@ -1,6 +1,7 @@
 import { WEEKDAYS } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from '@/contexts/theme';
 import type { FieldProps } from '@/hooks/use-form-field';
 import { useFormatters } from '@/hooks/use-formatters';
 import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
@@ -8,6 +9,9 @@ import { AppText } from './app-text';
 import { Field } from './field';
 import { useStyles } from './styles/day-picker.styles';
 import { Touchable } from './touchable';
+
+// The narrowest screen on which a card holds seven targets in a row.
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface DayPickerProps extends FieldProps<number[]> {
   label: string;
@@ -23,6 +27,9 @@ export function DayPicker({
 }: DayPickerProps): ReactNode {
   const styles = useStyles();
   const { formatWeekday } = useFormatters();
+  const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const hasTwoRows = availableDays.length > 5 && (isLargeText || width < MIN_SINGLE_ROW_WIDTH);
 
   function toggleDay(toggledDay: number): void {
     onChange(
@@ -42,7 +49,7 @@ export function DayPicker({
               aria-checked={isSelected}
               aria-label={formatWeekday(day, 'long')}
               onPress={() => toggleDay(day)}
-              style={styles.target}
+              style={[styles.target, hasTwoRows && styles.quarterTarget]}
             >
               <View style={[styles.circle, isSelected && styles.selectedCircle]}>
                 <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>

@@ -26,10 +26,20 @@ export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps)
         <Row gap="md" style={styles.heading}>
           {leading}
           <Column grow>
-            <AppText variant="label" color="onHeaderMuted" numberOfLines={1}>
+            <AppText
+              variant="label"
+              color="onHeaderMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {eyebrow}
             </AppText>
-            <AppText role="heading" variant="hero" color="onHeader" maxFontSizeMultiplier={1.3}>
+            <AppText
+              role="heading"
+              variant="hero"
+              color="onHeader"
+              style={Boolean(leading) && styles.indentedTitle}
+            >
               {title}
             </AppText>
           </Column>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -24,9 +25,10 @@ export function MenuRow({
   disabled,
 }: MenuRowProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Touchable disabled={disabled} onPress={() => onPress()} style={styles.row}>
-      <IconTile icon={icon} tone={destructive ? 'error' : 'positive'} />
+      {!isLargeText && <IconTile icon={icon} tone={destructive ? 'error' : 'positive'} />}
       <Column grow>
         <AppText variant="row" color={destructive ? 'error' : 'text'}>
           {label}

@@ -1,4 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
@@ -13,6 +20,8 @@ interface OverlayProps extends PropsWithChildren {
   closesOnBackdropPress: boolean;
 }
 
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** iOS presents one modal at a time, so a second overlay must be rendered inside the first. */
 export function Overlay({
   label,
@@ -23,15 +32,25 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(SetCoveredContext);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
-      <FadeIn style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
+      {/* Takes a browser's initial focus, which could otherwise land on a destructive button. */}
+      <FadeIn tabIndex={-1} style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
         <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[position]]}>
           {closesOnBackdropPress && (
             <Pressable
@@ -41,7 +60,7 @@ export function Overlay({
               style={StyleSheet.absoluteFill}
             />
           )}
-          {children}
+          <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
         </KeyboardAvoidingView>
       </FadeIn>
     </Modal>

@@ -1,6 +1,7 @@
 import type { Person } from '@tuleruta/contract/schemas/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { Avatar } from './avatar';
 import { ProBadge } from './badge';
@@ -15,9 +16,10 @@ interface PersonRowProps {
 
 export function PersonRow({ person, description, trailing }: PersonRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Row gap="md">
-      <Avatar person={person} />
+      {!isLargeText && <Avatar person={person} />}
       <Column grow>
         <Row wrap gap="xs">
           <AppText variant="row">{person?.displayName ?? t('common.deletedUser')}</AppText>

@@ -24,11 +24,11 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isLargeText && <IconTile icon={icon} />}
       <Column grow>
         <AppText variant="row">{label}</AppText>
         {description !== undefined && (

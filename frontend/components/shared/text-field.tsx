@@ -32,7 +32,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = textLength(value);
   const counter = characterLimit !== undefined && (
-    <AppText variant="caption" color={characterCount > characterLimit ? 'error' : 'muted'}>
+    <AppText
+      variant="caption"
+      color={characterCount > characterLimit ? 'error' : 'muted'}
+      style={styles.counter}
+    >
       {characterCount}/{characterLimit}
     </AppText>
   );

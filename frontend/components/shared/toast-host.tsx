@@ -21,7 +21,7 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   return (
     <FadeIn style={[styles.container, { marginBottom: insets.bottom }]}>
-      <Banner icon="checkmark-circle" message={toast.message} style={styles.toast} />
+      <Banner tone="inverse" icon="checkmark-circle" message={toast.message} />
     </FadeIn>
   );
 }

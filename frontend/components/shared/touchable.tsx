@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useStyles } from './styles/touchable.styles';
 import { useIsMotionReduced } from '@/services/reduced-motion';
 
@@ -7,13 +13,27 @@ export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
 /** The base of everything that can be tapped. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const styles = useStyles();
   const pressedStyles = [styles.pressed, !useIsMotionReduced() && styles.scaled];
+  // react-native-web handles the Space key only for the role `button`.
+  const keyboardProps = Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...keyboardProps}
       disabled={disabled}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && pressedStyles, disabled && styles.disabled]}

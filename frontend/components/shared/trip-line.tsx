@@ -1,6 +1,7 @@
 import type { TripLabels } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { useStyles } from './styles/trip-line.styles';
@@ -16,14 +17,14 @@ export function TripLine({ trip }: { trip: TripLabels }): ReactNode {
           <View style={styles.line} />
         </View>
         <AppText variant="row" style={styles.originLabel}>
-          {trip.originLabel}
+          {shortenPlaceLabel(trip.originLabel)}
         </AppText>
       </View>
       <View style={styles.stop}>
         <View style={styles.marker}>
           <Icon name="location" size={16} />
         </View>
-        <AppText variant="row">{trip.destLabel}</AppText>
+        <AppText variant="row">{shortenPlaceLabel(trip.destLabel)}</AppText>
       </View>
     </View>
   );

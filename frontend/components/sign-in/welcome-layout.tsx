@@ -31,7 +31,12 @@ export function WelcomeLayout({ children }: PropsWithChildren): ReactNode {
           <View role="heading" aria-label="TuleRuta">
             <Wordmark height={52} color={colors.onHeader} />
           </View>
-          <AppText variant="row" color="onHeader" style={styles.tagline}>
+          <AppText
+            variant="row"
+            color="onHeader"
+            maxFontSizeMultiplier={1.3}
+            style={styles.tagline}
+          >
             {t('signIn.tagline')}
           </AppText>
         </View>

@@ -44,7 +44,8 @@ export function MetricChart({ days, metric, headline, caption }: MetricChartProp
           <AppText color="muted">{caption}</AppText>
         </Row>
       </Column>
-      <Column accessible role="img" aria-label={description} gap="xs">
+      {/* A tab stop, so that a keyboard can scroll a page of charts. */}
+      <Column accessible tabIndex={0} role="img" aria-label={description} gap="xs">
         <View style={styles.plot}>
           {days.map((day) => (
             <View

@@ -38,7 +38,7 @@ export const profile = defineStrings({
     saved: 'Perfil guardado',
     name: 'Tu nombre',
     nameHint: 'Lo ven los demás. Basta tu nombre y una inicial.',
-    addPhoto: 'Agregar foto (opcional)',
+    addPhoto: 'Foto (opcional)',
     changePhoto: 'Cambiar foto',
     removePhoto: 'Quitar foto',
     defaultRole: 'Casi siempre',

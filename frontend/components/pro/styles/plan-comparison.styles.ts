@@ -1,12 +1,19 @@
 import { RADIUS, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
+export const useStyles = createStyles(({ colors, isLargeText }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   ruledRow: { borderTopWidth: 1, borderTopColor: colors.outline },
-  featureCell: { flex: 4, justifyContent: 'center', paddingVertical: SPACE.sm },
+  // Large text puts the feature on a line of its own, above its values.
+  featureCell: {
+    flexGrow: 4,
+    flexBasis: isLargeText ? '100%' : 0,
+    justifyContent: 'center',
+    paddingVertical: SPACE.sm,
+  },
   valueCell: {
     flex: 3,
+    minWidth: '25%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 10,

@@ -4,6 +4,6 @@ import { createStyles } from '@/styles/create-styles';
 export const useStyles = createStyles(() => ({
   ...TEXT_VARIANTS,
   // Without this, text in a row overflows on phones instead of wrapping.
-  base: { flexShrink: 1, minWidth: 0 },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 }));

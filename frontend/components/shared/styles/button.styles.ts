@@ -10,7 +10,7 @@ export const useStyles = createStyles(({ colors }) => ({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.control,
   },
   compactContainer: { flexGrow: 1, maxWidth: '100%' },
   compact: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingHorizontal: SPACE.md },

@@ -1,7 +1,7 @@
 import { MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors }) => ({
+export const useStyles = createStyles(({ colors, isLargeText }) => ({
   days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
   // Circles are smaller than their targets so that seven targets fit a 360-wide screen.
   target: {
@@ -13,8 +13,9 @@ export const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingVertical: 3,
   },
+  quarterTarget: { width: '25%', maxWidth: '25%' },
   circle: {
-    minWidth: 38,
+    minWidth: isLargeText ? 48 : 38,
     minHeight: 38,
     alignItems: 'center',
     justifyContent: 'center',

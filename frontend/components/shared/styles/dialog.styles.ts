@@ -1,7 +1,7 @@
 import { RADIUS, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors }) => ({
+export const useStyles = createStyles(({ colors, pageMargin }) => ({
   dialog: {
     flexGrow: 0,
     width: '100%',
@@ -12,5 +12,5 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  content: { gap: SPACE.lg, padding: SPACE.xl, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.lg, padding: pageMargin, paddingTop: SPACE.xl, paddingBottom: SPACE.lg },
 }));

@@ -32,6 +32,7 @@ export const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  counter: { flexShrink: 0 },
   multilineInput: { minHeight: 88, textAlignVertical: 'top' },
   value: { flex: 1, paddingVertical: SPACE.sm },
 }));

@@ -12,6 +12,8 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     paddingTop: SPACE.lg,
     paddingBottom: 72,
   },
+  // Beside a back button, a full-size title would run into the sun.
+  indentedTitle: { fontSize: 24, lineHeight: 30 },
   // The negative margin hides a hairline of artwork at fractional pixel ratios.
   sheetEdge: {
     height: RADIUS.sheet,

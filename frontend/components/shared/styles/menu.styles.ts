@@ -4,6 +4,7 @@ import { createStyles } from '@/styles/create-styles';
 export const useStyles = createStyles(() => ({
   group: { gap: 0, padding: 0 },
   row: {
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

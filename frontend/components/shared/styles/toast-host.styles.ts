@@ -1,6 +1,6 @@
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors, pageMargin }) => ({
+export const useStyles = createStyles(({ pageMargin }) => ({
   // Above the tab bar or a screen's footer.
   container: {
     position: 'absolute',
@@ -9,5 +9,4 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     bottom: 88,
     pointerEvents: 'none',
   },
-  toast: { borderWidth: 1, borderColor: colors.primary },
 }));
