@@ -34,10 +34,14 @@ async function addPickupChat({ rider, driver, carpools, rewindClock }: DemoState
 async function addClassmateChat({ proDriver, carpools, rewindClock }: DemoState): Promise<void> {
   const { rider, request } = carpools.classmate;
   assert(request.conversationId, `Request ${request.id} has no conversationId`);
-  rewindClock(5 * HOUR_MS);
-  await rider.sendMessage(request.conversationId, 'Hola Lupe, el jueves tengo examen.');
+  rewindClock(13 * HOUR_MS);
+  await proDriver.sendMessage(request.conversationId, 'Itzel, el martes paso por ti a las 5:30.');
+  await rider.sendMessage(request.conversationId, '¿En la esquina de la panadería?');
+  await proDriver.sendMessage(request.conversationId, 'Ahí mismo. Voy en la Sienna gris.');
+  rewindClock(11 * HOUR_MS);
+  await rider.sendMessage(request.conversationId, 'Oye, el jueves tengo examen.');
   await proDriver.sendMessage(request.conversationId, 'No te preocupes, yo te espero. ¡Suerte!');
-  rewindClock(4 * HOUR_MS);
+  rewindClock(10 * HOUR_MS);
   await rider.sendMessage(request.conversationId, '¡Mil gracias! Salgo como a las 9:30.');
 }
 
