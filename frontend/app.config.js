@@ -2,6 +2,7 @@
 // also resolve from the dev workspace.
 
 const { expo } = require('./app.json');
+const defaultPermissionTexts = require('./locales/permissions/en.json');
 
 const { API_URL = '', GOOGLE_MAPS_ANDROID_KEY } = process.env;
 const linkHosts = API_URL.startsWith('https:') ? [new URL(API_URL).host] : [];
@@ -9,7 +10,11 @@ const LINKED_PATHS = ['/route/', '/chat', '/requests', '/week', '/pro'];
 
 module.exports = {
   ...expo,
-  ios: { ...expo.ios, associatedDomains: linkHosts.map((host) => `applinks:${host}`) },
+  ios: {
+    ...expo.ios,
+    infoPlist: { ...expo.ios.infoPlist, ...defaultPermissionTexts.ios },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
   android: {
     ...expo.android,
     intentFilters: linkHosts.map((host) => ({

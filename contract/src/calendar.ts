@@ -24,7 +24,8 @@ export function wallClock(instant: Date): { date: string; time: string } {
     hourCycle: 'h23',
   });
   const [month, day, year, hour, minute] = wallClockFormat.format(instant).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android formats `h23` as `h24`, in which the first hour of the day is 24.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 export const stocktonDate = (instant: Date): string => wallClock(instant).date;

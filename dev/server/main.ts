@@ -58,7 +58,9 @@ await runProgram(async () => {
   const apiUrl = `http://${reachableHost()}:${new URL(server.url).port}`;
 
   const expoArgs = ['start', '--port', String(appPort), ...(isLoopback ? ['--localhost'] : [])];
-  const expo = withApp ? runExpo('dev', expoArgs, { API_URL: apiUrl }) : undefined;
+  const expo = withApp
+    ? runExpo('dev', expoArgs, { API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: reachableHost() })
+    : undefined;
   const shutdown = closeWithGrace(
     { logger: false, onSecondSignal: () => undefined },
     async ({ err }) => {
@@ -73,5 +75,6 @@ await runProgram(async () => {
   server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));
   console.log(`\nTuleRuta's API is at ${apiUrl}`);
   if (withApp) console.log(`Open the app at http://${reachableHost()}:${appPort}`);
+  if (withApp && !isLoopback) console.log(`In Expo Go, open exp://${reachableHost()}:${appPort}`);
   printLogins(await listDemoLogins(server.context.db));
 });

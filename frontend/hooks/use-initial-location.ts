@@ -1,22 +1,34 @@
+import type { User } from '@tuleruta/contract/schemas/users';
 import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 
-let urlAtLastSignOut: string | null | undefined;
+/** The app's own scheme, or Expo Go's. */
+const APP_LINK = /^(?:tuleruta:\/*|exps?:.*?\/--\/)(.*)/;
 
-function getInitialLocation(): string | undefined {
+// Android can restart the activity and keep this module, and `getLinkingURL` keeps its last value.
+let handledUrl: string | null = null;
+
+function getLaunchUrl(): string | null {
   const url = getLinkingURL();
-  if (url === urlAtLastSignOut) return '/';
-  // The router reads a launch URL with a custom scheme by itself.
-  return url?.startsWith('http') ? url : undefined;
+  return url === handledUrl ? null : url;
 }
 
-/** Where a session starts: at a link opened before sign-in, but never at the previous account's. */
-export function useInitialLocation(): string | undefined {
-  const [location] = useState(getInitialLocation);
+/** Where a session starts: at the last link opened before it, but never at the previous account's. */
+export function useInitialLocation(user: User | null): string {
+  const [url, setUrl] = useState(getLaunchUrl);
+  const isRouterMounted = Boolean(user?.profileComplete);
+
   useEffect(() => {
-    return () => {
-      urlAtLastSignOut = getLinkingURL();
-    };
-  }, []);
-  return location;
+    if (isRouterMounted) {
+      return () => {
+        handledUrl = getLinkingURL();
+        setUrl(null);
+      };
+    }
+    const subscription = Linking.addEventListener('url', (event) => setUrl(event.url));
+    return () => subscription.remove();
+  }, [isRouterMounted]);
+
+  return url?.startsWith('http') ? url : `/${url?.match(APP_LINK)?.[1] ?? ''}`;
 }

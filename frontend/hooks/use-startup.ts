@@ -1,6 +1,7 @@
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -11,6 +12,8 @@ import { restoreSession } from '@/services/session';
 void SplashScreen.preventAutoHideAsync();
 
 const FONT_FILES = {
+  // Android draws a map marker once, so its icon has to be loaded by then.
+  ...(Platform.OS !== 'web' && Ionicons.font),
   Poppins_400Regular: { uri: Poppins_400Regular, display: FontDisplay.SWAP },
   Poppins_600SemiBold: { uri: Poppins_600SemiBold, display: FontDisplay.SWAP },
   Poppins_700Bold: { uri: Poppins_700Bold, display: FontDisplay.SWAP },

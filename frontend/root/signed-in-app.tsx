@@ -5,7 +5,6 @@ import { ExpoRoot } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 import { ProfileSetup } from '@/components/profile/profile-setup';
 import { AccountContext } from '@/contexts/account';
-import { useInitialLocation } from '@/hooks/use-initial-location';
 import { queryClient } from '@/services/query-client';
 import { getPersistOptions } from '@/services/query-persistence';
 import { routeFiles } from './route-files';
@@ -21,8 +20,13 @@ const copyRouteFiles = (): typeof routeFiles => Object.assign(routeFiles.bind(nu
 const markRestoredDataStale = (): void =>
   void queryClient.invalidateQueries({ refetchType: 'none' });
 
-export default function SignedInApp({ user }: { user: User }): ReactNode {
-  const location = useInitialLocation();
+export default function SignedInApp({
+  user,
+  location,
+}: {
+  user: User;
+  location: string;
+}): ReactNode {
   const [context] = useState(copyRouteFiles);
   return (
     <PersistQueryClientProvider

@@ -4,12 +4,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@/components/shared/keyboard-avoidance';
 import { AppFrame } from '@/components/shell/app-frame';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { LaunchScreen } from '@/components/shell/launch-screen';
 import { SignInScreen } from '@/components/sign-in/sign-in-screen';
 import { ServicesContext, type AppServices } from '@/contexts/services';
 import { ThemeProvider } from '@/contexts/theme';
+import { useInitialLocation } from '@/hooks/use-initial-location';
 import { useStartup } from '@/hooks/use-startup';
 import { queryClient } from '@/services/query-client';
 import { useSessionUser } from '@/services/session';
@@ -24,6 +26,7 @@ export function TuleRutaApp({
 }: PropsWithChildren<{ services: AppServices }>): ReactNode {
   const isReady = useStartup();
   const user = useSessionUser();
+  const location = useInitialLocation(user);
   if (!isReady) return null;
 
   return (
@@ -32,14 +35,20 @@ export function TuleRutaApp({
         <SafeAreaProvider>
           <ThemeProvider>
             <StatusBar style="light" />
-            <AppFrame>
-              <CrashBoundary>
-                <Suspense fallback={<LaunchScreen />}>
-                  {user ? <SignedInApp key={user.id} user={user} /> : <SignInScreen />}
-                </Suspense>
-              </CrashBoundary>
-              {children}
-            </AppFrame>
+            <KeyboardProvider preload={false}>
+              <AppFrame>
+                <CrashBoundary>
+                  <Suspense fallback={<LaunchScreen />}>
+                    {user ? (
+                      <SignedInApp key={user.id} user={user} location={location} />
+                    ) : (
+                      <SignInScreen />
+                    )}
+                  </Suspense>
+                </CrashBoundary>
+                {children}
+              </AppFrame>
+            </KeyboardProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>

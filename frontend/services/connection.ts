@@ -32,9 +32,14 @@ export function monitorConnection(): () => void {
 
   const unsubscribeFromOnlineState = onlineManager.subscribe(() => schedulePoll(MIN_POLL_DELAY_MS));
   const unsubscribeFromNetwork = NetInfo.addEventListener(() => void checkConnection());
+  // The system ends requests in the background, so the app often returns to the foreground offline.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused && !onlineManager.isOnline()) void checkConnection();
+  });
   return () => {
     clearTimeout(pollTimer);
     unsubscribeFromOnlineState();
     unsubscribeFromNetwork();
+    unsubscribeFromFocus();
   };
 }

@@ -2,6 +2,7 @@
 
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { User } from '@tuleruta/contract/schemas/users';
+import { deleteSavedFiles } from './files/save-json-file';
 import { setLanguage } from './language';
 import { queryClient } from './query-client';
 import { clearAccountStores, createAccountStore, hydrateStores } from './storage/persisted-store';
@@ -50,6 +51,7 @@ export async function clearSession(): Promise<void> {
   sessionToken = null;
   queryClient.clear();
   await Promise.all([clearAccountStores(), deleteSecret(TOKEN_KEY)]);
+  deleteSavedFiles();
 }
 
 export async function restoreSession(): Promise<void> {

@@ -72,7 +72,8 @@ export function MessageList({
   );
 
   return (
-    <View style={styles.container}>
+    // The keyboard shrinks the list from below, which would hide the latest messages.
+    <View testID="message-list" style={styles.container} onLayout={() => isAtEnd && scrollToEnd()}>
       <FlashList
         ref={listRef}
         data={items}

@@ -11,6 +11,7 @@ import { MenuRow } from '@/components/shared/menu-row';
 import { Skeleton } from '@/components/shared/skeleton';
 import { TextField } from '@/components/shared/text-field';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOverlayAutofocus } from '@/hooks/use-overlay-autofocus';
 import type { PlacePickerState } from '@/hooks/places/use-place-picker';
 import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import { clearRecentPlaces, useRecentPlaces } from '@/services/recent-places';
@@ -26,6 +27,7 @@ export function SearchStep({ picker }: { picker: PlacePickerState }): ReactNode 
   const search = usePlaceSearch(picker.text);
   const hasCachedMatches = search.isCurrent && search.query.data !== undefined;
   const inputRef = useRef<TextInput>(null);
+  const autoFocus = useOverlayAutofocus(inputRef);
 
   useEffect(() => {
     if (picker.positionFailure) inputRef.current?.focus();
@@ -55,7 +57,7 @@ export function SearchStep({ picker }: { picker: PlacePickerState }): ReactNode 
       <View style={styles.searchField}>
         <TextField
           ref={inputRef}
-          autoFocus
+          autoFocus={autoFocus}
           autoCorrect={false}
           enterKeyHint="search"
           icon="search"

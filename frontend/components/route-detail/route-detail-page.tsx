@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { Deferred } from '@/components/shared/deferred';
@@ -9,7 +10,6 @@ import { ScrollPage } from '@/components/shared/scroll-page';
 import { UnsavedChangesGuard } from '@/components/shared/unsaved-changes-guard';
 import { useAccount } from '@/contexts/account';
 import type { DisplayedRoute } from '@/hooks/route-detail/use-route-detail';
-import { useScrollToForm } from '@/hooks/route-detail/use-scroll-to-form';
 import { useSeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { isOpenStatus } from '@/utils/request-status';
@@ -35,7 +35,8 @@ export function RouteDetailPage({
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { scrollViewRef, scrollToForm } = useScrollToForm();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToForm = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   const form = useSeatRequestForm(route, preferredDays);
 
   const isOwnRoute = route.driverId === account.id;

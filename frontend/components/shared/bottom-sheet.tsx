@@ -1,9 +1,10 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
 import { DiscardDialog } from './discard-dialog';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
@@ -48,13 +49,13 @@ export function BottomSheet({
         {fullHeight ? (
           children
         ) : (
-          <ScrollView
+          <FormScrollView
+            style={styles.scrollView}
             contentContainerStyle={styles.content}
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && <View style={styles.content}>{footer}</View>}
       </View>

@@ -6,23 +6,32 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
 import { FadeIn } from './fade-in';
+import { KeyboardAvoidingView } from './keyboard-avoidance';
+import { ModalLayer } from './modal-layer';
 import { useStyles } from './styles/overlay.styles';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
   position: 'center' | 'bottom';
-  /** Android's back button, or Escape. */
+  /** Android's back button, VoiceOver's escape gesture, or the Escape key. */
   onClose: () => void;
   closesOnBackdropPress: boolean;
 }
 
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
-/** iOS presents one modal at a time, so a second overlay must be rendered inside the first. */
+/** Closes the keyboard of the input that the overlay covers. */
+function useCoveredInputBlur(): void {
+  const [coveredInput] = useState(() =>
+    Platform.OS === 'web' ? null : TextInput.State.currentlyFocusedInput(),
+  );
+  useEffect(() => coveredInput?.blur(), [coveredInput]);
+}
+
 export function Overlay({
   label,
   position,
@@ -40,18 +49,21 @@ export function Overlay({
     return () => setIsParentCovered?.(false);
   }, [setIsParentCovered]);
 
+  useCoveredInputBlur();
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={isCovered}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} isCovered={isCovered} onClose={onClose}>
       {/* Takes a browser's initial focus, which could otherwise land on a destructive button. */}
-      <FadeIn tabIndex={-1} style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[position]]}>
+      <FadeIn
+        tabIndex={-1}
+        onAccessibilityEscape={onClose}
+        style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.content, styles[position]]}
+        >
           {closesOnBackdropPress && (
             <Pressable
               aria-hidden
@@ -63,6 +75,6 @@ export function Overlay({
           <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
         </KeyboardAvoidingView>
       </FadeIn>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { Banner } from './banner';
+import { KeyboardAvoidingView } from './keyboard-avoidance';
 import { useStyles } from './styles/screen.styles';
 
 interface ScreenProps extends PropsWithChildren {
@@ -24,9 +25,10 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
-    // Android draws edge to edge, so it needs the padding too. The keyboard covers the bottom inset.
+    // The keyboard covers the bottom inset.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={isFocused}
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, !isFocused && styles.unfocused]}
     >

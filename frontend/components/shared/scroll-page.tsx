@@ -1,19 +1,20 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { FormScrollView } from './form-scroll-view';
 import { useStyles } from './styles/page.styles';
 
 interface ScrollPageProps extends PropsWithChildren {
   /** Full-width content above the margins. */
   hero?: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export function ScrollPage({ hero, ref, children }: ScrollPageProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled">
+    <FormScrollView ref={ref}>
       {hero ?? <View style={styles.topSpacer} />}
       <View style={styles.content}>{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -38,7 +38,8 @@ export function SwitchRow({
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

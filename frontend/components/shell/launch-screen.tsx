@@ -12,7 +12,7 @@ export function LaunchScreen(): ReactNode {
   return (
     <View style={styles.screen}>
       <Wordmark height={48} color={colors.onHeader} />
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.onHeaderMuted} />
+      <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.onHeaderMuted} />
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeltaScene } from '@/components/artwork/delta-scene';
 import { Wordmark } from '@/components/artwork/wordmark';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
+import { FormScrollView } from '@/components/shared/form-scroll-view';
+import { KeyboardAvoidingView } from '@/components/shared/keyboard-avoidance';
 import { useTheme } from '@/contexts/theme';
 import { useStyles } from './styles/welcome-layout.styles';
 
@@ -21,9 +23,9 @@ export function WelcomeLayout({ children }: PropsWithChildren): ReactNode {
       behavior="padding"
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <ScrollView
+      <FormScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
-        keyboardShouldPersistTaps="handled"
+
         alwaysBounceVertical={false}
       >
         <View style={styles.artwork}>
@@ -43,7 +45,7 @@ export function WelcomeLayout({ children }: PropsWithChildren): ReactNode {
         <Card frosted style={styles.card}>
           {children}
         </Card>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -5,3 +5,7 @@ export async function saveJsonFile(fileName: string, json: string): Promise<void
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+export function deleteSavedFiles(): void {
+  // A download leaves no copy with the app.
+}

@@ -5,9 +5,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const KEY_PREFIX = 'tuleruta.';
 const values = new Map<string, string | null>();
 
+/** Android cannot read an item larger than 2 MB. Such an item must not hide the others. */
+async function loadItem(key: string): Promise<void> {
+  values.set(key, await AsyncStorage.getItem(key).catch(() => null));
+}
+
 export async function loadDeviceStorage(): Promise<void> {
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  for (const [key, value] of entries) values.set(key, value);
+  await Promise.all((await AsyncStorage.getAllKeys()).map(loadItem));
 }
 
 export const deviceStorage = {

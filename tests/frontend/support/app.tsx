@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { format } from 'node:util';
 import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { resolveEndpoint } from '@tuleruta/contract/endpoint-path';
 import axios from 'axios';
-import { router } from 'expo-router';
 import { API_URL } from '@/constants/config';
 import { routeFiles } from '@/root/route-files';
 import { TuleRutaApp } from '@/root/tuleruta-app';
@@ -11,9 +11,22 @@ import { clearSession, startSession } from '@/services/session';
 // Compiling the screens on first use would count against a query's timeout.
 routeFiles.keys().forEach(routeFiles);
 
+let consoleProblems;
+
+beforeEach(() => {
+  consoleProblems = [];
+  for (const level of ['warn', 'error']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...parts) => consoleProblems.push(format(...parts)));
+  }
+});
+
 afterEach(async () => {
   await cleanupAsync();
+  jest.restoreAllMocks();
   await clearSession();
+  expect(consoleProblems).toEqual([]);
 });
 
 async function callBackend(endpoint, { params, query, body } = {}, token?) {
@@ -41,13 +54,18 @@ export async function createPerson(profile) {
   return { ...user, token, call };
 }
 
-/** Renders the whole app, signed in as `person` unless that is null. */
+export const staff = {
+  token: process.env.STAFF_TOKEN,
+  call: (endpoint, input?) => callBackend(endpoint, input, staff.token),
+};
+
+/** Launches the whole app by a link to `path`, signed in as `person` unless that is null. */
 export async function renderApp(person, path = '/', services = {}) {
   if (person) await startSession(person.token, await person.call('GET /api/me'));
+  jest
+    .spyOn(jest.requireMock('expo-linking'), 'getLinkingURL')
+    .mockReturnValueOnce(`tuleruta:/${path}`);
   await renderAsync(<TuleRutaApp services={services} />);
-  if (!person) return;
-  await screen.findAllByRole('tab');
-  if (path !== '/') await act(async () => router.navigate(path));
 }
 
 export async function pressControl(name, role = 'button') {

@@ -13,6 +13,9 @@ beforeEach(() => {
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -30,6 +33,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
+    __esModule: true,
     getItemAsync: async (key) => secrets.get(key) ?? null,
     setItemAsync: async (key, value) => void secrets.set(key, value),
     deleteItemAsync: async (key) => void secrets.delete(key),
@@ -47,6 +51,14 @@ jest.mock('@/root/route-files', () => ({
   routeFiles: require('expo-router/testing-library').getMockContext('frontend/app'),
 }));
 
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('expo-file-system', () => require('./file-system-mock'));
 jest.mock('react-native-maps', () => require('./maps-mock'));
 
 // On Android, importing datetimepicker requires these native modules to exist.

@@ -5,8 +5,9 @@ const { fork } = require('node:child_process');
 module.exports = async function startBackend() {
   const backend = fork(require.resolve('./backend-process.mts'), { execArgv: ['--import', 'tsx'] });
   globalThis.backendProcess = backend;
-  process.env.API_URL = await new Promise((resolve, reject) => {
+  const environment = await new Promise((resolve, reject) => {
     backend.once('message', resolve);
     backend.once('exit', (code) => reject(new Error(`The backend exited with code ${code}`)));
   });
+  Object.assign(process.env, environment);
 };

@@ -1,8 +1,11 @@
 // The platform's date and time picker: a dialog on Android, a wheel in a bottom sheet on iOS.
 
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { LOCALES } from '@tuleruta/contract/language';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from '@/contexts/theme';
@@ -22,7 +25,47 @@ interface SystemPickerProps {
   onClose: () => void;
 }
 
-export function SystemPicker({
+function AndroidPicker({
+  mode,
+  initialValue,
+  minuteInterval,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onClose,
+}: SystemPickerProps): null {
+  const { t } = useTranslation();
+
+  const handleResult = useEffectEvent(({ type }: DateTimePickerEvent, selected?: Date) => {
+    onClose();
+    if (type === 'set' && selected) onConfirm(selected);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      minuteInterval,
+      minimumDate,
+      maximumDate,
+      value: initialValue,
+      is24Hour: false,
+      // The dialog's own button labels follow the phone's language, not the app's.
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
+      onChange: (event, selected) => handleResult(event, selected),
+      onError: onClose,
+    }),
+  );
+
+  // The library's component opens the dialog again on a re-render, which resets the selection.
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+function IosPicker({
   title,
   initialValue,
   onConfirm,
@@ -34,31 +77,16 @@ export function SystemPicker({
   const language = useLanguage();
   const [value, setValue] = useState(initialValue);
 
-  function confirmValue(confirmedValue: Date): void {
+  function confirmValue(): void {
     onClose();
-    onConfirm(confirmedValue);
+    onConfirm(value);
   }
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        value={value}
-        is24Hour={false}
-        // The dialog's own button labels follow the phone's language, not the app's.
-        positiveButton={{ label: t('common.done') }}
-        negativeButton={{ label: t('common.cancel') }}
-        onChange={({ type }, selected) =>
-          type === 'set' && selected ? confirmValue(selected) : onClose()
-        }
-      />
-    );
-  }
   return (
     <BottomSheet
       title={title}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={() => confirmValue(value)} />}
+      footer={<Button label={t('common.done')} onPress={confirmValue} />}
     >
       <Column centered>
         <DateTimePicker
@@ -73,3 +101,5 @@ export function SystemPicker({
     </BottomSheet>
   );
 }
+
+export const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;

@@ -29,6 +29,7 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 0,
     paddingVertical: SPACE.md,
     color: colors.text,
+    includeFontPadding: false,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

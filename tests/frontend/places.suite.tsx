@@ -15,13 +15,6 @@ import { startSession } from '@/services/session';
 import { createPerson, enterText, pressControl } from './support/app';
 import { mapCommands } from './support/maps-mock';
 
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  requestForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: jest.fn(),
-}));
-
 const HOME = { lat: 38.0123, lng: -121.3012 };
 const HOME_COORDINATE = { latitude: HOME.lat, longitude: HOME.lng };
 const AIRPORT = { lat: 37.8941, lng: -121.2386 };
@@ -50,8 +43,6 @@ async function chooseHomeAsRider() {
 }
 
 const enableMap = () => jest.replaceProperty(mapAvailability, 'IS_MAP_AVAILABLE', true);
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('PlaceField', () => {
   beforeEach(async () => {
