@@ -10,6 +10,7 @@ import { useReceiptRetry } from '@/hooks/pro/use-receipt-retry';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { usePushRegistration } from '@/hooks/notices/use-push-registration';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useOfflineData } from '@/hooks/use-offline-data';
 
 // A screen opened from a link has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactNode {
   usePushRegistration();
   useMidnightRefresh();
   useLiveUpdates();
+  useOfflineData();
 
   return (
     <>

@@ -5,6 +5,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { OFFLINE_RETENTION_MS } from './api/queries';
 import { isMessageHistory, limitHistory, type MessageHistory } from './chat/history';
+import { getSessionToken } from './session';
 import { deviceStorage } from './storage/device-storage';
 import { ACCOUNT_PREFIX } from './storage/persisted-store';
 
@@ -23,7 +24,13 @@ function limitStoredSize(data: Partial<InfiniteData<unknown>> | MessageHistory):
 }
 
 const persister = createAsyncStoragePersister({
-  storage: deviceStorage,
+  storage: {
+    ...deviceStorage,
+    async setItem(name, value) {
+      // A throttled write can run after a sign-out has deleted the account's items.
+      if (getSessionToken()) await deviceStorage.setItem(name, value);
+    },
+  },
   key: `${ACCOUNT_PREFIX}queries`,
   throttleTime: 500,
 });

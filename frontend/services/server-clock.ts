@@ -7,7 +7,10 @@ const TOLERANCE_MS = 30_000;
 
 const clockStore = createDeviceStore('clock', { offsetMs: 0 });
 
-export const getServerTime = (): Date => new Date(Date.now() + clockStore.getState().offsetMs);
+export const toServerTime = (deviceTimeMs: number): Date =>
+  new Date(deviceTimeMs + clockStore.getState().offsetMs);
+
+export const getServerTime = (): Date => toServerTime(Date.now());
 
 export const subscribeToClockCorrections = clockStore.subscribe;
 

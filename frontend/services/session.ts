@@ -5,6 +5,7 @@ import type { User } from '@tuleruta/contract/schemas/users';
 import { deleteSavedFiles } from './files/save-json-file';
 import { setLanguage } from './language';
 import { queryClient } from './query-client';
+import { subscribeToExternalChanges } from './storage/external-changes';
 import { clearAccountStores, createAccountStore, hydrateStores } from './storage/persisted-store';
 import { deleteSecret, readSecret, writeSecret } from './storage/secret-storage';
 
@@ -16,6 +17,13 @@ interface SessionState {
 const TOKEN_KEY = 'tuleruta.token';
 const useSessionStore = createAccountStore<SessionState>('session', { user: null, role: 'rider' });
 let sessionToken: string | null = null;
+
+// Browser tabs share one session, so a sign-in or sign-out in one applies to all of them.
+subscribeToExternalChanges((key, value) => {
+  if (key !== TOKEN_KEY) return;
+  sessionToken = value;
+  queryClient.clear();
+});
 
 export const getSessionToken = (): string | null => sessionToken;
 

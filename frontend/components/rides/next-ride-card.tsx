@@ -5,12 +5,14 @@ import { findNextLeg, groupRidesByRoute, isUnseenCancellation } from '@/utils/ri
 import { CancellationBanner } from './cancellation-banner';
 import { CompletionShortcuts } from './completion-shortcuts';
 import { NextRideDetails } from './next-ride-details';
+import { RetryBanner } from './retry-banner';
+import { StaleRidesWarning } from './stale-rides-warning';
 import { WeekLink } from './week-link';
 
 /** Leads Home for both roles. Renders nothing for a person without rides. */
 export function NextRideCard({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
-  const { rides, now, today } = useUpcomingRides();
-  if (rides.length === 0) return null;
+  const { query, rides, now, today } = useUpcomingRides();
+  if (rides.length === 0) return <RetryBanner query={query} />;
   const nextLeg = findNextLeg(rides, now);
 
   return (
@@ -20,6 +22,7 @@ export function NextRideCard({ isCollapsed }: { isCollapsed?: boolean }): ReactN
       ))}
       <Card testID="next-ride">
         <WeekLink nextLeg={nextLeg} />
+        <StaleRidesWarning query={query} />
         {nextLeg && !isCollapsed && <NextRideDetails {...nextLeg} />}
         <CompletionShortcuts rides={rides} today={today} />
       </Card>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RetryBanner } from '@/components/rides/retry-banner';
+import { StaleRidesWarning } from '@/components/rides/stale-rides-warning';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
@@ -55,6 +56,7 @@ export function WeekContent(): ReactNode {
         {hasRides && (
           <Column gap="md">
             <RetryBanner query={query} />
+            <StaleRidesWarning query={query} />
             <AppText role="heading" variant="section">
               {selectedDate === today && `${t('rides.today')} · `}
               {capitalizeFirstLetter(formatDate(selectedDate, 'long'))}

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { useBadges } from '@/hooks/use-badges';
+import { useIsAppActive } from '@/hooks/use-is-app-active';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 /**
@@ -12,7 +12,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 export function useMarkUpdatesSeen(isListCurrent: boolean): void {
   const { requestUpdates: updateCount } = useBadges();
   const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
   const { mutate: markUpdatesSeen } = useApiMutation('POST /api/notices/request-updates/seen', {
     invalidates: ['notices'],

@@ -15,6 +15,7 @@ export const rides = defineStrings({
     plate: 'plate {{plate}}',
     message: 'Message {{name}}',
     riderSkipped: '{{name}} can’t go',
+    lastUpdated: 'Last updated {{date}}, {{time}}. Your rides may have changed since.',
     cancellation: {
       single: '{{name}} can’t drive on {{date}}. You’ll need another way to {{destination}}.',
       several:
@@ -47,6 +48,7 @@ export const rides = defineStrings({
     plate: 'placas {{plate}}',
     message: 'Escribir a {{name}}',
     riderSkipped: '{{name}} no puede ir',
+    lastUpdated: 'Tus raites pueden haber cambiado. Última actualización: {{date}}, {{time}}',
     cancellation: {
       single:
         '{{name}} no puede manejar el {{date}}. Necesitas otra forma de llegar a {{destination}}.',

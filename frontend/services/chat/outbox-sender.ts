@@ -4,7 +4,13 @@ import { onlineManager } from '@tanstack/react-query';
 import type { ErrorCode } from '@tuleruta/contract/errors';
 import { ApiError, isTransientError } from '../api/api-error';
 import type { ReconnectingSocket } from '../socket/reconnecting-socket';
-import { markMessageFailed, useOutboxStore, type OutboxMessage, type OutboxState } from './outbox';
+import {
+  markMessageFailed,
+  retryTimedOutMessages,
+  useOutboxStore,
+  type OutboxMessage,
+  type OutboxState,
+} from './outbox';
 
 /** One entry for each attempt. The message fails when the last one elapses. */
 const ACK_TIMEOUTS_MS = [5000, 10_000, 20_000];
@@ -33,6 +39,7 @@ export class OutboxSender {
   /** Resends whatever is unconfirmed. For a new connection. */
   restart(): void {
     this.inFlightClientId = undefined;
+    retryTimedOutMessages();
     this.sendReads({});
     this.sendNextMessage();
   }

@@ -5,12 +5,15 @@ import { randomUUID } from 'expo-crypto';
 import type { FailureCode } from '../api/api-error';
 import { getServerTime } from '../server-clock';
 import { createAccountStore } from '../storage/persisted-store';
+import { outboxStorage } from './outbox-storage';
 
 type MessageContent = Pick<Message, 'conversationId' | 'body' | 'quickReply'>;
 
 export interface OutboxMessage extends MessageContent {
   clientId: string;
   createdAt: string;
+  /** Orders stored messages. `createdAt` cannot, since a clock correction can move it back. */
+  sortIndex: number;
   /** `sent` lasts from the acknowledgement until the message is in the cached history. */
   status: 'sending' | 'sent' | 'failed';
   failureCode?: FailureCode;
@@ -23,13 +26,19 @@ export interface OutboxState {
   readSeqs: Record<string, number>;
 }
 
-export const useOutboxStore = createAccountStore<OutboxState>('outbox', {
-  messages: [],
-  readSeqs: {},
-});
+export const useOutboxStore = createAccountStore<OutboxState>(
+  'outbox',
+  {
+    messages: [],
+    readSeqs: {},
+  },
+  outboxStorage,
+);
 
 const findMessage = (clientId: string): OutboxMessage | undefined =>
   useOutboxStore.getState().messages.find((message) => message.clientId === clientId);
+
+const isTimedOut = ({ failureCode }: OutboxMessage): boolean => failureCode === 'NETWORK';
 
 function updateMessages(
   isMatch: (message: OutboxMessage) => boolean,
@@ -43,21 +52,32 @@ function updateMessages(
 }
 
 export function enqueueMessage(content: MessageContent): void {
+  // Otherwise the new message would overtake them.
+  retryTimedOutMessages();
+  const { messages } = useOutboxStore.getState();
   const message: OutboxMessage = {
     ...content,
     clientId: randomUUID(),
     createdAt: getServerTime().toISOString(),
+    sortIndex: (messages.at(-1)?.sortIndex ?? 0) + 1,
     status: 'sending',
   };
-  useOutboxStore.setState(({ messages }) => ({ messages: [...messages, message] }));
+  useOutboxStore.setState({ messages: [...messages, message] });
 }
 
-/** Keeps the `clientId`, in case an earlier attempt did reach the server. */
+/**
+ * Keeps the `clientId`, in case an earlier attempt did reach the server. Messages that timed out
+ * are retried with it, so that the order holds.
+ */
 export function retryMessage(clientId: string): void {
-  updateMessages((message) => message.clientId === clientId, {
+  updateMessages((message) => message.clientId === clientId || isTimedOut(message), {
     status: 'sending',
     failureCode: undefined,
   });
+}
+
+export function retryTimedOutMessages(): void {
+  updateMessages(isTimedOut, { status: 'sending', failureCode: undefined });
 }
 
 export function markMessageSent(clientId: string): void {

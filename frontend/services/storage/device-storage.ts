@@ -1,6 +1,7 @@
 // AsyncStorage, mirrored in memory so that stored state is available synchronously on first render.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { subscribeToExternalChanges } from './external-changes';
 
 const KEY_PREFIX = 'tuleruta.';
 const values = new Map<string, string | null>();
@@ -28,7 +29,21 @@ export const deviceStorage = {
   },
 };
 
+export const listItemNames = (namePrefix: string): string[] =>
+  [...values.keys()]
+    .filter((key) => key.startsWith(KEY_PREFIX + namePrefix))
+    .map((key) => key.slice(KEY_PREFIX.length));
+
 export async function removeItemsWithPrefix(namePrefix: string): Promise<void> {
-  const keys = [...values.keys()].filter((key) => key.startsWith(KEY_PREFIX + namePrefix));
-  await Promise.all(keys.map((key) => deviceStorage.removeItem(key.slice(KEY_PREFIX.length))));
+  await Promise.all(listItemNames(namePrefix).map((name) => deviceStorage.removeItem(name)));
+}
+
+/** Mirrors each item that another browser tab changes, and then calls `onChange` with its name. */
+export function mirrorExternalChanges(onChange: (name: string) => void): void {
+  subscribeToExternalChanges((key, value) => {
+    if (!key.startsWith(KEY_PREFIX)) return;
+    if (value === null) values.delete(key);
+    else values.set(key, value);
+    onChange(key.slice(KEY_PREFIX.length));
+  });
 }
