@@ -7,12 +7,16 @@ import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { Button } from '@/components/shared/button';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { calendarFeedQuery } from '@/services/api/rides';
+import { queryClient } from '@/services/query-client';
 import { CalendarLinkPanel } from './calendar-link-panel';
 
 export function CalendarSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const query = useQuery(calendarFeedQuery);
-  const createMutation = useApiMutation('POST /api/rides/calendar', { invalidates: ['rides'] });
+  const createMutation = useApiMutation('POST /api/rides/calendar', {
+    onSuccess: (feed) => queryClient.setQueryData(calendarFeedQuery.queryKey, feed),
+    invalidates: ['rides'],
+  });
   const url = query.data?.url;
 
   return (
@@ -25,7 +29,7 @@ export function CalendarSheet({ onClose }: { onClose: () => void }): ReactNode {
         <Button
           icon="link"
           label={t('week.calendar.create')}
-          loading={createMutation.isPending || query.isFetching}
+          loading={createMutation.isPending || query.isLoading}
           requiresConnection
           onPress={() => createMutation.mutate({})}
         />
