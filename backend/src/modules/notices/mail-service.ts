@@ -9,7 +9,12 @@ import type { Sweep } from '../../infrastructure/scheduler';
 import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { findUser, type UserRow } from '../users/repository';
 import { toNotificationSettings } from '../users/views';
-import { cancelMail, findNotices, lockDueForMail } from './repository';
+import {
+  cancelMail,
+  findDeliverableNotices,
+  isCancellationReversed,
+  lockDueForMail,
+} from './repository';
 import { isTooLate, MAIL_AFTER_MS, UNREAD_MAIL_GAP_MS, wantsByMail } from './rules';
 import {
   findUnreadThreads,
@@ -51,8 +56,9 @@ async function deliver(
 export const mailNotice: Job<{ noticeId: string }> = {
   name: 'mail_notice',
   async run(context, { noticeId }) {
-    const [notice] = await findNotices(context.db, [noticeId]);
+    const [notice] = await findDeliverableNotices(context.db, [noticeId]);
     if (!notice || notice.seenAt || isTooLate(notice, context.clock.now())) return;
+    if (await isCancellationReversed(context.db, noticeId)) return;
     const user = await findUser(context.db, notice.userId);
     if (user) await deliver(context, user, toNoticePush(notice, user.language));
   },

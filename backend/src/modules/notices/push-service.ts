@@ -1,13 +1,14 @@
 // The one place where a stored notice or message becomes a push.
 
+import { shifted } from '@tuleruta/contract/calendar';
 import type { NoticeTarget, PushPayload } from '@tuleruta/contract/schemas/notices';
 import type { Context } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connection';
 import { enqueue, type Job } from '../../infrastructure/job-queue';
 import { toNotificationSettings } from '../users/views';
 import { findDevices, type Device } from './device-repository';
-import { cancelMail, findNotices } from './repository';
-import { isTooLate, wants } from './rules';
+import { deferPushedMail, findDeliverableNotices } from './repository';
+import { isTooLate, PUSHED_CANCELLATION_MAIL_AFTER_MS, wants } from './rules';
 import { cancelUnreadMail, findUnreadThreads } from './unread-repository';
 import { toMessagePush, toNoticePush } from './views';
 
@@ -40,7 +41,7 @@ async function compose(
     'id',
     pushes.map(({ sessionId }) => sessionId),
   );
-  const notices = await findNotices(db, noticeIds(pushes));
+  const notices = await findDeliverableNotices(db, noticeIds(pushes));
   const threads = await findUnreadThreads(db, messageReaders(pushes));
 
   function word({ id, userId }: QueuedPush, { language }: Device): PushPayload | undefined {
@@ -73,7 +74,8 @@ export const sendPushes: Job<{ pushes: QueuedPush[] }> = {
         ),
       ),
     );
-    await cancelMail(db, noticeIds(sent));
+    const mailAt = shifted(context.clock.now(), PUSHED_CANCELLATION_MAIL_AFTER_MS);
+    await deferPushedMail(db, noticeIds(sent), mailAt);
     await cancelUnreadMail(db, messageReaders(sent));
 
     if (failed.length > 0 && pushes.length === 1) throw new Error('A push was not delivered');

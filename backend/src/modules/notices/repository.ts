@@ -4,7 +4,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { DB, Notices } from '../../infrastructure/database/schema';
-import type { NewNotice } from './rules';
+import { CANCELLATION_KINDS, RIDE_CONFIRMATION_KINDS, type NewNotice } from './rules';
 
 /** A notice with what it takes to word it. */
 export interface NoticeRow extends Selectable<Notices> {
@@ -49,10 +49,36 @@ export async function insertNotices(
   return rows;
 }
 
-export const findNotices = (db: Database, ids: string[]): Promise<NoticeRow[]> =>
+// True for a notice that says that a ride is on, when that ride has been cancelled since.
+const IS_SUPERSEDED = sql<boolean>`(notices.kind = ANY(${RIDE_CONFIRMATION_KINDS}) AND (
+  EXISTS (
+    SELECT FROM routes
+    WHERE id = notices.route_id AND (status = 'paused' OR deleted_at IS NOT NULL)
+  ) OR EXISTS (
+    SELECT FROM seat_requests WHERE id = notices.request_id AND status <> 'accepted'
+  ) OR (
+    SELECT jsonb_agg(date) @> coalesce(details -> 'dates', details -> 'rideDate') FROM skips
+    WHERE route_id = notices.route_id AND user_id IN (notices.user_id, notices.actor_id)
+  ) IS TRUE))`;
+
+/** Omits superseded notices, since a delayed one could arrive after the cancellation. */
+export const findDeliverableNotices = (db: Database, ids: string[]): Promise<NoticeRow[]> =>
   selectNotices(db)
     .where('notices.id', '=', sql<string>`ANY(${ids})`)
+    .where((eb) => eb.not(IS_SUPERSEDED))
     .execute();
+
+/** Whether notice `id` is a pause or a skip that a later notice has reversed in full. */
+export async function isCancellationReversed(db: Database, id: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT later.id FROM notices JOIN notices AS later USING (user_id, route_id, actor_id)
+    WHERE notices.id = ${id} AND later.created_at > notices.created_at AND (
+      (notices.kind, later.kind) = ('route_paused', 'route_resumed')
+      OR (notices.kind, later.kind) = ('ride_skipped', 'ride_restored')
+        AND (later.details -> 'dates') @> (notices.details -> 'dates')
+    )`.execute(db);
+  return rows.length > 0;
+}
 
 export const pageNotices = <Item>(
   db: Database,
@@ -94,6 +120,32 @@ export async function cancelMail(db: Database, ids: string[]): Promise<void> {
     UPDATE notices SET mail_at = NULL WHERE id = ANY(ARRAY(
       SELECT id FROM notices WHERE id = ANY(${ids}) FOR NO KEY UPDATE SKIP LOCKED
     ))`.execute(db);
+}
+
+/** Cancels the mail of pushed notices, except that a rider's cancellation is moved to `mailAt`. */
+export async function deferPushedMail(db: Database, ids: string[], mailAt: Date): Promise<void> {
+  await sql`
+    UPDATE notices SET mail_at = CASE
+      WHEN role = 'rider' AND kind = ANY(${CANCELLATION_KINDS}) THEN ${mailAt}::timestamptz
+    END
+    WHERE id = ANY(ARRAY(
+      SELECT id FROM notices WHERE id = ANY(${ids}) AND mail_at IS NOT NULL
+      FOR NO KEY UPDATE SKIP LOCKED
+    ))`.execute(db);
+}
+
+export async function setAcknowledgedSkipsSeen(
+  db: Database,
+  riderId: string,
+  now: Date,
+): Promise<void> {
+  await sql`
+    UPDATE notices SET seen_at = ${now}, mail_at = NULL
+    WHERE user_id = ${riderId} AND seen_at IS NULL AND kind = 'ride_skipped'
+      AND details -> 'dates' <@ (
+        SELECT jsonb_agg(date) FROM skip_acknowledgements
+        WHERE route_id = notices.route_id AND rider_id = ${riderId}
+      )`.execute(db);
 }
 
 export const lockDueForMail = (

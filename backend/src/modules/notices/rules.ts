@@ -7,9 +7,27 @@ import type { RouteFields } from '@tuleruta/contract/schemas/routes';
 import type { NotificationSettings } from '@tuleruta/contract/schemas/users';
 
 export const MAIL_AFTER_MS = 2 * MINUTE_MS;
+// A push service accepts a push even for a phone that has no data connection.
+export const PUSHED_CANCELLATION_MAIL_AFTER_MS = 15 * MINUTE_MS;
 export const UNREAD_MAIL_GAP_MS = HOUR_MS;
 // Longer than a date can be skipped ahead: the driver reads here who has seen a skip.
 export const KEPT_MS = 120 * DAY_MS;
+
+/** Kinds that cancel a rider's ride, or reverse a cancellation. */
+export const CANCELLATION_KINDS: NoticeKind[] = [
+  'ride_skipped',
+  'route_paused',
+  'route_deleted',
+  'request_removed',
+  'ride_restored',
+  'route_resumed',
+];
+/** Kinds that say that a ride is on. */
+export const RIDE_CONFIRMATION_KINDS: NoticeKind[] = [
+  'ride_reminder',
+  'ride_restored',
+  'route_resumed',
+];
 
 type Nothing = Record<never, never>;
 type Days = { days: number[] };

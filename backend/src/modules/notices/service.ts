@@ -14,6 +14,7 @@ import {
   eraseTypedText,
   insertNotices,
   pageNotices,
+  setAcknowledgedSkipsSeen,
   setSeen,
   type SeenNotices,
 } from './repository';
@@ -78,6 +79,12 @@ export function markSeen(context: Context, userId: string, which: SeenNotices): 
       'rides',
     );
   });
+}
+
+/** Marks each skip notice as seen once `riderId` has acknowledged all of its dates. */
+export async function markAcknowledgedSkipsSeen(work: Work, riderId: string): Promise<void> {
+  await setAcknowledgedSkipsSeen(work.db, riderId, work.now);
+  work.changed([riderId], 'notices');
 }
 
 export const dropOldNotices: Sweep = {

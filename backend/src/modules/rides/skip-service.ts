@@ -5,7 +5,7 @@ import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
 import { transact, type Work } from '../../infrastructure/transaction';
-import { notify } from '../notices/service';
+import { markAcknowledgedSkipsSeen, notify } from '../notices/service';
 import { refuseSlurs } from '../users/slurs';
 import { planChecks } from './reminder-repository';
 import { findRoute, hasSeat, schedulesOfRoutes } from './ride-repository';
@@ -89,6 +89,7 @@ export function acknowledgeSkips(context: Context, target: SkipTarget): Promise<
     const rides = await lockOwnRides(work, target);
     if (rides.some((ride) => ride.role === 'driver')) refuse('FORBIDDEN');
     await insertAcknowledgements(work.db, routeId, userId, target);
+    await markAcknowledgedSkipsSeen(work, userId);
     work.changed([userId], 'rides');
     refreshOtherSide(work, rides);
   });
