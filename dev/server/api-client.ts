@@ -27,7 +27,7 @@ export class CallFailed extends Error {
   }
 }
 
-export function toRequest(
+function toRequest(
   endpoint: string,
   { params = {}, query = {} }: LooseInput,
 ): { method: string; path: string } {

@@ -40,16 +40,19 @@ async function onServer(statement: string, values: string[] = []): Promise<pg.Qu
   }
 }
 
-export async function namedDatabase(name: string): Promise<OwnDatabase> {
+export async function namedDatabase(name: string, template = 'template0'): Promise<OwnDatabase> {
   const { rowCount } = await onServer('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
-    await onServer(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING UTF8`);
+    await onServer(
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${template} ENCODING UTF8`,
+    );
   }
   return { url: urlOf(name), release: () => Promise.resolve() };
 }
 
-export async function temporaryDatabase(): Promise<OwnDatabase> {
+/** Empty, or a copy of the database named `template`, which must have no open connection. */
+export async function temporaryDatabase(template?: string): Promise<OwnDatabase> {
   const name = `tuleruta_temp_${randomBytes(6).toString('hex')}`;
-  const { url } = await namedDatabase(name);
+  const { url } = await namedDatabase(name, template);
   return { url, release: async () => void (await onServer(`DROP DATABASE ${name} WITH (FORCE)`)) };
 }

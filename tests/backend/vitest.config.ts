@@ -4,6 +4,7 @@ export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../../.cache/vitest',
   test: {
+    globalSetup: ['support/global-setup.ts'],
     setupFiles: ['support/setup.ts'],
     // Far from Stockton, so that any use of the server's own zone shows.
     env: { TZ: 'Asia/Tokyo' },

@@ -37,6 +37,12 @@ export async function enqueue<Payload>(
     ))`.execute(db);
 }
 
+export async function countQueuedJobs(db: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    SELECT count(*)::int FROM graphile_worker.jobs`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
 // The worker would leave a killed process's jobs locked for four hours; none of ours takes a minute.
 const releaseAbandonedJobs: Sweep = {
   name: 'release abandoned jobs',

@@ -1,5 +1,8 @@
 import { MINUTE_MS, shifted } from '@tuleruta/contract/calendar';
 import type pg from 'pg';
+import type { Context } from './context';
+import { keyedHash } from './hashing';
+import { refuse } from './refusal';
 import type { Sweep } from './scheduler';
 import type { Clock, RateLimiter } from './services';
 
@@ -21,6 +24,17 @@ export const postgresRateLimiter = (pool: pg.Pool, clock: Clock): RateLimiter =>
     return rows.every(({ calls }) => calls <= limit.calls);
   },
 });
+
+/** Counts one `action` of a user, or else of an IP address, and refuses it past `limit`. */
+export async function enforceRateLimit(
+  { rateLimiter, settings }: Context,
+  caller: { userId: string } | { ip: string },
+  action: string,
+  limit: { calls: number; minutes: number },
+): Promise<void> {
+  const callerKey = 'userId' in caller ? caller.userId : keyedHash(settings, caller.ip);
+  if (!(await rateLimiter.allows(`${callerKey} ${action}`, limit))) refuse('RATE_LIMITED');
+}
 
 export const dropEndedRateWindows: Sweep = {
   name: 'drop ended rate windows',

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
 const port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 const dailyCap = z.coerce.number('must be a whole number').int().min(0);
 
@@ -34,7 +36,11 @@ const schema = z.object({
     )
     .optional(),
   METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters').optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -17,7 +17,7 @@ export interface Work {
 type Steps<T> = (work: Work) => Promise<T>;
 
 /** Every write takes this first, so that `transactAlone` can keep them all out. */
-export const SHARE_WRITE_LOCK = 'pg_advisory_xact_lock_shared(1, 1)';
+const SHARE_WRITE_LOCK = 'pg_advisory_xact_lock_shared(1, 1)';
 const OWN_WRITE_LOCK = 'pg_advisory_xact_lock(1, 1)';
 
 async function runUnder<T>(lock: string, context: Context, steps: Steps<T>): Promise<T> {

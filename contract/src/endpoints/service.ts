@@ -9,8 +9,6 @@ const features = z.object({
   publicUrl: z.string(),
 });
 
-export type Features = z.infer<typeof features>;
-
 export const serviceEndpoints = {
   'GET /api/health': {
     summary: 'Answers 200 when the server and its database are ready',

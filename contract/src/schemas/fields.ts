@@ -18,10 +18,15 @@ const bounded = (base: z.ZodString, { min, max }: Range): z.ZodString =>
 export const text = (range: Range): z.ZodString =>
   bounded(z.string('REQUIRED').overwrite(tidyText), range);
 
+// A name is set into other text, which these invisible characters would reverse.
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+
 /** Text on one line, such as a name. */
 export const line = (range: Range): z.ZodString =>
   bounded(
-    z.string('REQUIRED').overwrite((value) => tidyText(value).replace(/\s+/g, ' ')),
+    z
+      .string('REQUIRED')
+      .overwrite((value) => tidyText(value.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ')),
     range,
   );
 

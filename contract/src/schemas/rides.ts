@@ -5,7 +5,7 @@ import { tripLabels } from './routes';
 import { car, person } from './users';
 
 /** One rider's place in one date's ride. */
-export const rideSeat = z.object({
+const rideSeat = z.object({
   requestId: id,
   conversationId: id,
   rider: person,

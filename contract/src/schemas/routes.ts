@@ -14,7 +14,7 @@ import {
 } from './fields';
 import { car, person, trackRecord } from './users';
 
-export const routeStatus = z.enum(['active', 'paused']);
+const routeStatus = z.enum(['active', 'paused']);
 export const requestStatus = z.enum(['pending', 'accepted', 'declined', 'cancelled', 'removed']);
 export const placeLabel = line(LIMITS.placeLabel);
 

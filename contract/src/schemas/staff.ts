@@ -54,7 +54,7 @@ export const staffAction = z.object({
 });
 
 /** Seats are counted for each weekday: two seats from Monday to Friday are ten. */
-export const dayFigures = z.object({
+const dayFigures = z.object({
   date,
   people: count,
   activeRoutes: count,

@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
+import { retryFailedJobs } from '../support/jobs';
 import { sharedWorld } from '../support/shared-world';
-import { allowPush, carpool, mailTo, PAUSE, REMINDER, retryNow, setSwitches } from './support';
+import { allowPush, carpool, mailTo, PAUSE, REMINDER, setSwitches } from './support';
 
 describe('a notice that no push delivered', () => {
-  const world = sharedWorld();
+  const world = sharedWorld({ environment: { LOG_LEVEL: 'error' } });
 
   test('goes by e-mail once, after two minutes, with a link to its screen', async () => {
     const { rider, route, tell } = await carpool(world);
@@ -69,7 +70,7 @@ describe('a notice that no push delivered', () => {
     await world.advance(3 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
     world.outbox.isDown = false;
-    await retryNow(world);
+    await retryFailedJobs(world);
     expect(mailTo(world, rider)).toHaveLength(1);
   });
 

@@ -2,10 +2,11 @@ import { transact } from '@tuleruta/backend/infrastructure/transaction';
 import { notify } from '@tuleruta/backend/modules/notices/service';
 import { HOUR_MS } from '@tuleruta/contract/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
+import { retryFailedJobs } from '../support/jobs';
 import { sharedWorld } from '../support/shared-world';
-import { allowPush, carpool, PAUSE, REMINDER, retryNow, setSwitches } from './support';
+import { allowPush, carpool, PAUSE, REMINDER, setSwitches } from './support';
 
-const world = sharedWorld();
+const world = sharedWorld({ environment: { LOG_LEVEL: 'error' } });
 const tokensReached = (person) => world.push.sentTo(person.id).map(({ token }) => token);
 afterEach(() => void vi.restoreAllMocks());
 
@@ -39,7 +40,7 @@ test('each device gets a push once, even when one of them needs another try', as
   expect(tokensReached(rider)).toEqual(['phone']);
 
   outage.mockRestore();
-  await retryNow(world);
+  await retryFailedJobs(world);
   expect(tokensReached(rider)).toEqual(['tablet', 'phone']);
 });
 
@@ -79,6 +80,6 @@ test('a delayed push is dropped once the phone has changed hands or the ride has
   await allowPush(await world.person(), 'second-hand');
 
   world.push.isDown = false;
-  await retryNow(world);
+  await retryFailedJobs(world);
   expect([...tokensReached(sold.rider), ...tokensReached(late.rider)]).toEqual([]);
 });

@@ -31,14 +31,6 @@ export const setSwitches = (person: TestPerson, notifications) =>
 export const mailTo = (world: World, person: TestPerson) =>
   world.outbox.items.filter(({ to }) => to === person.contact);
 
-/** Skips the queue's backoff. */
-export async function retryNow(world: World) {
-  await world.context.pool.query(
-    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())',
-  );
-  await world.settle();
-}
-
 export const PAUSE = { kind: 'route_paused' };
 export const REMINDER = {
   kind: 'ride_reminder',

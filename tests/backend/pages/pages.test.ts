@@ -17,6 +17,10 @@ describe.each(['/terms', '/privacy', '/support', '/delete-account'])('%s', (path
     expect(await getPage(path, { 'accept-language': 'en-US,es' })).toContain('<html lang="en">');
   });
 
+  test('is served with a trailing slash too', async () => {
+    expect(await getPage(`${path}/`)).toBe(await getPage(path));
+  });
+
   test("prefers the lang parameter to the browser's language", async () => {
     const html = await getPage(`${path}?lang=es`, { 'accept-language': 'en-US' });
     expect(html).toContain('<html lang="es">');

@@ -107,6 +107,7 @@ describe('the service area', () => {
     '95814',
     'San José',
     'Santa Cruz',
+    'Las Vegas',
     'Reno, NV',
     'reno nevada',
     'Portland, OR',

@@ -4,9 +4,11 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { temporaryDatabase } from '../../../dev/server/databases';
+import { ApiClient } from '../../../dev/server/api-client';
 import { postRoute, requestSeat } from '../support/carpool';
-import { startWorld } from '../support/world';
+import { createTestDatabase, startWorld } from '../support/world';
+
+const METRICS_TOKEN = 'sixteen-characters';
 
 async function startProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
@@ -32,10 +34,13 @@ async function startProxy(databaseUrl) {
 }
 
 async function startProxiedWorld() {
-  const database = await temporaryDatabase();
+  const database = await createTestDatabase();
   onTestFinished(database.release);
   const proxy = await startProxy(database.url);
-  const world = await startWorld({ databaseUrl: proxy.url, environment: { LOG_LEVEL: 'silent' } });
+  const world = await startWorld({
+    databaseUrl: proxy.url,
+    environment: { LOG_LEVEL: 'silent', METRICS_TOKEN },
+  });
   onTestFinished(world.stop);
   return { world, proxy };
 }
@@ -58,6 +63,12 @@ test('requests get 503 during an outage, and succeed after it', async () => {
 
   proxy.reconnect();
   await expect.poll(async () => (await user.send('GET /api/me')).status).toBe(200);
+});
+
+test('metrics are served during an outage', async () => {
+  const { world, proxy } = await startProxiedWorld();
+  proxy.disconnect();
+  expect((await new ApiClient(world.url, METRICS_TOKEN).send('GET /metrics')).status).toBe(200);
 });
 
 test.each([

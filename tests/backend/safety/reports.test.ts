@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
+import { retryFailedJobs } from '../support/jobs';
 import { blankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
 import { sharedWorld } from '../support/shared-world';
@@ -38,7 +39,8 @@ test('a report filed while the mail server is down is mailed once it is back', a
   expect(listMailAbout(report)).toEqual([]);
 
   world.outbox.isDown = false;
-  await expect.poll(() => listMailAbout(report)).toHaveLength(1);
+  await retryFailedJobs(world);
+  expect(listMailAbout(report)).toHaveLength(1);
 });
 
 test('the evidence keeps the name, photo and route as they were', async () => {

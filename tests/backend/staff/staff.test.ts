@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { backendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, test } from 'vitest';
-import { postRoute, SEARCH, seatRider } from '../support/carpool';
+import { postRoute, seatRider } from '../support/carpool';
 import { sharedWorld } from '../support/shared-world';
 
 const world = sharedWorld();
@@ -14,32 +14,6 @@ const actionsOn = async ({ id }) =>
   (await staff.call('GET /api/staff/actions', { query: { userId: id } })).items;
 const find = async (body) =>
   (await staff.call('POST /api/staff/people/search', { body })).items.map(({ id }) => id);
-
-test('the overview counts routes, seats, rides and searches that found nothing', async () => {
-  const [driver, rider] = [await world.person(), await world.person()];
-  const route = await postRoute(driver);
-  await seatRider(driver, rider, route, { days: [1, 2, 3] });
-  await driver.call(
-    'POST /api/routes/:id/completions',
-    on(route, { date: '2027-03-01', riderIds: [rider.id] }),
-  );
-  await rider.call('POST /api/routes/search', { body: SEARCH });
-  await rider.call('POST /api/routes/search', { body: { ...SEARCH, days: [0] } });
-  await world.settle();
-
-  const { days } = await staff.call('GET /api/staff/overview');
-  expect(days).toHaveLength(28);
-  expect(days.at(-1)).toEqual({
-    date: '2027-03-01',
-    people: 3,
-    activeRoutes: 1,
-    seatsOffered: 10,
-    seatsFilled: 3,
-    ridesCompleted: 1,
-    searches: 2,
-    emptySearches: 1,
-  });
-});
 
 test('a person is found by name or by whole contact, however typed', async () => {
   const { id } = await world.person({ displayName: "José Ángel O'Núñez", contact: '+12095550188' });

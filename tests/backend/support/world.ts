@@ -22,8 +22,10 @@ export class CheckedClient extends ApiClient {
 /** Monday 2027-03-01, 06:00 in Stockton. */
 export const START = '2027-03-01T06:00:00-08:00';
 
+export const createTestDatabase = () => temporaryDatabase(process.env.TEMPLATE_DATABASE);
+
 export async function startWorld(options: Partial<DevServerOptions> = {}) {
-  const database = await temporaryDatabase();
+  const database = await createTestDatabase();
   const server = await startDevServer({ databaseUrl: database.url, ...options });
   const nobody = new CheckedClient(server.url);
   let people = 0;

@@ -31,6 +31,11 @@ describe('profile', () => {
     expect(await person.call('GET /api/me')).toMatchObject({ language: 'en' });
   });
 
+  test('a direction override is dropped from a name', async () => {
+    const user = await patch(await world.person(), { displayName: 'Ana\u202e' });
+    expect(user.displayName).toBe('Ana');
+  });
+
   test('forty emoji are forty characters', async () => {
     const displayName = '🚗'.repeat(40);
     expect(await patch(await world.person(), { displayName })).toMatchObject({ displayName });

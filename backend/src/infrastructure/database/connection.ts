@@ -33,5 +33,8 @@ const OUTAGE_CODE = /^(08|53|57P)|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|N
 // The driver gives these no code.
 const OUTAGE_MESSAGE = /^Connection terminated|trying to connect|not queryable/;
 
-export const isOutage = (error: Error & { code?: unknown }): boolean =>
-  OUTAGE_CODE.test(String(error.code)) || OUTAGE_MESSAGE.test(error.message);
+export const isOutage = (error: Error & { code?: unknown; severity?: unknown }): boolean =>
+  // FATAL ends or refuses the connection, as for a database that is closed for maintenance.
+  error.severity === 'FATAL' ||
+  OUTAGE_CODE.test(String(error.code)) ||
+  OUTAGE_MESSAGE.test(error.message);

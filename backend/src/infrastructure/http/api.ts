@@ -12,7 +12,7 @@ import { ERROR_CODES, FIELD_PROBLEMS } from '@tuleruta/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { keyedHash } from '../hashing';
+import { enforceRateLimit } from '../rate-limiter';
 import { refuse } from '../refusal';
 
 export interface Caller {
@@ -76,8 +76,7 @@ export function createApi(app: FastifyInstance, context: Context, authenticate: 
       callers.set(request, caller);
     }
     if (rate === 'unlimited') return;
-    const who = callers.get(request)?.userId ?? keyedHash(context.settings, request.ip);
-    if (!(await context.rateLimiter.allows(`${who} ${endpoint}`, rate))) refuse('RATE_LIMITED');
+    await enforceRateLimit(context, callers.get(request) ?? { ip: request.ip }, endpoint, rate);
   }
 
   return {

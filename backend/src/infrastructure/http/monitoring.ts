@@ -1,9 +1,9 @@
 // Health, metrics and the request log. Calls are named by route pattern, never by URL.
 
-import { sql } from 'kysely';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
 import { tokenHash } from '../hashing';
+import { countQueuedJobs } from '../job-queue';
 import { refuse } from '../refusal';
 import { bearerToken, type Api } from './api';
 
@@ -24,9 +24,8 @@ function serveMetrics({ app }: Api, { db, pool }: Context, token: string): Histo
     help: 'Pushes, e-mails and other jobs not yet done',
     registers,
     async collect() {
-      const { rows } = await sql<{ queued: number }>`
-        SELECT count(*)::int AS queued FROM graphile_worker.jobs`.execute(db);
-      this.set(rows[0]?.queued ?? 0);
+      // The other metrics matter most while the database is down.
+      this.set(await countQueuedJobs(db).catch(() => NaN));
     },
   });
   app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {

@@ -5,6 +5,7 @@ import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import type { Authenticate, Caller } from '../http/api';
 import { toErrorBody } from '../http/errors';
+import { enforceRateLimit } from '../rate-limiter';
 import { refuse } from '../refusal';
 import { parseFrame, type InvalidFrame } from './frames';
 
@@ -94,7 +95,9 @@ export class SocketConnection {
     if (!this.isOpen) return undefined;
     try {
       const caller = this.caller ?? (await this.authenticateFrame(frame));
-      if (this.frameCount++ % FRAMES_PER_BLOCK === 0) await this.checkRateLimit(caller);
+      if (this.frameCount++ % FRAMES_PER_BLOCK === 0) {
+        await enforceRateLimit(this.context, caller, 'socket frames', BLOCK_RATE);
+      }
       if (!this.isOpen) return undefined;
       if (!this.caller) this.acceptCaller(caller);
       return caller;
@@ -107,11 +110,6 @@ export class SocketConnection {
   private authenticateFrame(frame: ClientFrame | InvalidFrame): Promise<Caller> {
     if (frame.type !== 'auth') refuse('UNAUTHENTICATED');
     return this.handlers.authenticate(this.context, frame.token);
-  }
-
-  private async checkRateLimit({ userId }: Caller): Promise<void> {
-    const isAllowed = await this.context.rateLimiter.allows(`${userId} socket frames`, BLOCK_RATE);
-    if (!isAllowed) refuse('RATE_LIMITED');
   }
 
   private acceptCaller(caller: Caller): void {

@@ -3,8 +3,7 @@
 import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { keyedHash } from '../hashing';
-import { refuse } from '../refusal';
+import { enforceRateLimit } from '../rate-limiter';
 import type { Sweep } from '../scheduler';
 import { SocketHub, type SocketHandlers } from './hub';
 
@@ -23,13 +22,11 @@ export async function serveSockets(
   context: Context,
   handlers: SocketHandlers,
 ): Promise<void> {
-  const { events, rateLimiter, scheduler, settings } = context;
+  const { events, scheduler } = context;
   const hub = new SocketHub(context, handlers);
 
-  async function limitUpgradeRate({ ip }: FastifyRequest): Promise<void> {
-    const key = `${keyedHash(settings, ip)} GET /api/socket`;
-    if (!(await rateLimiter.allows(key, UPGRADE_RATE))) refuse('RATE_LIMITED');
-  }
+  const limitUpgradeRate = ({ ip }: FastifyRequest): Promise<void> =>
+    enforceRateLimit(context, { ip }, 'GET /api/socket', UPGRADE_RATE);
 
   await app.register(websocket, {
     options: SERVER_OPTIONS,

@@ -2,7 +2,6 @@
 
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@tuleruta/contract/schemas/chat';
-import type { Role } from '@tuleruta/contract/schemas/fields';
 import { Refusal } from '../../infrastructure/refusal';
 
 export interface Parties {
@@ -16,7 +15,10 @@ export interface ConversationState extends Parties {
   readOnly: boolean;
 }
 
-export interface MessageDraft extends Pick<Message, 'conversationId' | 'clientId' | 'body' | 'quickReply'> {
+export interface MessageDraft extends Pick<
+  Message,
+  'conversationId' | 'clientId' | 'body' | 'quickReply'
+> {
   senderId: string;
 }
 
@@ -36,16 +38,16 @@ export interface ReadReceipt {
 
 export type ReadRequest = Omit<ReadReceipt, 'seq'> & { seq?: number };
 
-export function getRole({ driverId, riderId }: Parties, userId: string): Role | undefined {
-  if (userId === driverId) return 'driver';
-  return userId === riderId ? 'rider' : undefined;
-}
+const isParty = ({ driverId, riderId }: Parties, userId: string): boolean =>
+  userId === driverId || userId === riderId;
 
 export const getOtherPartyId = ({ driverId, riderId }: Parties, userId: string): string | null =>
   userId === driverId ? riderId : driverId;
 
-const toDeduplicationKey = ({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>): string =>
-  `${senderId} ${clientId}`;
+const toDeduplicationKey = ({
+  senderId,
+  clientId,
+}: Pick<Message, 'senderId' | 'clientId'>): string => `${senderId} ${clientId}`;
 
 /** Returns one result for each draft. `storedMessages` are those that share a draft's `clientId`. */
 export function acceptDrafts(
@@ -54,20 +56,27 @@ export function acceptDrafts(
   storedMessages: Message[],
   now: Date,
 ): (AcceptedMessage | Refusal)[] {
-  const knownMessages = new Map(storedMessages.map((message) => [toDeduplicationKey(message), message]));
+  const knownMessages = new Map(
+    storedMessages.map((message) => [toDeduplicationKey(message), message]),
+  );
   const lastSeqs = new Map<string, number>();
 
   return drafts.map((draft) => {
     const { conversationId, senderId } = draft;
     const conversation = conversations.get(conversationId);
-    if (!conversation || !getRole(conversation, senderId)) return new Refusal('NOT_FOUND');
+    if (!conversation || !isParty(conversation, senderId)) return new Refusal('NOT_FOUND');
     const recipientId = getOtherPartyId(conversation, senderId);
 
     // Checked before `readOnly`: a message stored before a block was delivered, and is acknowledged.
     const original = knownMessages.get(toDeduplicationKey(draft));
     if (original) {
       const isPublishable = original.conversationId === conversationId && !conversation.readOnly;
-      return { message: original, senderId, recipientId: isPublishable ? recipientId : null, isDuplicate: true };
+      return {
+        message: original,
+        senderId,
+        recipientId: isPublishable ? recipientId : null,
+        isDuplicate: true,
+      };
     }
     if (conversation.readOnly) return new Refusal('CHAT_CLOSED');
 
@@ -84,7 +93,7 @@ export function acceptRead(
   request: ReadRequest,
   conversation: ConversationState | undefined,
 ): (ReadReceipt & { otherPartyId: string | null }) | Refusal {
-  if (!conversation || !getRole(conversation, request.userId)) return new Refusal('NOT_FOUND');
+  if (!conversation || !isParty(conversation, request.userId)) return new Refusal('NOT_FOUND');
   return {
     ...request,
     seq: Math.min(request.seq ?? Infinity, conversation.lastSeq),

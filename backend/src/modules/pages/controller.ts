@@ -23,6 +23,9 @@ export async function registerPages(api: Api, context: Context): Promise<void> {
     await app.register(formBodies);
 
     for (const name of PAGES) {
+      app.get(`/${name}/`, { schema: { hide: true } }, (request, reply) =>
+        reply.redirect(`/${name}?lang=${languageOf(request)}`),
+      );
       app.get(`/${name}`, { schema: { hide: true } }, (request, reply) => {
         const language = languageOf(request);
         const form = name === 'delete-account' ? contactForm(language) : '';

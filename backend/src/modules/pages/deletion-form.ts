@@ -4,7 +4,7 @@ import type { Language } from '@tuleruta/contract/language';
 import * as auth from '@tuleruta/contract/schemas/auth';
 import escape from 'escape-html';
 import type { Context } from '../../infrastructure/context';
-import { keyedHash } from '../../infrastructure/hashing';
+import { enforceRateLimit } from '../../infrastructure/rate-limiter';
 import { toErrorBody } from '../../infrastructure/http/errors';
 import { refuse } from '../../infrastructure/refusal';
 import { deleteAccountByCode, sendDeletionCode } from '../account/service';
@@ -43,8 +43,7 @@ function codeForm(language: Language, contact: string, problem?: string): string
 }
 
 async function nextStep(context: Context, language: Language, typed: Submission): Promise<string> {
-  const who = keyedHash(context.settings, typed.ip);
-  if (!(await context.rateLimiter.allows(`${who} deletion page`, RATE))) refuse('RATE_LIMITED');
+  await enforceRateLimit(context, { ip: typed.ip }, 'deletion page', RATE);
   const contact = auth.contact.safeParse(typed.contact).data ?? refuse('INVALID_INPUT');
   const visitor = { contact, ip: typed.ip };
   if (typed.code === undefined) {

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { postRoute, SEARCH, seatRider } from '../support/carpool';
+import { sharedWorld } from '../support/shared-world';
+
+const world = sharedWorld();
+
+test('the overview counts routes, seats, rides and searches that found nothing', async () => {
+  const staff = await world.person({ isStaff: true });
+  const [driver, rider] = [await world.person(), await world.person()];
+  const route = await postRoute(driver);
+  await seatRider(driver, rider, route, { days: [1, 2, 3] });
+  await driver.call('POST /api/routes/:id/completions', {
+    params: { id: route.id },
+    body: { date: '2027-03-01', riderIds: [rider.id] },
+  });
+  await rider.call('POST /api/routes/search', { body: SEARCH });
+  await rider.call('POST /api/routes/search', { body: { ...SEARCH, days: [0] } });
+  await world.settle();
+
+  const { days } = await staff.call('GET /api/staff/overview');
+  expect(days).toHaveLength(28);
+  expect(days.at(-1)).toEqual({
+    date: '2027-03-01',
+    people: 3,
+    activeRoutes: 1,
+    seatsOffered: 10,
+    seatsFilled: 3,
+    ridesCompleted: 1,
+    searches: 2,
+    emptySearches: 1,
+  });
+});
