@@ -18,7 +18,7 @@ function createTheme(scheme: ColorScheme, isNarrow: boolean, isLargeText: boolea
   };
 }
 
-const ThemeContext = createContext(createTheme('light', false));
+const ThemeContext = createContext(createTheme('light', false, false));
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
