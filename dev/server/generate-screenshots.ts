@@ -3,6 +3,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import sharp from 'sharp';
 import { installedChromium } from './chromium';
 import { temporaryDatabase } from './databases';
 import { seedDemoCity } from './demo/city';
@@ -24,7 +25,7 @@ try {
   server.clock.set(MONDAY_MORNING);
   const screens = await captureScreens(browser, server.url, await seedDemoCity(server));
   await mkdir(path.dirname(OUTPUT_FILE), { recursive: true });
-  const { size } = await composeStrip(screens)
+  const { size } = await sharp(await composeStrip(browser, screens))
     .webp({ quality: 85, smartSubsample: true })
     .toFile(OUTPUT_FILE);
   console.log(`Wrote ${OUTPUT_FILE} (${Math.round(size / 1000)} KB)`);

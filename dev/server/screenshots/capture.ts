@@ -2,7 +2,6 @@ import type { Browser, Page } from '@playwright/test';
 import type { DemoCity } from '../demo/city';
 import type { DemoUser } from '../demo/demo-user';
 import { getSignedInStorage } from '../signed-in-storage';
-import { SCREEN_SIZE } from './strip';
 
 // Nothing in the page signals that the map's canvas has been painted.
 const PAINT_DELAY_MS = 2000;
@@ -34,7 +33,7 @@ export async function captureScreens(
     const page = await browser.newPage({
       baseURL,
       colorScheme,
-      viewport: SCREEN_SIZE,
+      viewport: { width: 390, height: 844 },
       deviceScaleFactor: 2,
       reducedMotion: 'reduce',
       storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },

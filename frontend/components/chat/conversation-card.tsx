@@ -9,6 +9,7 @@ import { CountBadge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
 import { Icon } from '@/components/shared/icon';
 import { Column, Row } from '@/components/shared/layout';
+import { useTheme } from '@/contexts/theme';
 import { useConversationPreview } from '@/hooks/chat/use-conversation-preview';
 import { useFormatters, type Formatters } from '@/hooks/use-formatters';
 import { getUnreadCount } from '@/services/chat/chat-items';
@@ -29,6 +30,7 @@ interface ConversationCardProps {
 
 export function ConversationCard({ conversation, today }: ConversationCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const formatters = useFormatters();
   const preview = useConversationPreview(conversation);
@@ -55,7 +57,7 @@ export function ConversationCard({ conversation, today }: ConversationCardProps)
       onPress={() => router.navigate(`/chat/${id}`)}
       style={[styles.card, isUnread && styles.unreadCard]}
     >
-      <Avatar person={other} size={48} />
+      {!isLargeText && <Avatar person={other} size={48} />}
       <Column grow style={styles.lines}>
         <Row spaceBetween>
           <AppText variant="row" numberOfLines={1}>

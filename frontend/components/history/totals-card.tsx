@@ -14,7 +14,7 @@ export function TotalsCard(): ReactNode {
   const { ridesCompleted, points } = useAccount();
   return (
     <Card testID="history-totals">
-      <Row>
+      <Row wrap>
         <Figure label={t('profile.figures.rides')} value={formatNumber(ridesCompleted)} />
         <Figure label={t('profile.figures.points')} value={formatNumber(points)} />
       </Row>

@@ -16,7 +16,7 @@ export function MapCredit({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
       <AppText
         variant="caption"
         color="muted"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={styles.creditText}
       >
         {t('map.credit')}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/app-text';
 import { Badge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
 import { Column, Row } from '@/components/shared/layout';
+import { useTheme } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { NoticeIcon } from './notice-icon';
 import { useStyles } from './styles/notice-card.styles';
@@ -18,12 +19,13 @@ export function NoticeCard({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatters();
   const { date, time } = wallClock(new Date(notice.createdAt));
   return (
     <Card onPress={onPress} style={styles.card}>
-      <NoticeIcon kind={notice.kind} />
+      {!isLargeText && <NoticeIcon kind={notice.kind} />}
       <Column grow gap="xs">
         <AppText variant="row">{notice.title}</AppText>
         <AppText>{notice.body}</AppText>

@@ -18,9 +18,9 @@ export function IdentityCard(): ReactNode {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <Avatar person={user} size={64} />
-        <Column grow>
+        <Column grow wideForLargeText>
           <Row wrap gap="xs">
             <AppText variant="title">{user.displayName}</AppText>
             {user.isPro && <ProBadge />}
@@ -31,7 +31,7 @@ export function IdentityCard(): ReactNode {
         </Column>
       </Row>
       <Divider />
-      <Row>
+      <Row wrap>
         <Figure label={t('profile.figures.rides')} value={formatNumber(user.ridesCompleted)} />
         <Figure label={t('profile.figures.points')} value={formatNumber(user.points)} />
         <Figure

@@ -37,7 +37,7 @@ export function AboutGroup(): ReactNode {
       {areCreditsOpen && (
         <BottomSheet title={t('settings.credits.title')} onClose={() => setAreCreditsOpen(false)}>
           <AppText variant="section">{t('settings.credits.places')}</AppText>
-          <AppText>{t('settings.credits.placesText')}</AppText>
+          <AppText>{t('places.credits.text')}</AppText>
           <AppText variant="section">{t('settings.credits.fonts')}</AppText>
           <AppText>{t('settings.credits.fontsText')}</AppText>
         </BottomSheet>

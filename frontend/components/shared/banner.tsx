@@ -28,7 +28,7 @@ export function Banner({
   const { background, foreground } = TONES[tone];
   return (
     <Column gap="sm" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Row>
+      <Row style={styles.message}>
         <Icon name={icon} color={foreground} />
         <LiveText role={tone === 'error' ? 'alert' : 'status'} variant="label" color={foreground}>
           {message}

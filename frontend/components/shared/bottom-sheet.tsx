@@ -57,7 +57,7 @@ export function BottomSheet({
             {children}
           </FormScrollView>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>
       {isConfirmingClose && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingClose(false)} />

@@ -5,8 +5,8 @@ import { Column } from './layout';
 /** A large value over its label. Several share a `Row`. */
 export function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column accessible grow centered>
-      <AppText variant="title" color="primary" maxFontSizeMultiplier={1.3}>
+    <Column accessible grow wideForLargeText centered>
+      <AppText variant="title" color="primary">
         {value}
       </AppText>
       <AppText variant="caption" color="muted">

@@ -9,6 +9,8 @@ interface ColumnProps extends ViewProps {
   gap?: SpaceName;
   /** Takes the remaining space of its parent. */
   grow?: boolean;
+  /** With large text, takes most of a wrapping `Row`, which moves wide siblings to another line. */
+  wideForLargeText?: boolean;
   centered?: boolean;
 }
 
@@ -17,7 +19,14 @@ interface RowProps extends ColumnProps {
   spaceBetween?: boolean;
 }
 
-export function Column({ gap, grow, centered, style, ...viewProps }: ColumnProps): ReactNode {
+export function Column({
+  gap,
+  grow,
+  wideForLargeText,
+  centered,
+  style,
+  ...viewProps
+}: ColumnProps): ReactNode {
   const styles = useStyles();
   return (
     <View
@@ -25,6 +34,7 @@ export function Column({ gap, grow, centered, style, ...viewProps }: ColumnProps
       style={[
         gap && { gap: SPACE[gap] },
         grow && styles.grow,
+        wideForLargeText && styles.wideForLargeText,
         centered && styles.centeredColumn,
         style,
       ]}

@@ -18,9 +18,9 @@ export function PersonRow({ person, description, trailing }: PersonRowProps): Re
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   return (
-    <Row gap="md">
+    <Row wrap={isLargeText} gap="md">
       {!isLargeText && <Avatar person={person} />}
-      <Column grow>
+      <Column grow wideForLargeText>
         <Row wrap gap="xs">
           <AppText variant="row">{person?.displayName ?? t('common.deletedUser')}</AppText>
           {person?.isPro && <ProBadge />}

@@ -43,7 +43,7 @@ export function SwitchRow({
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={{ false: colors.fieldBorder, true: colors.primary }}
+        trackColor={{ false: colors.switchTrack, true: colors.primary }}
         thumbColor={colors.onHeader}
         {...Platform.select({ web: { activeThumbColor: colors.onHeader } })}
       />

@@ -28,7 +28,12 @@ export function TopBar({ title, subtitle, actions, children }: TopBarProps): Rea
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="onHeaderMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
               {subtitle}
             </AppText>
           )}

@@ -43,8 +43,8 @@ function SkipRow({ skip }: { skip: Skip }): ReactNode {
   return (
     <>
       <Divider />
-      <Row>
-        <Column grow>
+      <Row wrap>
+        <Column grow wideForLargeText>
           <AppText variant="row">{dates}</AppText>
           <AppText variant="caption" color="muted">
             {t(isOwn ? 'week.status.ownSkip' : 'week.status.driverSkip')} · {destLabel}

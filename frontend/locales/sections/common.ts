@@ -82,7 +82,7 @@ export const common = defineStrings({
       'delete-account': 'Eliminar cuenta',
     },
     offline: {
-      banner: 'Sin conexión. Ves lo que está guardado en este celular.',
+      banner: 'Sin conexión. Ves datos guardados.',
       title: 'Sin conexión',
       body: 'Esto se cargará cuando vuelva tu señal.',
       action: 'Necesitas conexión para hacer esto.',

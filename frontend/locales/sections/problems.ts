@@ -23,7 +23,7 @@ export const problems = defineStrings<Record<FieldProblem, string>>({
   },
   es: {
     INVALID: 'Esto no es válido.',
-    REQUIRED: 'Esto es obligatorio.',
+    REQUIRED: 'Falta este dato.',
     TOO_SHORT: 'Es demasiado corto.',
     TOO_LONG: 'Es demasiado largo.',
     OUT_OF_RANGE: 'Está fuera de lo permitido.',

@@ -77,7 +77,8 @@ export const routeEditor = defineStrings({
       isActive: 'Activa',
     },
     invalidFields: 'Revisa: {{fields}}.',
-    publicPlacesHint: 'Todos los ven, así que usa una esquina o un sitio público, no tu casa.',
+    publicPlacesHint:
+      'Cualquiera puede verlos, así que usa una esquina o un sitio público, no tu casa.',
     nextDay: 'Al día siguiente',
     clearReturn: 'Quitar regreso',
     radius: '{{miles}} mi · {{km}} km',
@@ -96,7 +97,7 @@ export const routeEditor = defineStrings({
       use: 'Usar {{price}}',
     },
     notesPlaceholder: 'Salgo puntual. Cabe una lonchera grande.',
-    notesHint: 'Todos lo ven. No pongas tu celular ni tu dirección.',
+    notesHint: 'Cualquiera puede leerlas. No pongas tu celular ni tu dirección.',
     statusHint: {
       active: 'La pueden encontrar y pedirte lugar.',
       paused: 'En pausa: no sale en búsquedas y no hay viajes.',

@@ -79,7 +79,7 @@ export const routeRiders = defineStrings({
       message: 'Pierde su lugar todos los días de esta ruta y le avisamos de inmediato.',
       reasons: {
         absent: 'No llegó',
-        detour: 'El encuentro me queda muy lejos',
+        detour: 'Me desvío demasiado',
         seat: 'Necesito el lugar',
       },
       success: 'Quitaste a {{name}}',

@@ -49,13 +49,13 @@ export const safety = defineStrings({
   },
   es: {
     open: 'Bloquear o reportar',
-    emergency: '¿Estás en peligro? Llama al 911',
+    emergency: '¿En peligro? Llama al 911',
     block: {
       action: 'Bloquear a {{name}}',
       summary: 'Corta todo contacto entre ustedes',
       title: '¿Bloquear a {{name}}?',
       effects:
-        'Termina cualquier lugar o solicitud entre ustedes. No verán sus rutas ni podrán mandarse mensajes. No le decimos por qué. Puedes deshacerlo en Configuración.',
+        'Termina cualquier lugar o solicitud entre ustedes. No verás sus rutas, no verá las tuyas y no podrán escribirse. No le diremos por qué. Puedes deshacerlo en Configuración.',
       confirm: 'Bloquear',
       done: 'Bloqueaste a {{name}}',
     },

@@ -58,8 +58,6 @@ export const settings = defineStrings({
     credits: {
       title: 'Credits',
       places: 'Places and map',
-      placesText:
-        'Map, street and place data © OpenStreetMap contributors (ODbL). Town names from GeoNames (CC BY 4.0). Other positions from the US Census Bureau, EPA and OSHA, California’s CDE and HCAI, All the Places, OpenCage and Amtrak.',
       fonts: 'Type and icons',
       fontsText:
         'Poppins, by the Indian Type Foundry, under the SIL Open Font License. Ionicons, by Ionic, under the MIT License.',
@@ -133,7 +131,7 @@ export const settings = defineStrings({
     contact: {
       phone: 'Celular',
       email: 'Correo',
-      missing: 'Sin agregar',
+      missing: 'Aún no lo agregas',
       new: { phone: 'Celular nuevo', email: 'Correo nuevo' },
       explanation:
         'Te mandamos un código para confirmar que eres tú, y otro al celular o correo nuevo. Nadie más en TuleRuta los ve.',
@@ -150,9 +148,7 @@ export const settings = defineStrings({
     credits: {
       title: 'Créditos',
       places: 'Sitios y mapa',
-      placesText:
-        'Datos del mapa, calles y sitios © colaboradores de OpenStreetMap (ODbL). Nombres de ciudades de GeoNames (CC BY 4.0). Otras ubicaciones de la Oficina del Censo, la EPA y OSHA de EE. UU., el CDE y el HCAI de California, All the Places, OpenCage y Amtrak.',
-      fonts: 'Letra e íconos',
+      fonts: 'Tipografía e íconos',
       fontsText:
         'Poppins, de Indian Type Foundry, con licencia SIL OFL. Ionicons, de Ionic, con licencia MIT.',
     },

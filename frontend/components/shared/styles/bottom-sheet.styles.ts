@@ -29,4 +29,5 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     paddingVertical: SPACE.sm,
   },
   content: { gap: SPACE.md, paddingHorizontal: pageMargin, paddingBottom: SPACE.lg },
+  footer: { paddingTop: SPACE.sm },
 }));

@@ -1,7 +1,8 @@
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors }) => ({
+export const useStyles = createStyles(({ colors, isLargeText }) => ({
   grow: { flex: 1 },
+  wideForLargeText: isLargeText ? { minWidth: '75%' } : {},
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   spaceBetween: { justifyContent: 'space-between' },

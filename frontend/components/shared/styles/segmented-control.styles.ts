@@ -10,5 +10,5 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
-  segment: { flexGrow: 1, borderWidth: 0, paddingHorizontal: 10 },
+  segment: { flexGrow: 1, borderWidth: 0, paddingHorizontal: 4 },
 }));

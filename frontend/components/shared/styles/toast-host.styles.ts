@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ pageMargin }) => ({
     position: 'absolute',
     left: pageMargin,
     right: pageMargin,
-    bottom: 88,
+    bottom: 112,
     pointerEvents: 'none',
   },
 }));

@@ -16,6 +16,7 @@ const ENGLISH_WORDS = new Set([...listWords(STRINGS.en), ...DATE_WORDS]);
 
 // Parts of the place names on the tour, and the chip for "domingo".
 const FALSE_POSITIVES = /\b(Street|Point|Do)\b/g;
+const EMAIL_OR_URL = /\S+(@|:\/\/)\S+/g;
 
 /** Words on `page`, accessible names included, that only the English locale files contain. */
 export async function findEnglishWords(page: Page): Promise<string[]> {
@@ -24,8 +25,9 @@ export async function findEnglishWords(page: Page): Promise<string[]> {
     const attributeValues = attributeNames.flatMap((name) =>
       [...document.querySelectorAll(`[${name}]`)].map((element) => element.getAttribute(name)),
     );
-    return [document.body.innerText, ...attributeValues].join('\n');
+    const devPanelText = document.querySelector('[data-testid="dev-panel"]').innerText;
+    return [document.body.innerText.replace(devPanelText, ''), ...attributeValues].join('\n');
   });
-  const words = new Set(splitWords(text.replace(FALSE_POSITIVES, ' ')));
+  const words = new Set(splitWords(text.replace(FALSE_POSITIVES, ' ').replace(EMAIL_OR_URL, ' ')));
   return [...words].filter((word) => ENGLISH_WORDS.has(word) && !SPANISH_WORDS.has(word));
 }
