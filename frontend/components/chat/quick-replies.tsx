@@ -12,7 +12,7 @@ export function QuickReplies({ onSelect }: { onSelect: (reply: QuickReply) => vo
     <ScrollView
       horizontal
       role="group"
-      aria-label={t('chat.quickRepliesLabel')}
+      accessibilityLabel={t('chat.quickRepliesLabel')}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.quickReplies}

@@ -1,14 +1,9 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import type { ModalLayerProps } from './modal-layer-props';
 
 let openLayerCount = 0;
-
-interface ModalLayerProps extends PropsWithChildren {
-  label: string;
-  isCovered: boolean;
-  onClose: () => void;
-}
 
 function trackOpenLayer(): () => void {
   openLayerCount += 1;
@@ -18,7 +13,7 @@ function trackOpenLayer(): () => void {
 }
 
 /** Draws `children` over the whole window, and over any layer that is already open. */
-export function ModalLayer({ label, isCovered, onClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({ onClose, children }: ModalLayerProps): ReactNode {
   const [isStacked] = useState(() => openLayerCount > 0);
   useEffect(() => trackOpenLayer(), []);
 
@@ -27,14 +22,7 @@ export function ModalLayer({ label, isCovered, onClose, children }: ModalLayerPr
   if (Platform.OS === 'ios' && isStacked) return <FullWindowOverlay>{children}</FullWindowOverlay>;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={isCovered}
-      onRequestClose={onClose}
-    >
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {children}
     </Modal>
   );

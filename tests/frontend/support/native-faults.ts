@@ -2,8 +2,8 @@
 
 import { screen } from '@testing-library/react-native';
 
-// React Native translates `aria-*` props for these components only. Modal's label is for browsers.
-const TYPES_WITH_ARIA = ['View', 'Text', 'TextInput', 'Modal'];
+// React Native translates `aria-*` props for these components only.
+const TYPES_WITH_ARIA = ['View', 'Text', 'TextInput'];
 
 const isControl = ({ type, props }) =>
   Boolean(props.onClick) || type === 'TextInput' || /Switch|Slider/.test(type);

@@ -61,6 +61,10 @@ jest.mock('expo-location', () => ({
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 jest.mock('react-native-maps', () => require('./maps-mock'));
 
+// The preset's window is 750 wide, with text at twice its size.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE, screen: PHONE });
+
 // On Android, importing datetimepicker requires these native modules to exist.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   require('react-native').NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
