@@ -92,3 +92,25 @@ END $$;
 
 CREATE TRIGGER watch_request AFTER INSERT ON seat_requests
   FOR EACH ROW WHEN (NEW.status = 'pending') EXECUTE FUNCTION watch_request();
+
+-- Kept after the route resumes, so that the rides it missed cannot be completed.
+CREATE TABLE route_pauses (
+  route_id uuid NOT NULL REFERENCES routes,
+  paused_at timestamptz NOT NULL,
+  resumed_at timestamptz
+);
+CREATE INDEX ON route_pauses (route_id, resumed_at);
+
+CREATE FUNCTION record_route_pause() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW.status = 'paused' THEN
+    INSERT INTO route_pauses (route_id, paused_at) VALUES (NEW.id, NEW.updated_at);
+  ELSE
+    UPDATE route_pauses SET resumed_at = NEW.updated_at
+    WHERE route_id = NEW.id AND resumed_at IS NULL;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER record_route_pause AFTER UPDATE OF status ON routes
+  FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION record_route_pause();

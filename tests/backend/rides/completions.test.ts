@@ -207,3 +207,26 @@ describe('history', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 });
+
+describe('after a pause from Monday noon to Wednesday', () => {
+  async function createResumedCarpool() {
+    const carpool = await createCarpool(world);
+    setNow('2027-03-01T12:00:00-08:00');
+    await editRoute(carpool.driver, carpool.route, { status: 'paused' });
+    setNow('2027-03-03T12:00:00-08:00');
+    await editRoute(carpool.driver, carpool.route, { status: 'active' });
+    return carpool;
+  }
+
+  test("Monday morning's ride can be completed", async () => {
+    const { driver, rider, route } = await createResumedCarpool();
+    expect((await completeRide(driver, route, MONDAY, [rider])).points).toBe(10);
+  });
+
+  test("Tuesday's ride cannot be completed", async () => {
+    const { driver, rider, route } = await createResumedCarpool();
+    await expect(completeRide(driver, route, TUESDAY, [rider])).rejects.toMatchObject({
+      code: 'NO_RIDE_ON_DATE',
+    });
+  });
+});

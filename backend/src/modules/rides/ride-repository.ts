@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
 import { toCar, toPerson } from '../users/views';
-import type { Schedule, Span } from './ride-rules';
+import { toStocktonDateTime, type Schedule, type Span } from './ride-rules';
 
 export interface RouteHead {
   driverId: string | null;
@@ -84,11 +84,17 @@ async function readSchedules(
           .whereRef('done.routeId', '=', 'routes.id')
           .where(inSpan),
       ).as('completions'),
+      jsonArrayFrom(
+        selectFrom('routePauses as pause')
+          .select([sql<string>`paused_at`.as('pausedAt'), sql<string>`resumed_at`.as('resumedAt')])
+          .whereRef('pause.routeId', '=', 'routes.id')
+          .where('resumedAt', '>', toStocktonDateTime(span.from).toJSDate()),
+      ).as('pauses'),
     ])
     .execute();
 
   return rows.map(({ id, displayName, photoId, car, priceCents, ...row }) => {
-    const { days, createdAt, seats, skips, completions, ...trip } = row;
+    const { days, createdAt, seats, skips, completions, pauses, ...trip } = row;
     return {
       trip: {
         ...trip,
@@ -109,6 +115,7 @@ async function readSchedules(
       span,
       skips,
       completions,
+      pauses,
     };
   });
 }

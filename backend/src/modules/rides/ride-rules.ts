@@ -26,6 +26,7 @@ export interface Schedule {
   span: Span;
   skips: { date: string; userId: string; seenBy: string[] }[];
   completions: { date: string; riderId: string | null }[];
+  pauses: { pausedAt: string; resumedAt: string }[];
 }
 
 // Resolving a zone offset is slow, and a reminder sweep converts the same few times for every route.
@@ -43,6 +44,15 @@ function runsOn(days: number[], since: Date): (date: string) => boolean {
   return (date) => date >= firstDate && days.includes(weekdayOf(date));
 }
 
+/** A route that resumes has that day's ride, whatever the hour. */
+function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: string): boolean {
+  return pauses.some(
+    ({ pausedAt, resumedAt }) =>
+      Date.parse(pausedAt) <= toStocktonDateTime(date, departTime).toMillis() &&
+      date < stocktonDate(new Date(resumedAt)),
+  );
+}
+
 function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ride[] {
   const skipBy = (userId: string, date: string): Schedule['skips'][number] | undefined =>
     skips.find((skip) => skip.userId === userId && skip.date === date);
@@ -53,6 +63,7 @@ function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ri
 
   return datesBetween(span.from, span.to)
     .filter(runsOn(route.days, route.createdAt))
+    .filter((date) => !isDuringPause(route.pauses, date, trip.departTime))
     .map((date) => {
       const cancellation = skipBy(trip.driver.id, date);
       return {
