@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { createAcceptedRequest, expectFieldError, setPickup } from '../support/route-api';
 import { sharedWorld } from '../support/shared-world';
 
