@@ -8,8 +8,9 @@ import {
   skipDate,
   undoSkip,
 } from '../rides/support';
+import { retryFailedJobs } from '../support/jobs';
 import { sharedWorld } from '../support/shared-world';
-import { allowPush, mailTo, retryNow, setSwitches } from './support';
+import { allowPush, mailTo, setSwitches } from './support';
 
 const DATE = '2027-03-02';
 const world = sharedWorld();
@@ -79,7 +80,7 @@ describe('a notice that a ride is on', () => {
     await editRoute(driver, route, { status: 'paused' });
     await world.settle();
     world.push.isDown = false;
-    await retryNow(world);
+    await retryFailedJobs(world);
     expect(world.push.sentTo(rider.id).map(({ data }) => data.kind)).toEqual(['route_paused']);
   });
 
