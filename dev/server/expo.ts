@@ -1,10 +1,11 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const ROOT = path.join(import.meta.dirname, '..', '..');
+const OFFLINE_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Runs Expo's command line in a workspace, with no account and no network. */
 export function runExpo(
@@ -15,11 +16,8 @@ export function runExpo(
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: path.join(ROOT, workspace),
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+    env: { ...process.env,
+...OFFLINE_SETTINGS,
       ...environment,
     },
   });
@@ -30,4 +28,9 @@ export async function exportWebApp(workspace: 'dev' | 'frontend', folder: string
   const args = ['export', '--platform', 'web', '--output-dir', folder];
   const [status] = await once(runExpo(workspace, args, { API_URL: '' }), 'exit');
   if (status !== 0) throw new Error('Expo could not export the web app');
+}
+
+/** Runs `npm run build`, for a web app that is served by the server that it calls. */
+export function buildForProduction(): void {
+  execSync('npm run build', { cwd: ROOT, env: { ...process.env, ...OFFLINE_SETTINGS, API_URL: '' } });
 }

@@ -1,6 +1,5 @@
-import { execSync } from 'node:child_process';
 import path from 'node:path';
-import { exportWebApp } from '../../../dev/server/expo';
+import { buildForProduction, exportWebApp } from '../../../dev/server/expo';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
 
@@ -10,8 +9,5 @@ export const DEV_APP = process.env.WEB_BUILD ?? path.join(ROOT_DIRECTORY, 'dev/d
 export default async function exportApps() {
   if (process.env.WEB_BUILD) return;
   await exportWebApp('dev', DEV_APP);
-  execSync('npm run build', {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, API_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  buildForProduction();
 }
