@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { IncomingPush } from '@/components/notices/incoming-push';
 import { NoticeLinkHandler } from '@/components/notices/notice-link-handler';
 import { ToastHost } from '@/components/shared/toast-host';
@@ -15,6 +16,10 @@ import { useOfflineData } from '@/hooks/use-offline-data';
 // A screen opened from a link has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+// In a browser, a card gives the screens under it `display: none`. Their lists would then measure
+// zero, render every row and load every page. `Screen` hides them without losing their layout.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
   useAccountSync();
@@ -28,7 +33,7 @@ export default function RootLayout(): ReactNode {
     <>
       <StatusBar style="light" />
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        screenOptions={{ headerShown: false, presentation: PRESENTATION, contentStyle: { backgroundColor: colors.page } }}
       />
       <NoticeLinkHandler />
       <IncomingPush />

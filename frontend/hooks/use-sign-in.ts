@@ -28,7 +28,7 @@ export interface SignInState {
   editContact(): void;
 }
 
-export function useSignIn(): SignInState {
+export function useSignIn(onCodeSent: () => void): SignInState {
   const language = useLanguage();
   const { data: features } = useQuery(featuresQuery);
   const [contact, setContact] = useState('');
@@ -52,6 +52,7 @@ export function useSignIn(): SignInState {
     onSuccess(codeSent) {
       verification.reset();
       setDelivery({ ...codeSent, resendAtMs: Date.now() + codeSent.resendInSeconds * 1000 });
+      onCodeSent();
     },
   });
 

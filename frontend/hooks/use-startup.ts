@@ -12,8 +12,8 @@ import { restoreSession } from '@/services/session';
 void SplashScreen.preventAutoHideAsync();
 
 const FONT_FILES = {
-  // Android draws a map marker once, so its icon has to be loaded by then.
-  ...(Platform.OS !== 'web' && Ionicons.font),
+  // Otherwise an icon first renders empty, and Android draws a map marker only once.
+  ...Ionicons.font,
   Poppins_400Regular: { uri: Poppins_400Regular, display: FontDisplay.SWAP },
   Poppins_600SemiBold: { uri: Poppins_600SemiBold, display: FontDisplay.SWAP },
   Poppins_700Bold: { uri: Poppins_700Bold, display: FontDisplay.SWAP },

@@ -17,7 +17,11 @@ import { queryClient } from '@/services/query-client';
 import { useSessionUser } from '@/services/session';
 
 // A separate bundle on the web, so that sign-in does not wait for the router and every screen.
-const SignedInApp = lazy(() => import('./signed-in-app'));
+const importSignedInApp = () => import('./signed-in-app');
+const SignedInApp = lazy(importSignedInApp);
+
+// A failure is ignored, because `lazy` imports the bundle again after sign-in.
+const preloadSignedInApp = (): void => void importSignedInApp().catch(() => undefined);
 
 /** `children` are drawn over the app. */
 export function TuleRutaApp({
@@ -42,7 +46,7 @@ export function TuleRutaApp({
                     {user ? (
                       <SignedInApp key={user.id} user={user} location={location} />
                     ) : (
-                      <SignInScreen />
+                      <SignInScreen onCodeSent={preloadSignedInApp} />
                     )}
                   </Suspense>
                 </CrashBoundary>

@@ -25,6 +25,9 @@ const CONTENT_POSITION = {
   animateAutoScrollToBottom: false,
 };
 
+// Adding older messages renders every mounted row twice, so few are mounted off screen.
+const DRAW_DISTANCE = 200;
+
 const getItemType = ({ status }: ChatItem): string => (status === 'received' ? 'received' : 'own');
 // A `clientId` is unique for one sender only.
 const getItemKey = (item: ChatItem): string => `${getItemType(item)} ${item.clientId}`;
@@ -89,6 +92,7 @@ export function MessageList({
             onSelect={setSelectedItem}
           />
         )}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={CONTENT_POSITION}

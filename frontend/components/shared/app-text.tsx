@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '@/constants/theme';
-import { useTheme } from '@/contexts/theme';
-import { useStyles } from './styles/app-text.styles';
+import { useColorStyles, useStyles } from './styles/app-text.styles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,7 +16,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const styles = useStyles();
   return (
     <Text
@@ -26,7 +25,7 @@ export function AppText({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         centered && styles.centered,
         style,
       ]}

@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { SPACE, type SpaceName } from '@/constants/theme';
-import { useStyles } from './styles/layout.styles';
+import type { SpaceName } from '@/constants/theme';
+import { gapStyles, useStyles } from './styles/layout.styles';
 
 interface ColumnProps extends ViewProps {
   gap?: SpaceName;
@@ -32,7 +32,7 @@ export function Column({
     <View
       {...viewProps}
       style={[
-        gap && { gap: SPACE[gap] },
+        gap && gapStyles[gap],
         grow && styles.grow,
         wideForLargeText && styles.wideForLargeText,
         centered && styles.centeredColumn,

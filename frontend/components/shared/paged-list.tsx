@@ -39,20 +39,23 @@ export function PagedList<Item>({
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // Read while rendering, because React Query keeps only such properties up to date.
+  const { error, hasNextPage, isEnabled, isFetching, isFetchingNextPage, isFetchNextPageError, isRefetchError, fetchNextPage, refetch } = query;
+  const canLoadNextPage = !isFetching && hasNextPage;
 
   function refreshItems(): void {
-    if (!query.isEnabled) return;
+    if (!isEnabled) return;
     setIsRefreshing(true);
-    void query.refetch().then(() => setIsRefreshing(false));
+    void refetch().then(() => setIsRefreshing(false));
   }
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (canLoadNextPage) void fetchNextPage();
   }
 
   const errorBanner = (
     <View style={styles.block}>
-      <ErrorBanner error={query.error}>
+      <ErrorBanner error={error}>
         <Button compact variant="dangerOutlined" label={t('common.retry')} onPress={refreshItems} />
       </ErrorBanner>
     </View>
@@ -68,7 +71,7 @@ export function PagedList<Item>({
         <>
           {hero ?? <View style={styles.topSpacer} />}
           {header && <View style={styles.block}>{header}</View>}
-          {query.isRefetchError && isOnline && errorBanner}
+          {isRefetchError && isOnline && errorBanner}
         </>
       }
       ListEmptyComponent={
@@ -76,9 +79,9 @@ export function PagedList<Item>({
       }
       ListFooterComponent={
         <View style={styles.block}>
-          {query.isFetchingNextPage && <Skeleton cardCount={1} />}
-          {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
-          {query.hasNextPage && !query.isFetchingNextPage && (
+          {isFetchingNextPage && <Skeleton cardCount={1} />}
+          {isFetchNextPageError && <ErrorBanner error={error} />}
+          {hasNextPage && !isFetchingNextPage && (
             <Button
               variant="outlined"
               label={t('common.showMore')}
@@ -88,8 +91,9 @@ export function PagedList<Item>({
           )}
         </View>
       }
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
+      // FlashList reports reaching the end only once, so it gets no handler that would ignore that.
+      onEndReached={canLoadNextPage && !isFetchNextPageError ? loadNextPage : undefined}
+      onEndReachedThreshold={2}
       onRefresh={refreshItems}
       refreshing={isRefreshing && isOnline}
       keyboardShouldPersistTaps="handled"

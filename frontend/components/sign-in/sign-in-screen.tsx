@@ -4,8 +4,8 @@ import { CodeStep } from './code-step';
 import { ContactStep } from './contact-step';
 import { WelcomeLayout } from './welcome-layout';
 
-export function SignInScreen(): ReactNode {
-  const signIn = useSignIn();
+export function SignInScreen({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
+  const signIn = useSignIn(onCodeSent);
   return (
     <WelcomeLayout>
       {signIn.delivery ? (

@@ -25,6 +25,12 @@ function getStatus(message: Message, conversation: Conversation): ChatItem['stat
   return message.seq <= conversation.otherReadSeq ? 'seen' : 'sent';
 }
 
+function toChatItem(message: Message, conversation: Conversation): ChatItem {
+  // Object spread compiles to a helper that is too slow for thousands of messages.
+  const { id, clientId, body, quickReply, sentAt } = message;
+  return { id, clientId, body, quickReply, sentAt, status: getStatus(message, conversation) };
+}
+
 /** A message whose acknowledgement was lost is in both inputs, and is listed once. */
 export function buildChatItems(
   conversation: Conversation,
@@ -37,7 +43,7 @@ export function buildChatItems(
       !messages.some((message) => message.clientId === clientId),
   );
   return [
-    ...messages.map((message) => ({ ...message, status: getStatus(message, conversation) })),
+    ...messages.map((message) => toChatItem(message, conversation)),
     ...unconfirmed.map((message) => ({ ...message, sentAt: message.createdAt })),
   ];
 }

@@ -1,5 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { getSignedInStorage } from '../../../dev/server/app-storage';
+import { getSignedInStorage } from '../../../dev/server/signed-in-storage';
 import { startWorld, type TestPerson, type World } from '../../backend/support/world';
 import { DEV_APP } from './export-apps';
 

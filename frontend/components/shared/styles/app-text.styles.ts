@@ -1,5 +1,6 @@
 import { TEXT_VARIANTS } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
+import { mapValues } from '@/utils/map-values';
 
 export const useStyles = createStyles(() => ({
   ...TEXT_VARIANTS,
@@ -7,3 +8,6 @@ export const useStyles = createStyles(() => ({
   base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', includeFontPadding: false },
   centered: { textAlign: 'center' },
 }));
+
+// A sheet, because react-native-web recompiles an inline style on every render.
+export const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
+import { mapValues } from '@/utils/map-values';
 
 export const useStyles = createStyles(({ colors, isLargeText }) => ({
   grow: { flex: 1 },
@@ -10,3 +13,5 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
   centeredColumn: { alignItems: 'center' },
   divider: { height: 1, backgroundColor: colors.outline },
 }));
+
+export const gapStyles = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));

@@ -4,8 +4,9 @@ import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ colors, pageMargin }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  // In a browser, the Tab key would otherwise reach the controls of inactive tabs.
-  unfocused: Platform.OS === 'web' ? { visibility: 'hidden' } : {},
+  // In a browser, the Tab key would otherwise reach the controls of inactive tabs. Unlike
+  // `visibility`, this is not inherited, so changing it does not restyle the whole screen.
+  unfocused: Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {},
   statusBar: { backgroundColor: colors.header },
   offlineBanner: { borderRadius: 0, paddingHorizontal: pageMargin, paddingVertical: SPACE.sm },
   footer: {

@@ -1,0 +1,41 @@
+import { PAGE_SIZE } from '@tuleruta/contract/limits';
+import { postRoute, subscribe } from '../backend/support/carpool';
+import { expect, test } from './support/fixtures';
+import { getResultCards, runSearch } from './support/rider-steps';
+
+const ROUTE_COUNT = PAGE_SIZE + 1;
+
+async function openResults(world, openApp) {
+  const driver = await world.person();
+  await subscribe(driver);
+  for (let index = 0; index < ROUTE_COUNT; index++) {
+    await postRoute(driver, { pricePerSeat: 1 + index / 4 });
+  }
+  const page = await openApp(await world.person());
+  await runSearch(page);
+  await page.getByText(`Over ${PAGE_SIZE} rides found`).waitFor();
+  return page;
+}
+
+test('scrolling loads the next page of a list that was refetched unchanged', async ({ world, openApp }) => {
+  const page = await openResults(world, openApp);
+  await page.waitForFunction(() => localStorage.getItem('tuleruta.account.queries')?.includes('routes/search'));
+  await Promise.all([page.waitForResponse('**/api/routes/search'), page.reload()]);
+
+  await page.getByRole('button', { name: 'Show more' }).evaluate((button) => button.scrollIntoView());
+
+  await expect(page.getByText(`${ROUTE_COUNT} rides found`)).toBeAttached();
+});
+
+test('going back from a route returns to the same scroll position', async ({ world, openApp }) => {
+  const page = await openResults(world, openApp);
+  const name = await getResultCards(page).last().getAttribute('aria-label');
+  const card = page.getByRole('button', { name });
+  await card.scrollIntoViewIfNeeded();
+  const expectedBox = await card.boundingBox();
+
+  await card.click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+});
