@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/components/shared/banner';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
-import { callApi } from '@/services/api/client';
+import { callApi, callApiWithToken } from '@/services/api/client';
 import { clearSession, getSessionToken, startSession } from '@/services/session';
 import { callDevRoute } from './dev-api';
-import { fetchSentCodes } from './sign-in-codes';
 
 const KINDS = {
   rider: { icon: 'person-outline', name: 'Rider' },
@@ -23,11 +22,10 @@ interface DemoLogin {
 }
 
 async function signInAs(contact: string): Promise<void> {
+  const { token } = await callDevRoute<{ token: string }>('/dev/logins', { contact });
   if (getSessionToken()) await callApi('DELETE /api/auth/session');
   await clearSession();
-  await callApi('POST /api/auth/code', { body: { contact } });
-  const code = (await fetchSentCodes()).find(({ to }) => to === contact)?.code ?? '';
-  const { token, user } = await callApi('POST /api/auth/session', { body: { contact, code } });
+  const user = await callApiWithToken('GET /api/me', token);
   await startSession(token, user);
 }
 

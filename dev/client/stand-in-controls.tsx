@@ -1,10 +1,11 @@
-import { focusManager, useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { ChoiceRow } from '@/components/shared/choice-row';
 import { Row } from '@/components/shared/layout';
+import { useSessionUser } from '@/services/session';
 import { callDevRoute } from './dev-api';
 import { useLocalBillingStore } from './local-billing';
 import { useLocalPushStore } from './local-push';
@@ -22,9 +23,20 @@ function setPushDenied(isDenied: boolean): void {
   focusManager.onFocus();
 }
 
+function useAccountReceipt(): string | null {
+  const userId = useSessionUser()?.id;
+  const { data } = useQuery({
+    queryKey: ['subscription', 'dev receipt', userId],
+    queryFn: () => callDevRoute<{ receipt: string | null }>(`/dev/store/receipt?userId=${userId}`),
+    enabled: userId !== undefined,
+  });
+  return data?.receipt ?? null;
+}
+
 export function StandInControls({ onStoreEvent }: { onStoreEvent: () => void }): ReactNode {
   const { isDenied } = useLocalPushStore();
-  const { receipt, refusesPurchases } = useLocalBillingStore();
+  const { refusesPurchases } = useLocalBillingStore();
+  const receipt = useAccountReceipt();
   const storeEvent = useMutation({
     mutationFn: (event: string) => callDevRoute('/dev/store/events', { receipt, event }),
     onSuccess: onStoreEvent,
@@ -47,7 +59,7 @@ export function StandInControls({ onStoreEvent }: { onStoreEvent: () => void }):
         value={refusesPurchases}
         onChange={(value) => useLocalBillingStore.setState({ refusesPurchases: value })}
       />
-      <AppText color="muted">For the subscription last bought on this device:</AppText>
+      <AppText color="muted">For the signed-in account’s subscription:</AppText>
       <Row wrap>
         {STORE_EVENTS.map(({ event, label }) => (
           <Button

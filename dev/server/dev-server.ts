@@ -6,9 +6,10 @@ import type { Services } from '@tuleruta/backend/infrastructure/services';
 import { readSettings } from '@tuleruta/backend/infrastructure/settings';
 import { buildServer, type Server } from '@tuleruta/backend/server';
 import type { FastifyPluginAsyncZod, ZodTypeProvider } from 'fastify-type-provider-zod';
-import { basicRoutes } from './routes/basics';
-import { pushRoutes } from './routes/push';
-import { storeRoutes } from './routes/store';
+import { addBasicRoutes } from './routes/basics';
+import { addLoginRoutes } from './routes/logins';
+import { addPushRoutes } from './routes/push';
+import { addStoreRoutes } from './routes/store';
 import { LocalPush } from './stand-ins/local-push';
 import { LocalStore } from './stand-ins/local-store';
 import { MovableClock } from './stand-ins/movable-clock';
@@ -88,7 +89,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   }
   await app.register(
     async (scope) => {
-      for (const addRoutes of [basicRoutes, pushRoutes, storeRoutes]) {
+      for (const addRoutes of [addBasicRoutes, addLoginRoutes, addPushRoutes, addStoreRoutes]) {
         addRoutes(scope.withTypeProvider<ZodTypeProvider>(), context, standIns);
       }
     },

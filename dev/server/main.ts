@@ -65,12 +65,15 @@ await runProgram(async () => {
     { logger: false, onSecondSignal: () => undefined },
     async ({ err }) => {
       if (err) console.error(err);
-      expo?.kill();
+      // A busy Metro does not handle SIGTERM, and would keep holding APP_PORT.
+      expo?.kill('SIGKILL');
       await server.stop();
       await database.release();
     },
   );
-  expo?.on('exit', () => shutdown.close());
+  expo?.on('exit', () => {
+    if (!expo.killed) shutdown.close();
+  });
 
   server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));
   console.log(`\nTuleRuta's API is at ${apiUrl}`);

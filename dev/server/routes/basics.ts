@@ -1,12 +1,10 @@
 import { onlyPage } from '@tuleruta/backend/infrastructure/database/paging';
 import * as z from 'zod';
-import { listDemoLogins } from '../demo/logins';
 import type { DevRoutes } from '../dev-server';
 import { settle } from '../settle';
 
-export const basicRoutes: DevRoutes = (app, context, { outbox, clock }) => {
+export const addBasicRoutes: DevRoutes = (app, context, { outbox, clock }) => {
   app.get('/outbox', () => onlyPage(outbox.items));
-  app.get('/logins', async () => onlyPage(await listDemoLogins(context.db)));
 
   const body = z.object({ now: z.iso.datetime({ offset: true }) });
   app.post('/clock', { schema: { body } }, async (request) => {

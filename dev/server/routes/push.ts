@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { DevRoutes } from '../dev-server';
 import type { SentPush } from '../stand-ins/local-push';
 
-export const pushRoutes: DevRoutes = (app, _context, { push }) => {
+export const addPushRoutes: DevRoutes = (app, _context, { push }) => {
   const querystring = z.object({ userId: z.string().optional() });
   app.get('/pushes', { schema: { querystring } }, ({ query }) =>
     onlyPage(push.sentTo(query.userId)),

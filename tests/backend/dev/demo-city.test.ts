@@ -1,7 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
+import { ApiClient } from '../../../dev/server/api-client';
 import { installDemoCity } from '../../../dev/server/demo/install';
 import { DEMO_CONTACTS } from '../../../dev/server/demo/logins';
-import { SEARCH } from '../support/carpool';
+import { SEARCH, storeEvent } from '../support/carpool';
 import { startWorld } from '../support/world';
 
 let world;
@@ -31,6 +32,25 @@ test("the demo rider's search for a morning commute finds rides, Pro first", asy
   const { items } = await rider.call('POST /api/routes/search', { body: SEARCH });
   expect(items.length).toBeGreaterThanOrEqual(3);
   expect(items[0].driver.isPro).toBe(true);
+});
+
+test('a demo login works more often than the daily limit of codes', async () => {
+  for (let loginCount = 0; loginCount < 11; loginCount++) {
+    const { body } = await world.nobody.send('POST /dev/logins', {
+      body: { contact: DEMO_CONTACTS.driver },
+    });
+    const user = await new ApiClient(world.url, body.token).call('GET /api/me');
+    expect(user.displayName).toBe('David Kim');
+  }
+});
+
+test("the demo Pro driver's subscription can be expired", async () => {
+  const driver = await world.signIn(DEMO_CONTACTS.proDriver);
+  const { body } = await driver.send('GET /dev/store/receipt', { query: { userId: driver.id } });
+
+  await storeEvent(driver, body.receipt, 'expire');
+
+  expect(await driver.call('GET /api/me')).toMatchObject({ isPro: false, mustChooseRoutes: true });
 });
 
 test('the city is installed only once', async () => {
