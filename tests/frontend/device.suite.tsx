@@ -27,9 +27,6 @@ describe('links', () => {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     });
-    jest
-      .spyOn(jest.requireMock('expo-linking'), 'addEventListener')
-      .mockImplementation(Linking.addEventListener);
   });
 
   test.each([

@@ -4,11 +4,13 @@ const path = require('node:path');
 const babelConfig = require('../../frontend/babel.config');
 
 const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
+const [[presetName, presetOptions]] = babelConfig.presets;
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
-    ...babelConfig,
+    // Reanimated is mocked, and its plugin is slow.
+    presets: [[presetName, { ...presetOptions, reanimated: false, worklets: false }]],
     plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
   };
@@ -16,6 +18,7 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     rootDir: ROOT_DIRECTORY,
+    clearMocks: true,
     roots: ['<rootDir>/tests/frontend'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },

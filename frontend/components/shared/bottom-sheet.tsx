@@ -49,11 +49,7 @@ export function BottomSheet({
         {fullHeight ? (
           children
         ) : (
-          <FormScrollView
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-            alwaysBounceVertical={false}
-          >
+          <FormScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
             {children}
           </FormScrollView>
         )}

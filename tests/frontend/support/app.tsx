@@ -3,6 +3,7 @@ import { format } from 'node:util';
 import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { resolveEndpoint } from '@tuleruta/contract/endpoint-path';
 import axios from 'axios';
+import * as Linking from 'expo-linking';
 import { API_URL } from '@/constants/config';
 import { routeFiles } from '@/root/route-files';
 import { TuleRutaApp } from '@/root/tuleruta-app';
@@ -62,9 +63,7 @@ export const staff = {
 /** Launches the whole app by a link to `path`, signed in as `person` unless that is null. */
 export async function renderApp(person, path = '/', services = {}) {
   if (person) await startSession(person.token, await person.call('GET /api/me'));
-  jest
-    .spyOn(jest.requireMock('expo-linking'), 'getLinkingURL')
-    .mockReturnValueOnce(`tuleruta:/${path}`);
+  jest.spyOn(Linking, 'getLinkingURL').mockReturnValueOnce(`tuleruta:/${path}`);
   await renderAsync(<TuleRutaApp services={services} />);
 }
 

@@ -1,18 +1,19 @@
 // Replaces native modules with the mocks that their libraries publish, or with in-memory ones.
 
 /* global beforeEach, jest */
-require('react-native-gesture-handler/jestSetup');
 const { configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 30_000 });
+// React captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 globalThis.WebSocket = require('ws');
 // The real server causes renders at any time, so they cannot all happen inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Reanimated's own mock compiles the whole library, of which the app uses only this.
+jest.mock('react-native-reanimated', () => ({ View: require('react-native').View }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -46,10 +47,7 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: require('@/app.config'), executionEnvironment: 'bare' },
 }));
 
-// `require.context` exists only under Metro.
-jest.mock('@/root/route-files', () => ({
-  routeFiles: require('expo-router/testing-library').getMockContext('frontend/app'),
-}));
+jest.mock('@/root/route-files', () => require('./route-files-mock'));
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),

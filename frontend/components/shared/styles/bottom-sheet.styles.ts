@@ -12,8 +12,6 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
-  // On phones, a child that grows would stretch the sheet to the top of the screen.
-  scrollView: { flexGrow: 0 },
   fullHeight: { flex: 1 },
   handle: {
     alignSelf: 'center',
