@@ -3,11 +3,13 @@
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { User } from '@tuleruta/contract/schemas/users';
 import { deleteSavedFiles } from './files/save-json-file';
+import { create } from 'zustand';
 import { setLanguage } from './language';
 import { queryClient } from './query-client';
 import { subscribeToExternalChanges } from './storage/external-changes';
 import { clearAccountStores, createAccountStore, hydrateStores } from './storage/persisted-store';
 import { deleteSecret, readSecret, writeSecret } from './storage/secret-storage';
+import { hideToast } from './toast';
 
 interface SessionState {
   user: User | null;
@@ -22,8 +24,14 @@ let sessionToken: string | null = null;
 subscribeToExternalChanges((key, value) => {
   if (key !== TOKEN_KEY) return;
   sessionToken = value;
+  hideToast();
   queryClient.clear();
 });
+
+type SignOutReason = 'sessionEnded' | 'accountDeleted';
+
+/** Why the last session ended. Null if the user signed out. */
+export const useSignOutReason = create<SignOutReason | null>(() => null);
 
 export const getSessionToken = (): string | null => sessionToken;
 
@@ -55,8 +63,10 @@ export async function startSession(token: string, user: User): Promise<void> {
 }
 
 /** Deletes the token and all account data from the device. Does not call the server. */
-export async function clearSession(): Promise<void> {
+export async function clearSession(reason: SignOutReason | null = null): Promise<void> {
   sessionToken = null;
+  useSignOutReason.setState(reason);
+  hideToast();
   queryClient.clear();
   await Promise.all([clearAccountStores(), deleteSecret(TOKEN_KEY)]);
   deleteSavedFiles();

@@ -30,5 +30,5 @@ export async function signOutEverywhere(): Promise<void> {
 
 export async function deleteAccount(): Promise<void> {
   await callApi('DELETE /api/me');
-  await clearSession();
+  await clearSession('accountDeleted');
 }

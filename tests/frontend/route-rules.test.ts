@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getPrecedingNight } from '@/utils/get-preceding-night';
 import { calculateFairShare, formatPriceInput, isFarAboveShare, parsePrice } from '@/utils/price';
 import { summarizeProStatus } from '@/utils/pro-status';
 import { findAffectedRiders, getRouteChanges } from '@/utils/route-changes';
@@ -163,4 +164,14 @@ test('a cancelled subscription ends instead of renewing', () => {
   const summaries = summarizeProStatus({ subscription, grantedUntil: null });
 
   expect(summaries).toEqual([{ source: 'yearly', state: 'ends', date: '2027-04-01' }]);
+});
+
+describe('departures after midnight', () => {
+  test('Sunday at 00:15 is Saturday night', () => {
+    expect(getPrecedingNight(0, '00:15')).toBe(6);
+  });
+
+  test.each(['03:00', '23:55'])('%s belongs to its own day', (departTime) => {
+    expect(getPrecedingNight(1, departTime)).toBeUndefined();
+  });
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarMenuRow } from '@/components/profile/car-menu-row';
 import { IdentityCard } from '@/components/profile/identity-card';
+import { StaffMenuRow } from '@/components/profile/staff-menu-row';
 import { SignOutButton } from '@/components/settings/sign-out-button';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
@@ -30,13 +31,7 @@ export default function ProfileScreen(): ReactNode {
             description={t('settings.summary')}
             onPress={() => router.push('/settings')}
           />
-          {isStaff && (
-            <MenuRow
-              icon="shield-checkmark-outline"
-              label={t('staff.title')}
-              onPress={() => router.push('/staff')}
-            />
-          )}
+          {isStaff && <StaffMenuRow />}
         </MenuGroup>
         <MenuGroup title={t('profile.groups.rides')}>
           <MenuRow

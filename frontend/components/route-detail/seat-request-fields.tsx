@@ -2,6 +2,7 @@ import { LIMITS } from '@tuleruta/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
+import { AfterMidnightHint } from '@/components/routes/after-midnight-hint';
 import { AppText } from '@/components/shared/app-text';
 import { Banner } from '@/components/shared/banner';
 import { Card } from '@/components/shared/card';
@@ -23,6 +24,7 @@ export function SeatRequestFields({
   const { t } = useTranslation();
   const { formatDays } = useFormatters();
   const { control, selectedFullDays } = form;
+  const days = useFormField(control, 'days');
   return (
     <Card>
       <AppText role="heading" variant="section">
@@ -34,11 +36,8 @@ export function SeatRequestFields({
           <RequestStatusBadge status={route.myRequest.status} />
         </Row>
       )}
-      <DayPicker
-        label={t('routeDetail.request.days')}
-        availableDays={route.days}
-        {...useFormField(control, 'days')}
-      />
+      <DayPicker label={t('routeDetail.request.days')} availableDays={route.days} {...days} />
+      <AfterMidnightHint days={days.value} departTime={route.departTime} />
       {selectedFullDays.length > 0 && (
         <Banner
           tone="warning"

@@ -2,6 +2,7 @@ import { returnsNextDay } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceField } from '@/components/places/place-field';
+import { AfterMidnightHint } from '@/components/routes/after-midnight-hint';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { Card } from '@/components/shared/card';
@@ -56,6 +57,9 @@ export function TripSection({ control }: { control: RouteFormControl }): ReactNo
           )}
         </Column>
       </FieldPair>
+      {departTime.value !== null && (
+        <AfterMidnightHint days={days.value} departTime={departTime.value} />
+      )}
     </Card>
   );
 }

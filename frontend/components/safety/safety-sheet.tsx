@@ -1,3 +1,5 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { Message } from '@tuleruta/contract/schemas/chat';
 import type { Person } from '@tuleruta/contract/schemas/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { Button } from '@/components/shared/button';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { useReportForm } from '@/hooks/safety/use-report-form';
+import { blocksQuery } from '@/services/api/safety';
 import { BlockConfirmation } from './block-confirmation';
 import { ReportFields } from './report-fields';
 
@@ -17,6 +20,8 @@ interface SafetySheetProps {
   routeId?: string;
   /** A message that `person` sent. */
   messageId?: string;
+  /** The latest message that `person` sent. A report about them includes it. */
+  latestMessage?: Message;
   onBlocked?: () => void;
   onClose: () => void;
 }
@@ -25,12 +30,18 @@ export function SafetySheet({
   person,
   routeId,
   messageId,
+  latestMessage,
   onBlocked,
   onClose,
 }: SafetySheetProps): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<'menu' | 'report' | 'reported' | 'block'>('menu');
-  const form = useReportForm({ userId: person.id, routeId, messageId }, () => setStep('reported'));
+  const form = useReportForm(
+    { userId: person.id, routeId, messageId: messageId ?? latestMessage?.id },
+    () => setStep('reported'),
+  );
+  const { data: blocks } = useInfiniteQuery(blocksQuery);
+  const isBlocked = blocks?.some(({ userId }) => userId === person.id) ?? false;
   const name = person.displayName;
   const subjectKind = messageId ? 'message' : routeId ? 'route' : 'person';
   const titles = {
@@ -67,20 +78,28 @@ export function SafetySheet({
             description={t('safety.report.summary')}
             onPress={() => setStep('report')}
           />
-          <MenuRow
-            destructive
-            icon="ban"
-            label={t('safety.block.action', { name })}
-            description={t('safety.block.summary')}
-            onPress={() => setStep('block')}
-          />
+          {!isBlocked && (
+            <MenuRow
+              destructive
+              icon="ban"
+              label={t('safety.block.action', { name })}
+              description={t('safety.block.summary')}
+              onPress={() => setStep('block')}
+            />
+          )}
         </MenuGroup>
       )}
-      {step === 'report' && <ReportFields form={form} name={name} />}
-      {step === 'reported' && (
-        <Banner icon="checkmark-circle" message={t('safety.report.sent', { name })} />
+      {step === 'menu' && isBlocked && (
+        <Banner tone="neutral" icon="ban" message={t('safety.block.alreadyBlocked', { name })} />
       )}
-      {(step === 'reported' || step === 'block') && (
+      {step === 'report' && <ReportFields form={form} name={name} latestMessage={latestMessage} />}
+      {step === 'reported' && (
+        <Banner
+          icon="checkmark-circle"
+          message={t(isBlocked ? 'safety.report.thanks' : 'safety.report.sent', { name })}
+        />
+      )}
+      {((step === 'reported' && !isBlocked) || step === 'block') && (
         <>
           <BlockConfirmation person={person} onBlocked={finishBlock} />
           <Button variant="text" label={t('safety.report.skipBlock')} onPress={onClose} />

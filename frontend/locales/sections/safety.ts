@@ -11,6 +11,7 @@ export const safety = defineStrings({
       effects:
         'Any seat or request between you ends. You won’t see each other’s routes, and neither can send messages. We don’t tell them why. You can undo this in Settings.',
       confirm: 'Block',
+      alreadyBlocked: 'You blocked {{name}}. You can undo this in Settings.',
       done: '{{name}} is blocked',
     },
     report: {
@@ -31,7 +32,10 @@ export const safety = defineStrings({
       reasonRequired: 'Choose what happened.',
       details: 'Details (optional)',
       send: 'Send report',
+      latestMessage:
+        'Includes their latest message. To report a different one, tap it in the chat.',
       sentTitle: 'Report sent',
+      thanks: 'Thank you. Our staff will look at it.',
       sent: 'Thank you. Our staff will look at it. Do you also want to block {{name}}?',
       skipBlock: 'Not now',
     },
@@ -57,6 +61,7 @@ export const safety = defineStrings({
       effects:
         'Termina cualquier lugar o solicitud entre ustedes. No verás sus rutas, no verá las tuyas y no podrán escribirse. No le diremos por qué. Puedes deshacerlo en Configuración.',
       confirm: 'Bloquear',
+      alreadyBlocked: 'Ya bloqueaste a {{name}}. Puedes deshacerlo en Configuración.',
       done: 'Bloqueaste a {{name}}',
     },
     report: {
@@ -78,7 +83,9 @@ export const safety = defineStrings({
       reasonRequired: 'Elige qué pasó.',
       details: 'Detalles (opcional)',
       send: 'Enviar reporte',
+      latestMessage: 'Incluye su último mensaje. Para reportar otro, tócalo en la conversación.',
       sentTitle: 'Reporte enviado',
+      thanks: 'Gracias. Nuestro equipo lo revisará.',
       sent: 'Gracias. Nuestro equipo lo revisará. ¿También quieres bloquear a {{name}}?',
       skipBlock: 'Ahora no',
     },

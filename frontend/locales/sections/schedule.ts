@@ -5,6 +5,7 @@ export const schedule = defineStrings({
     leaves: 'Leaves {{time}}',
     returns: 'Returns {{time}}',
     nextDay: '{{time}} next day',
+    afterMidnight: 'This leaves after midnight, so {{day}}’s ride is late {{night}} night.',
     oneWay: 'One way',
     seatsLeft_zero: 'Full',
     seatsLeft_one: '1 seat left',
@@ -14,6 +15,8 @@ export const schedule = defineStrings({
     leaves: 'Sale {{time}}',
     returns: 'Regresa {{time}}',
     nextDay: '{{time}} al otro día',
+    afterMidnight:
+      'Sale pasada la medianoche: el viaje del {{day}} es la noche del {{night}} al {{day}}.',
     oneWay: 'Solo ida',
     seatsLeft_zero: 'Lleno',
     seatsLeft_one: 'Queda 1 lugar',

@@ -7,6 +7,8 @@ export const signIn = defineStrings({
     subtitle: 'We’ll send you a 6-digit code. No password.',
     contact: 'Phone or e-mail',
     email: 'E-mail',
+    sessionEnded: 'You were signed out on this device. Sign in again to continue.',
+    accountDeleted: 'Your account has been deleted.',
     sendCode: 'Send code',
     codeTitle: 'Enter your code',
     sentBy: { email: 'We e-mailed it to {{contact}}.', sms: 'We texted it to {{contact}}.' },
@@ -22,6 +24,8 @@ export const signIn = defineStrings({
     subtitle: 'Te mandamos un código de 6 dígitos. Sin contraseña.',
     contact: 'Celular o correo',
     email: 'Correo',
+    sessionEnded: 'Se cerró tu sesión en este dispositivo. Entra de nuevo para seguir.',
+    accountDeleted: 'Eliminamos tu cuenta.',
     sendCode: 'Enviar código',
     codeTitle: 'Escribe tu código',
     sentBy: {

@@ -13,6 +13,8 @@ export const staff = defineStrings({
     filter: 'Filter',
     reports: {
       statuses: { open: 'Open', closed: 'Closed' },
+      openCount_one: '1 open report',
+      openCount_other: '{{count}} open reports',
       from: 'Reported by {{name}} on {{date}}',
       details: 'What they told us',
       copy: 'Copy made at the time',
@@ -96,6 +98,8 @@ export const staff = defineStrings({
     filter: 'Filtro',
     reports: {
       statuses: { open: 'Abiertos', closed: 'Cerrados' },
+      openCount_one: '1 reporte abierto',
+      openCount_other: '{{count}} reportes abiertos',
       from: 'Lo reportó {{name}} el {{date}}',
       details: 'Lo que nos contó',
       copy: 'Copia guardada en ese momento',

@@ -31,7 +31,8 @@ async function sendRequest<Body>(
   if (response.status < 400) return response.data as Body;
 
   const { code = 'INTERNAL', fields } = response.data as Partial<ErrorBody>;
-  if (code === 'UNAUTHENTICATED' && token && token === getSessionToken()) await clearSession();
+  if (code === 'UNAUTHENTICATED' && token && token === getSessionToken())
+    await clearSession('sessionEnded');
   throw new ApiError(code, fields);
 }
 

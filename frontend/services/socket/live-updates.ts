@@ -53,7 +53,7 @@ export function startLiveUpdates(userId: string): () => void {
         refreshConversation(frame.conversationId);
         break;
       case 'error':
-        if (frame.code === 'UNAUTHENTICATED') void clearSession();
+        if (frame.code === 'UNAUTHENTICATED') void clearSession('sessionEnded');
         else if (frame.clientId) outboxSender.handleRefusal(frame.clientId, frame.code);
         if (frame.code === 'CHAT_CLOSED') void invalidateTopics(['conversations']);
         break;

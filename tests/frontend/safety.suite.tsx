@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { API_URL } from '@/constants/config';
+import { SocketClient } from '../../dev/server/socket-client';
+import { postRoute, requestSeat } from '../backend/support/carpool';
+import { createPerson, pressControl, renderApp, staff } from './support/app';
+
+const THREAT = 'I know where you work';
+
+async function createChatWithThreat() {
+  const driver = await createPerson({ displayName: 'Rex' });
+  const rider = await createPerson({ displayName: 'Ana' });
+  const { conversationId } = await requestSeat(rider, await postRoute(driver));
+  const socket = await SocketClient.connect({ url: API_URL, token: driver.token });
+  await socket.sendMessage(conversationId, THREAT);
+  socket.close();
+  return { userId: driver.id, rider, path: `/chat/${conversationId}` };
+}
+
+test('a report from a chat gives staff the latest received message', async () => {
+  const { userId, rider, path } = await createChatWithThreat();
+  await renderApp(rider, path);
+  await screen.findByText(THREAT);
+
+  await pressControl('Block or report');
+  await pressControl(/^Report Rex/);
+  await pressControl('Harassment or threats', 'radio');
+  await pressControl('Send report');
+  await screen.findByText('Report sent');
+
+  const { items } = await staff.call('GET /api/staff/reports', { query: { userId } });
+  expect(items).toMatchObject([{ evidence: { message: { body: THREAT } } }]);
+});
+
+test('a person who is already blocked cannot be blocked again', async () => {
+  const { userId, rider, path } = await createChatWithThreat();
+  await rider.call('PUT /api/blocks/:userId', { params: { userId } });
+  await renderApp(rider, path);
+
+  await pressControl('Block or report');
+
+  await screen.findByText(/^You blocked Rex/);
+  expect(screen.queryByText('Block Rex')).toBeNull();
+});
+
+test('Profile shows staff the number of open reports', async () => {
+  const { userId, rider } = await createChatWithThreat();
+  await rider.call('POST /api/reports', { body: { userId, reason: 'harassment' } });
+
+  await renderApp(staff, '/profile');
+
+  expect(await screen.findByText(/^[1-9]\d* open reports?$/)).toBeOnTheScreen();
+});
