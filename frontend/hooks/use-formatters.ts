@@ -1,3 +1,4 @@
+import { stocktonDate } from '@tuleruta/contract/calendar';
 import {
   formatDate,
   formatDays,
@@ -15,6 +16,8 @@ export interface Formatters {
   formatPrice(dollars: number): string;
   formatTime(time: string): string;
   formatDate(date: string, style?: DateStyle): string;
+  /** The date in Stockton at an ISO timestamp. */
+  formatInstantDate(instant: string, style: DateStyle): string;
   formatWeekday(day: number, style?: WeekdayStyle): string;
   formatDays(days: readonly number[]): string;
 }
@@ -24,6 +27,8 @@ const createFormatters = (language: Language): Formatters => ({
   formatPrice: (dollars) => formatPrice(dollars, language),
   formatTime: (time) => formatTime(time, language),
   formatDate: (date, style) => formatDate(date, language, style),
+  formatInstantDate: (instant, style) =>
+    formatDate(stocktonDate(new Date(instant)), language, style),
   formatWeekday: (day, style) => formatWeekday(day, language, style),
   formatDays: (days) => formatDays(days, language),
 });

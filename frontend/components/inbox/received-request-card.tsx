@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -34,9 +33,9 @@ function RiderCard({
   children,
 }: PropsWithChildren<RequestCardProps>): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatInstantDate } = useFormatters();
   const { rider } = request;
-  const date = formatDate(stocktonDate(new Date(request.createdAt)), 'dayMonth');
+  const date = formatInstantDate(request.createdAt, 'dayMonth');
   return (
     <Card
       role="group"

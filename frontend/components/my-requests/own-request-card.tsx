@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -22,11 +21,11 @@ interface OwnRequestCardProps {
 
 export function OwnRequestCard({ request, onAction }: OwnRequestCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatInstantDate } = useFormatters();
   const { route, status } = request;
   const isOpen = isOpenStatus(status);
   const name = route.driver?.displayName ?? t('common.deletedUser');
-  const date = formatDate(stocktonDate(new Date(request.createdAt)), 'dayMonth');
+  const date = formatInstantDate(request.createdAt, 'dayMonth');
 
   return (
     <Card role="group" aria-label={t('myRequests.card', { name })}>

@@ -20,7 +20,7 @@ function Offers({ checkout }: { checkout: Checkout }): ReactNode {
   if (offersQuery.isPending) return <QueryFallback query={offersQuery} />;
   if (!offersQuery.data || !selectedOffer) {
     return (
-      <Banner tone="error" icon="alert-circle-outline" message={t('pro.storeUnavailable')}>
+      <Banner tone="error" message={t('pro.storeUnavailable')}>
         <Chip label={t('common.retry')} onPress={() => offersQuery.refetch()} />
       </Banner>
     );
@@ -58,9 +58,7 @@ function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactNode {
   }
   return (
     <>
-      {failureMessage !== undefined && (
-        <Banner tone="error" icon="alert-circle-outline" message={failureMessage} />
-      )}
+      {failureMessage !== undefined && <Banner tone="error" message={failureMessage} />}
       <Button
         label={
           selectedOffer

@@ -15,9 +15,7 @@ export function ManageSubscription(): ReactNode {
   if (!billing) return <Banner tone="neutral" message={t('pro.manageElsewhere')} />;
   return (
     <>
-      {isError && (
-        <Banner tone="error" icon="alert-circle-outline" message={t('pro.storeUnavailable')} />
-      )}
+      {isError && <Banner tone="error" message={t('pro.storeUnavailable')} />}
       <Button
         variant="outlined"
         icon="open-outline"

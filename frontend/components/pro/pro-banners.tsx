@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -27,12 +26,12 @@ export function RouteLimitBanner(): ReactNode {
 /** Renders nothing unless the subscription is in its grace period. */
 export function GraceBanner({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatInstantDate } = useFormatters();
   const { isPro } = useAccount();
   const subscription = useQuery({ ...proStatusQuery, enabled: isPro }).data?.subscription;
   if (!isPro || subscription?.status !== 'grace') return null;
 
-  const date = formatDate(stocktonDate(new Date(subscription.expiresAt)), 'withYear');
+  const date = formatInstantDate(subscription.expiresAt, 'withYear');
   return (
     <Banner tone="warning" icon="card-outline" message={t('pro.grace', { date })}>
       {children}

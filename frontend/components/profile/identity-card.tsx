@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
@@ -12,9 +11,9 @@ import { useFormatters } from '@/hooks/use-formatters';
 
 export function IdentityCard(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatInstantDate, formatNumber } = useFormatters();
   const user = useAccount();
-  const joinDate = formatDate(stocktonDate(new Date(user.createdAt)), 'monthYear');
+  const joinDate = formatInstantDate(user.createdAt, 'monthYear');
 
   return (
     <Card>

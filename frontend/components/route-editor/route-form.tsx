@@ -67,7 +67,6 @@ export function RouteForm({
       {invalidLabels.length > 0 ? (
         <Banner
           tone="error"
-          icon="alert-circle-outline"
           message={t('routeEditor.invalidFields', { fields: invalidLabels.join(', ') })}
         />
       ) : (

@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { Block } from '@tuleruta/contract/schemas/safety';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +12,12 @@ import { showToast } from '@/services/toast';
 
 export function BlockCard({ block: { userId, person, createdAt } }: { block: Block }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatInstantDate } = useFormatters();
   const unblock = useApiMutation('DELETE /api/blocks/:userId', {
     invalidates: TOPICS_CHANGED_BY_BLOCK,
     onSuccess: () => showToast(t('safety.blocks.unblocked')),
   });
-  const date = formatDate(stocktonDate(new Date(createdAt)), 'withYear');
+  const date = formatInstantDate(createdAt, 'withYear');
   const name = person?.displayName ?? t('common.deletedUser');
 
   return (

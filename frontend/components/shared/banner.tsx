@@ -19,7 +19,7 @@ interface BannerProps extends PropsWithChildren {
 export function Banner({
   message,
   tone = 'positive',
-  icon = 'information-circle-outline',
+  icon = tone === 'error' ? 'alert-circle-outline' : 'information-circle-outline',
   style,
   children,
 }: BannerProps): ReactNode {
@@ -44,7 +44,7 @@ export function ErrorBanner({ error, children }: PropsWithChildren<{ error: unkn
   const message = useErrorMessage(error);
   if (!message) return null;
   return (
-    <Banner tone="error" icon="alert-circle-outline" message={message}>
+    <Banner tone="error" message={message}>
       {children}
     </Banner>
   );

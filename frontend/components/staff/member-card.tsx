@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { Member } from '@tuleruta/contract/schemas/staff';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +14,15 @@ export function MemberCard({
   children,
 }: PropsWithChildren<{ member: Member; onPress?: () => void }>): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const formatInstant = (instant: string): string =>
-    formatDate(stocktonDate(new Date(instant)), 'withYear');
+  const { formatInstantDate } = useFormatters();
 
   return (
     <Card onPress={onPress}>
       <PersonRow
         person={member}
-        description={t('staff.people.joined', { date: formatInstant(member.createdAt) })}
+        description={t('staff.people.joined', {
+          date: formatInstantDate(member.createdAt, 'withYear'),
+        })}
       />
       <Row wrap gap="md">
         {member.suspended && (
@@ -44,7 +43,9 @@ export function MemberCard({
         {member.isPro && member.proExpiresAt !== null && (
           <Fact
             icon="star-outline"
-            text={t('staff.people.proUntil', { date: formatInstant(member.proExpiresAt) })}
+            text={t('staff.people.proUntil', {
+              date: formatInstantDate(member.proExpiresAt, 'withYear'),
+            })}
           />
         )}
       </Row>

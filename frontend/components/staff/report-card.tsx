@@ -1,4 +1,3 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
 import type { Report } from '@tuleruta/contract/schemas/staff';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -21,10 +20,10 @@ interface ReportCardProps {
 
 export function ReportCard({ report, linksToSubject, onCloseReport }: ReportCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatInstantDate } = useFormatters();
   const { evidence, subject } = report;
   const reporterName = report.reporter?.displayName ?? t('common.deletedUser');
-  const date = formatDate(stocktonDate(new Date(report.createdAt)), 'withYear');
+  const date = formatInstantDate(report.createdAt, 'withYear');
 
   return (
     <Card>

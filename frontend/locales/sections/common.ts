@@ -29,7 +29,6 @@ export const common = defineStrings({
       terms: 'Terms',
       privacy: 'Privacy',
       support: 'Support',
-      'delete-account': 'Delete account',
     },
     offline: {
       banner: 'You’re offline. Showing what’s saved on this phone.',
@@ -79,7 +78,6 @@ export const common = defineStrings({
       terms: 'Términos',
       privacy: 'Privacidad',
       support: 'Ayuda',
-      'delete-account': 'Eliminar cuenta',
     },
     offline: {
       banner: 'Sin conexión. Ves datos guardados.',

@@ -5,8 +5,3 @@ export async function toggleDevSetting(page: Page, name: string) {
   await page.getByRole('checkbox', { name }).click();
   await page.keyboard.press('Escape');
 }
-
-export async function pressDevButton(page: Page, name: string | RegExp) {
-  await page.getByTestId('dev-panel').click();
-  await page.getByRole('button', { name }).click();
-}
