@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { IncomingPush } from '@/components/notices/incoming-push';
 import { NoticeLinkHandler } from '@/components/notices/notice-link-handler';
 import { ToastHost } from '@/components/shared/toast-host';
+import { ScreenFocusProvider } from '@/components/shell/screen-focus-provider';
 import { useTheme } from '@/contexts/theme';
 import { useMidnightRefresh } from '@/hooks/rides/use-midnight-refresh';
 import { useReceiptRetry } from '@/hooks/pro/use-receipt-retry';
@@ -33,7 +34,12 @@ export default function RootLayout(): ReactNode {
     <>
       <StatusBar style="light" />
       <Stack
-        screenOptions={{ headerShown: false, presentation: PRESENTATION, contentStyle: { backgroundColor: colors.page } }}
+        screenOptions={{
+          headerShown: false,
+          presentation: PRESENTATION,
+          contentStyle: { backgroundColor: colors.page },
+        }}
+        screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       />
       <NoticeLinkHandler />
       <IncomingPush />

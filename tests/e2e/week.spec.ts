@@ -92,6 +92,7 @@ test('My week is readable offline, with skipping disabled', async ({ world, open
   await expect(page.getByRole('status').filter({ hasText: 'offline' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Thursday, March 11, ride skipped' })).toBeVisible();
   await expect(getRideCard(page)).toContainText('8ABC123');
+  await expect(page.getByRole('main')).toContainText(/Last updated Mon, Mar 1, 6:0\d\sAM/);
   await expect(page.getByRole('button', { name: 'Can’t go' })).toBeDisabled();
 });
 

@@ -114,6 +114,27 @@ describe('the outbox', () => {
     expect(FakeSocket.getSentFrames('message:send')).toMatchObject(Array(4).fill({ clientId }));
   });
 
+  test('resends timed-out messages by itself on a new connection', () => {
+    FakeSocket.droppedTypes = ['message:send'];
+    enqueueBodies('first', 'second');
+    jest.advanceTimersByTime(MINUTE_MS);
+    FakeSocket.droppedTypes = [];
+    FakeSocket.instances[0].close();
+    jest.advanceTimersByTime(MINUTE_MS);
+    expect(getStatuses()).toEqual(['sent', 'sent']);
+  });
+
+  test('does not let a new message overtake one that timed out', () => {
+    FakeSocket.droppedTypes = ['message:send'];
+    enqueueBodies('first');
+    jest.advanceTimersByTime(MINUTE_MS);
+    FakeSocket.droppedTypes = [];
+    FakeSocket.instances[0].sentFrames = [];
+    enqueueBodies('second');
+    jest.advanceTimersByTime(ROUND_TRIPS_MS);
+    expect(getSentBodies()).toEqual(['first', 'second']);
+  });
+
   test.each([
     ['CHAT_CLOSED', 'failed'],
     ['UNAVAILABLE', 'sending'],

@@ -8,7 +8,6 @@ import { Column } from '@/components/shared/layout';
 import { LiveText } from '@/components/shared/live-text';
 import { Touchable } from '@/components/shared/touchable';
 import { useIncomingPush } from '@/hooks/notices/use-incoming-push';
-import { openNotice } from '@/services/open-notice';
 import { NoticeIcon } from './notice-icon';
 import { useStyles } from './styles/incoming-push.styles';
 
@@ -17,13 +16,8 @@ export function IncomingPush(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { push, dismissPush } = useIncomingPush();
+  const { push, dismissPush, openPush } = useIncomingPush();
   if (!push) return null;
-
-  const openPush = (): void => {
-    dismissPush();
-    openNotice(push.data);
-  };
 
   return (
     <FadeIn testID="incoming-push" style={[styles.container, { marginTop: insets.top }]}>

@@ -1,5 +1,5 @@
 import type { Notice } from '@tuleruta/contract/schemas/notices';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
@@ -13,10 +13,11 @@ import { NoticeCard } from './notice-card';
 export function NoticeSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { query, notices } = useNotices();
+  const pathname = usePathname();
 
   function selectNotice(notice: Notice): void {
     onClose();
-    openNotice(notice);
+    openNotice(notice, pathname);
   }
 
   function openSettings(): void {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '@/components/shared/banner';
-import { Button } from '@/components/shared/button';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { RouteRides } from '@/utils/rides';
+import { AcknowledgementBanner } from './acknowledgement-banner';
 
 /** Announces a driver's skipped `dates` until the rider acknowledges them, which the driver sees. */
 export function CancellationBanner({ firstRide, dates }: RouteRides): ReactNode {
@@ -24,22 +23,12 @@ export function CancellationBanner({ firstRide, dates }: RouteRides): ReactNode 
         });
 
   return (
-    <>
-      <Banner tone="warning" icon="warning-outline" message={message}>
-        <Button
-          compact
-          label={t('rides.cancellation.acknowledge')}
-          loading={mutation.isPending}
-          requiresConnection
-          onPress={() =>
-            mutation.mutate({
-              params: { id: routeId, date },
-              body: { until: dates[dates.length - 1] },
-            })
-          }
-        />
-      </Banner>
-      <ErrorBanner error={mutation.error} />
-    </>
+    <AcknowledgementBanner
+      message={message}
+      mutation={mutation}
+      onAcknowledge={() =>
+        mutation.mutate({ params: { id: routeId, date }, body: { until: dates.at(-1) } })
+      }
+    />
   );
 }

@@ -4,28 +4,33 @@ import { useUpcomingRides } from '@/hooks/rides/use-upcoming-rides';
 import { findNextLeg, groupRidesByRoute, isUnseenCancellation } from '@/utils/rides';
 import { CancellationBanner } from './cancellation-banner';
 import { CompletionShortcuts } from './completion-shortcuts';
+import { EndedRidesBanners } from './ended-rides-banners';
 import { NextRideDetails } from './next-ride-details';
 import { RetryBanner } from './retry-banner';
 import { StaleRidesWarning } from './stale-rides-warning';
 import { WeekLink } from './week-link';
 
-/** Leads Home for both roles. Renders nothing for a person without rides. */
+/** Leads Home for both roles. A person without rides gets no card. */
 export function NextRideCard({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
   const { query, rides, now, today } = useUpcomingRides();
-  if (rides.length === 0) return <RetryBanner query={query} />;
   const nextLeg = findNextLeg(rides, now);
 
   return (
     <>
+      <EndedRidesBanners />
       {groupRidesByRoute(rides.filter(isUnseenCancellation)).map((route) => (
         <CancellationBanner key={route.firstRide.routeId} {...route} />
       ))}
-      <Card testID="next-ride">
-        <WeekLink nextLeg={nextLeg} />
-        <StaleRidesWarning query={query} />
-        {nextLeg && !isCollapsed && <NextRideDetails {...nextLeg} />}
-        <CompletionShortcuts rides={rides} today={today} />
-      </Card>
+      {rides.length === 0 ? (
+        <RetryBanner query={query} />
+      ) : (
+        <Card testID="next-ride">
+          <WeekLink nextLeg={nextLeg} />
+          <StaleRidesWarning query={query} />
+          {nextLeg && !isCollapsed && <NextRideDetails {...nextLeg} />}
+          <CompletionShortcuts rides={rides} today={today} />
+        </Card>
+      )}
     </>
   );
 }

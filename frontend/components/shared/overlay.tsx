@@ -9,6 +9,7 @@ import {
 import { Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
+import { ScreenFocusContext } from '@/contexts/screen-focus';
 import { FadeIn } from './fade-in';
 import { KeyboardAvoidingView } from './keyboard-avoidance';
 import { ModalLayer } from './modal-layer';
@@ -43,6 +44,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const [isCovered, setIsCovered] = useState(false);
   const setIsParentCovered = use(SetCoveredContext);
+  const isScreenFocused = use(ScreenFocusContext);
 
   useEffect(() => {
     setIsParentCovered?.(true);
@@ -51,6 +53,8 @@ export function Overlay({
 
   useCoveredInputBlur();
 
+  // A modal would cover the screen that a tapped notification or a link has opened.
+  if (!isScreenFocused) return null;
   return (
     <ModalLayer label={label} isCovered={isCovered} onClose={onClose}>
       {/* Takes a browser's initial focus, which could otherwise land on a destructive button. */}

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { ScreenFocusContext } from '@/contexts/screen-focus';
 import { navigateBack } from '@/services/navigation';
 import { DiscardDialog } from './discard-dialog';
 
@@ -21,12 +22,15 @@ export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuard
 
   if (!blockedAction) return null;
   return (
-    <DiscardDialog
-      onDiscard={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onClose={() => setBlockedAction(null)}
-    />
+    // The form can block a navigation from underneath another screen, and must still ask.
+    <ScreenFocusContext value={true}>
+      <DiscardDialog
+        onDiscard={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+        onClose={() => setBlockedAction(null)}
+      />
+    </ScreenFocusContext>
   );
 }

@@ -29,7 +29,16 @@ type OpenSheet = { kind: 'skip'; ride: Ride } | { kind: 'timeOff' } | { kind: 'c
 export function WeekContent(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { query, rides, today, days, selectedDate, selectedRides, selectDate } = useWeek();
+  const {
+    query,
+    rides,
+    today,
+    days,
+    selectedDate,
+    selectedRides,
+    isLinkedDateBeyondDays,
+    selectDate,
+  } = useWeek();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const hasRides = rides.length > 0;
@@ -57,6 +66,7 @@ export function WeekContent(): ReactNode {
           <Column gap="md">
             <RetryBanner query={query} />
             <StaleRidesWarning query={query} />
+            {isLinkedDateBeyondDays && <SkippedDates />}
             <AppText role="heading" variant="section">
               {selectedDate === today && `${t('rides.today')} · `}
               {capitalizeFirstLetter(formatDate(selectedDate, 'long'))}
@@ -72,7 +82,7 @@ export function WeekContent(): ReactNode {
                 onSkip={() => setSheet({ kind: 'skip', ride })}
               />
             ))}
-            <SkippedDates />
+            {!isLinkedDateBeyondDays && <SkippedDates />}
           </Column>
         )}
         <MenuGroup>

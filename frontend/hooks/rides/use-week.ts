@@ -15,6 +15,8 @@ interface Week extends UpcomingRides {
   days: WeekDay[];
   selectedDate: string;
   selectedRides: Ride[];
+  /** A notice linked to a skipped date that is later than `days`. */
+  isLinkedDateBeyondDays: boolean;
   selectDate: (date: string) => void;
 }
 
@@ -24,7 +26,8 @@ export function useWeek(): Week {
   const upcoming = useUpcomingRides();
   const { rides, now, today } = upcoming;
 
-  const dates = datesBetween(today, addDays(today, UPCOMING_DAYS - 1));
+  const lastDate = addDays(today, UPCOMING_DAYS - 1);
+  const dates = datesBetween(today, lastDate);
   // Skipped rides count too, so that skipping one doesn't move the selection away from its undo.
   const requestedDate = params.date ?? rides.find((ride) => getCurrentLeg(ride, now))?.date;
   const selectedDate = dates.find((date) => date === requestedDate) ?? today;
@@ -43,6 +46,7 @@ export function useWeek(): Week {
       ...dayRides.filter(isLinkedRide),
       ...dayRides.filter((ride) => !isLinkedRide(ride)),
     ],
+    isLinkedDateBeyondDays: params.date !== undefined && params.date > lastDate,
     selectDate: (date) => router.setParams({ date }),
   };
 }

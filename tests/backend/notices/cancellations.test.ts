@@ -71,6 +71,13 @@ describe('a notice that a ride is on', () => {
     expect(listSubjects(rider, /after all/)).toHaveLength(expectedCount);
   });
 
+  test('is not mailed as an acceptance once the rider has been removed', async () => {
+    const { driver, rider } = await createCarpool(world);
+    await removeRider(driver, rider);
+    await world.advance(3 * MINUTE_MS);
+    expect(listSubjects(rider, /^Marta/)).toEqual(['Marta removed you from the route']);
+  });
+
   test('is not pushed by a retry that follows the cancellation', async () => {
     const { driver, rider, route } = await createCarpool(world);
     await editRoute(driver, route, { status: 'paused' });

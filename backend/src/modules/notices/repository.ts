@@ -68,12 +68,16 @@ export const findDeliverableNotices = (db: Database, ids: string[]): Promise<Not
     .where((eb) => eb.not(IS_SUPERSEDED))
     .execute();
 
-/** Whether notice `id` is a pause or a skip that a later notice has reversed in full. */
-export async function isCancellationReversed(db: Database, id: string): Promise<boolean> {
+/** Whether notice `id` is an acceptance, a pause or a skip that a later notice has reversed in full. */
+export async function isNoticeReversed(db: Database, id: string): Promise<boolean> {
   const { rows } = await sql`
     SELECT later.id FROM notices JOIN notices AS later USING (user_id, route_id, actor_id)
     WHERE notices.id = ${id} AND later.created_at > notices.created_at AND (
-      (notices.kind, later.kind) = ('route_paused', 'route_resumed')
+      (notices.kind, later.kind) IN (
+        ('request_accepted', 'request_removed'),
+        ('request_accepted', 'route_deleted'),
+        ('route_paused', 'route_resumed')
+      )
       OR (notices.kind, later.kind) = ('ride_skipped', 'ride_restored')
         AND (later.details -> 'dates') @> (notices.details -> 'dates')
     )`.execute(db);
