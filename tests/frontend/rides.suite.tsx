@@ -1,19 +1,21 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, NativeModules, Platform, Share } from 'react-native';
 import { createCarpool, EVERY_DAY, listRides, listSkippedDates } from '../backend/rides/support';
 import { createPerson, pressControl, renderApp } from './support/app';
 
 const createDailyCarpool = () => createCarpool({ person: createPerson }, { days: EVERY_DAY });
 
-afterEach(() => jest.restoreAllMocks());
-
 async function pickDate(fieldName, date) {
+  const timestamp = new Date(`${date}T12:00:00`).getTime();
+  if (Platform.OS === 'android') {
+    NativeModules.RNCDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
+    await pressControl(fieldName);
+    return;
+  }
   await pressControl(fieldName);
-  const { onChange } = screen.UNSAFE_getByType(DateTimePicker).props;
-  await act(async () => onChange({ type: 'set' }, new Date(`${date}T12:00:00`)));
-  if (Platform.OS === 'ios') await pressControl('Done');
+  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent: { timestamp } });
+  await pressControl('Done');
 }
 
 test('a driver completes today from Home', async () => {
