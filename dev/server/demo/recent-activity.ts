@@ -35,7 +35,10 @@ async function addClassmateChat({ proDriver, carpools, rewindClock }: DemoState)
   const { rider, request } = carpools.classmate;
   assert(request.conversationId, `Request ${request.id} has no conversationId`);
   rewindClock(13 * HOUR_MS);
-  await proDriver.sendMessage(request.conversationId, 'Itzel, el martes paso por ti a las 5:30.');
+  await proDriver.sendMessage(
+    request.conversationId,
+    'Hola, Itzel. El martes paso por ti a las 5:30 para ir a Delta.',
+  );
   await rider.sendMessage(request.conversationId, '¿En la esquina de la panadería?');
   await proDriver.sendMessage(request.conversationId, 'Ahí mismo. Voy en la Sienna gris.');
   rewindClock(11 * HOUR_MS);

@@ -17,7 +17,7 @@ export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
         (marker.resultCount === 1 ? (
           <Icon name="car" size={14} />
         ) : (
-          <AppText variant="badge" color="primary">
+          <AppText allowFontScaling={false} variant="badge" color="primary">
             {marker.resultCount}
           </AppText>
         ))}

@@ -27,9 +27,9 @@ export function SwitchRow({
   const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.stackedRow]}>
       {icon && !isLargeText && <IconTile icon={icon} />}
-      <Column grow>
+      <Column grow={!isLargeText}>
         <AppText variant="row">{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="muted">

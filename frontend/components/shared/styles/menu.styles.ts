@@ -11,4 +11,5 @@ export const useStyles = createStyles(() => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: 10,
   },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
 }));

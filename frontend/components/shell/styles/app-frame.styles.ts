@@ -3,7 +3,7 @@ import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, alignItems: 'center', backgroundColor: colors.header },
-  dimmer: { position: 'absolute', inset: 0, opacity: 0.6, backgroundColor: colors.backdrop },
+  dimmer: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   column: {
     flex: 1,
     width: '100%',

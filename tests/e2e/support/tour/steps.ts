@@ -1,4 +1,4 @@
-// Steps use only the keyboard, so the tour also proves that no flow needs a pointer.
+// Steps press controls by keyboard, so the tour fails on a control that needs a pointer.
 
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { World } from '../../../backend/support/world';
