@@ -1,5 +1,6 @@
 // The root component of both entry points.
 
+import './i18n-config';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, type PropsWithChildren, type ReactNode } from 'react';
