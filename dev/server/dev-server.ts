@@ -37,8 +37,8 @@ export interface DevServerOptions {
   smtpUrl?: string;
   /** An exported app to serve. */
   webRoot?: string;
-  /** Where Expo serves the app instead. */
-  appOrigins?: (string | RegExp)[];
+  /** Where Expo serves the app instead. A link to a screen redirects to the first origin. */
+  appOrigins?: string[];
 }
 
 export interface DevServer extends Server, StandIns {
@@ -83,8 +83,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   if (appOrigins) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: appOrigins, methods, exposedHeaders: '*', maxAge: 600 });
-    app.addHook('onRequest', async (_request, reply) => {
+    app.addHook('onRequest', async (request, reply) => {
       reply.header('cross-origin-resource-policy', 'cross-origin');
+      const isScreenLink = request.is404 && request.headers.accept?.includes('text/html');
+      if (isScreenLink) await reply.redirect(appOrigins[0] + request.url);
     });
   }
   await app.register(
