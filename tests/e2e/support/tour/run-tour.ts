@@ -1,8 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { Language } from '@tuleruta/contract/language';
 import type { World } from '../../../backend/support/world';
-import type { Label } from './steps';
-import type { TourStop } from './stops';
+import type { Label, TourStop } from './steps';
 import { getStringPattern } from './strings';
 
 const ACTIVE_LAYER = '[role="dialog"], body:not(:has([aria-modal]))';

@@ -3,6 +3,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { World } from '../../../backend/support/world';
 
+export interface TourStop {
+  name: string;
+  /** The route, dialog or sheet that this stop covers, relative to frontend/. */
+  file?: string;
+  steps: Step[];
+  /** Visible once the stop has loaded. */
+  expectedText: Label;
+}
+
 export interface TourContext {
   page: Page;
   world: World;

@@ -1,0 +1,223 @@
+import {
+  closeOverlay,
+  enterText,
+  goBack,
+  openTab,
+  pickPlace,
+  pressControl,
+  selectTime,
+  type TourStop,
+} from './steps';
+
+export const RIDER_STOPS: TourStop[] = [
+  { name: 'rider home', steps: [], expectedText: 'rides.next.rider' },
+  {
+    name: 'results',
+    steps: [
+      ...pickPlace('places.placeholder.origin', 'Delta College'),
+      ...pickPlace('places.placeholder.destination', 'Amazon SCK1'),
+      pressControl('search.form.submit'),
+    ],
+    expectedText: 'search.order',
+  },
+  {
+    name: 'route detail',
+    file: 'app/route/[id]/index.tsx',
+    steps: [pressControl(/Lupe/)],
+    expectedText: 'routeDetail.request.days',
+  },
+  {
+    name: 'safety menu',
+    file: 'components/safety/safety-sheet.tsx',
+    steps: [pressControl('safety.open')],
+    expectedText: 'safety.emergency',
+  },
+  {
+    name: 'block',
+    steps: [pressControl('safety.block.action')],
+    expectedText: 'safety.block.effects',
+  },
+  {
+    name: 'report',
+    steps: [closeOverlay, pressControl('safety.open'), pressControl('safety.report.route')],
+    expectedText: 'safety.report.privacy',
+  },
+  {
+    name: 'report sent',
+    steps: [
+      pressControl('safety.report.reasons.other', 'radio'),
+      pressControl('safety.report.send'),
+    ],
+    expectedText: 'safety.report.sent',
+  },
+  {
+    name: 'route detail, requested',
+    steps: [
+      closeOverlay,
+      pressControl('routeDetail.request.send'),
+      pressControl('requests.status.pending'),
+    ],
+    expectedText: 'routeDetail.alreadyRequested',
+  },
+  {
+    name: 'no results',
+    steps: [
+      goBack,
+      openTab('home'),
+      pressControl('search.edit'),
+      selectTime('search.form.earliest', '08:30'),
+      selectTime('search.form.latest', '09:00'),
+      pressControl('search.form.submit'),
+    ],
+    expectedText: 'search.empty.widen_one',
+  },
+  {
+    name: 'alert saved',
+    steps: [pressControl('search.alerts.save')],
+    expectedText: 'search.alerts.saved',
+  },
+  {
+    name: 'notices',
+    file: 'components/notices/notice-sheet.tsx',
+    steps: [pressControl('notices.title')],
+    expectedText: /Rosa/,
+  },
+  {
+    name: 'my requests',
+    file: 'app/(tabs)/requests.tsx',
+    steps: [closeOverlay, openTab('requests')],
+    expectedText: 'myRequests.groups.pending',
+  },
+  {
+    name: 'drop days',
+    file: 'components/my-requests/drop-days-sheet.tsx',
+    steps: [pressControl('myRequests.dropDays.title')],
+    expectedText: 'myRequests.dropDays.body',
+  },
+  {
+    name: 'cancel request',
+    file: 'components/my-requests/cancel-request-sheet.tsx',
+    steps: [closeOverlay, pressControl('common.cancel')],
+    expectedText: 'myRequests.cancel.foundRide',
+  },
+  {
+    name: 'chats',
+    file: 'app/(tabs)/chats.tsx',
+    steps: [closeOverlay, openTab('chat')],
+    expectedText: /ahí te veo/,
+  },
+  { name: 'chat, empty', steps: [pressControl(/Lupe/)], expectedText: 'chat.emptyTitle' },
+  {
+    name: 'chat',
+    file: 'app/chat/[id].tsx',
+    steps: [goBack, pressControl(/Rosa/)],
+    expectedText: /por la esquina/,
+  },
+  {
+    name: 'message options',
+    file: 'components/chat/message-actions-sheet.tsx',
+    steps: [pressControl(/ahí te veo/)],
+    expectedText: 'chat.actions.copy',
+  },
+  {
+    name: 'profile',
+    file: 'app/(tabs)/profile.tsx',
+    steps: [closeOverlay, goBack, openTab('profile')],
+    expectedText: 'profile.groups.driving',
+  },
+  {
+    name: 'week',
+    file: 'app/week.tsx',
+    steps: [pressControl('week.title')],
+    expectedText: 'week.status.rider',
+  },
+  {
+    name: 'skip a date',
+    file: 'components/week/skip-sheet.tsx',
+    steps: [pressControl('week.skip.action')],
+    expectedText: 'week.skip.message.rider',
+  },
+  {
+    name: 'time off',
+    file: 'components/week/time-off-sheet.tsx',
+    steps: [closeOverlay, pressControl('week.timeOff.title')],
+    expectedText: 'week.timeOff.message',
+  },
+  {
+    name: 'calendar',
+    file: 'components/week/calendar-sheet.tsx',
+    steps: [closeOverlay, pressControl('week.calendar.title')],
+    expectedText: 'week.calendar.create',
+  },
+  {
+    name: 'calendar link',
+    steps: [pressControl('week.calendar.create')],
+    expectedText: 'week.calendar.linkHint',
+  },
+  {
+    name: 'revoke calendar link',
+    file: 'components/week/calendar-link-panel.tsx',
+    steps: [pressControl('week.calendar.revoke')],
+    expectedText: 'week.calendar.revokeMessage',
+  },
+  {
+    name: 'edit profile',
+    file: 'app/settings/profile.tsx',
+    steps: [closeOverlay, closeOverlay, goBack, pressControl('profile.edit')],
+    expectedText: 'profile.nameHint',
+  },
+  {
+    name: 'settings',
+    file: 'app/settings/index.tsx',
+    steps: [goBack, pressControl('settings.title')],
+    expectedText: 'settings.languageHint',
+  },
+  {
+    name: 'notification settings',
+    file: 'app/settings/notifications.tsx',
+    steps: [pressControl('settings.notifications.title')],
+    expectedText: 'settings.notifications.pushGroup',
+  },
+  {
+    name: 'change e-mail',
+    file: 'app/settings/contact.tsx',
+    steps: [goBack, pressControl('settings.contact.email')],
+    expectedText: 'settings.contact.explanation',
+  },
+  {
+    name: 'change e-mail, codes',
+    steps: [
+      enterText('settings.contact.new.email', 'ana@example.org'),
+      pressControl('settings.contact.sendCodes'),
+    ],
+    expectedText: 'settings.contact.startOver',
+  },
+  {
+    name: 'blocked people',
+    file: 'app/settings/blocks.tsx',
+    steps: [goBack, pressControl('common.discard.confirm'), pressControl('safety.blocks.title')],
+    expectedText: 'safety.blocks.since',
+  },
+  {
+    name: 'credits',
+    file: 'components/settings/about-group.tsx',
+    steps: [goBack, pressControl('settings.credits.title')],
+    expectedText: 'settings.credits.fontsText',
+  },
+  {
+    name: 'sign out',
+    file: 'components/settings/end-session-dialog.tsx',
+    steps: [closeOverlay, pressControl(/^(Sign out|Cerrar sesión)$/)],
+    expectedText: 'settings.signOut.message',
+  },
+  {
+    name: 'sign out everywhere',
+    steps: [closeOverlay, pressControl('settings.signOutEverywhere.action')],
+    expectedText: 'settings.signOutEverywhere.message',
+  },
+  {
+    name: 'delete account',
+    steps: [closeOverlay, pressControl('settings.deleteAccount.action')],
+    expectedText: 'settings.deleteAccount.message',
+  },
+];
