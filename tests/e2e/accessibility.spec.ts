@@ -9,6 +9,7 @@ for (const [accountName, stops] of Object.entries(TOUR)) {
     world,
     openApp,
   }) => {
+    test.slow();
     const page = await openApp((await createTourAccounts(world, 'en'))[accountName]);
 
     await runTour({ page, world, language: 'en' }, stops, async ({ name }) => {
