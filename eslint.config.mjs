@@ -90,4 +90,9 @@ export default defineConfig(
     files: ['{backend,bench,dev/server,tests/backend,tests/e2e}/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  {
+    // Playwright requires a fixture to destructure its first parameter, even if it uses none.
+    files: ['tests/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 );
