@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/services';
 import { openNotice } from '@/services/open-notice';
 import type { ReceivedPush } from '@/services/push';
@@ -16,13 +16,20 @@ export function useIncomingPush(): {
   const pathname = usePathname();
   const [push, setPush] = useState<ReceivedPush | null>(null);
 
-  const handlePush = useEffectEvent((received: ReceivedPush) => {
-    const { kind, conversationId } = received.data;
-    const isForOpenChat = kind === 'message' && pathname === `/chat/${conversationId}`;
-    if (received.wasTapped) openNotice(received.data, pathname);
-    else if (!isForOpenChat) setPush(received);
-  });
-  useEffect(() => pushService?.onReceive((received) => handlePush(received)), [pushService]);
+  // A ref, because subscribing again on each navigation could repeat the tap that launched the app.
+  const pathnameRef = useRef(pathname);
+  useEffect(() => {
+    pathnameRef.current = pathname;
+  }, [pathname]);
+
+  useEffect(() => {
+    return pushService?.onReceive((received) => {
+      const { kind, conversationId } = received.data;
+      const isForOpenChat = kind === 'message' && pathnameRef.current === `/chat/${conversationId}`;
+      if (received.wasTapped) openNotice(received.data, pathnameRef.current);
+      else if (!isForOpenChat) setPush(received);
+    });
+  }, [pushService]);
 
   useEffect(() => {
     if (!push) return;
