@@ -60,6 +60,7 @@ function AndroidPicker({
   useEffect(() => {
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an Effect Event is not a dependency
   }, [mode]);
 
   return null;
