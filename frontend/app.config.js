@@ -4,7 +4,8 @@
 const { expo } = require('./app.json');
 const defaultPermissionTexts = require('./locales/permissions/en.json');
 
-const { API_URL = '', GOOGLE_MAPS_ANDROID_KEY } = process.env;
+const API_URL = process.env.API_URL ?? '';
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const linkHosts = API_URL.startsWith('https:') ? [new URL(API_URL).host] : [];
 const LINKED_PATHS = ['/route/', '/chat', '/requests', '/week', '/pro'];
 
