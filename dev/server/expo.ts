@@ -16,10 +16,7 @@ export function runExpo(
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: path.join(ROOT, workspace),
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env,
-...OFFLINE_SETTINGS,
-      ...environment,
-    },
+    env: { ...process.env, ...OFFLINE_SETTINGS, ...environment },
   });
 }
 
@@ -32,5 +29,8 @@ export async function exportWebApp(workspace: 'dev' | 'frontend', folder: string
 
 /** Runs `npm run build`, for a web app that is served by the server that it calls. */
 export function buildForProduction(): void {
-  execSync('npm run build', { cwd: ROOT, env: { ...process.env, ...OFFLINE_SETTINGS, API_URL: '' } });
+  execSync('npm run build', {
+    cwd: ROOT,
+    env: { ...process.env, ...OFFLINE_SETTINGS, API_URL: '' },
+  });
 }

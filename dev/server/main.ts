@@ -71,8 +71,11 @@ await runProgram(async () => {
       await database.release();
     },
   );
-  expo?.on('exit', () => {
-    if (!expo.killed) shutdown.close();
+  expo?.on('exit', (exitCode) => {
+    if (expo.killed) return;
+    // closeWithGrace handles an uncaught error by shutting down with exit code 1.
+    if (exitCode) throw new Error(`Expo exited with code ${exitCode}`);
+    shutdown.close();
   });
 
   server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));

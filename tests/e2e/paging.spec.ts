@@ -17,12 +17,19 @@ async function openResults(world, openApp) {
   return page;
 }
 
-test('scrolling loads the next page of a list that was refetched unchanged', async ({ world, openApp }) => {
+test('scrolling loads the next page of a list that was refetched unchanged', async ({
+  world,
+  openApp,
+}) => {
   const page = await openResults(world, openApp);
-  await page.waitForFunction(() => localStorage.getItem('tuleruta.account.queries')?.includes('routes/search'));
+  await page.waitForFunction(() =>
+    localStorage.getItem('tuleruta.account.queries')?.includes('routes/search'),
+  );
   await Promise.all([page.waitForResponse('**/api/routes/search'), page.reload()]);
 
-  await page.getByRole('button', { name: 'Show more' }).evaluate((button) => button.scrollIntoView());
+  await page
+    .getByRole('button', { name: 'Show more' })
+    .evaluate((button) => button.scrollIntoView());
 
   await expect(page.getByText(`${ROUTE_COUNT} rides found`)).toBeAttached();
 });

@@ -21,7 +21,7 @@ import { registerUsers } from './users/controller';
 export const MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   registerUsers,
   registerPlaces,
-  (api, context) => registerAuth(api, context, restoreSafetyRecord),
+  (api: Api, context: Context): void => registerAuth(api, context, restoreSafetyRecord),
   registerNotices,
   registerSearch,
   registerChat,

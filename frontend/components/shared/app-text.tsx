@@ -22,13 +22,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
-      style={[
-        styles.base,
-        styles[variant],
-        colorStyles[color],
-        centered && styles.centered,
-        style,
-      ]}
+      style={[styles.base, styles[variant], colorStyles[color], centered && styles.centered, style]}
     />
   );
 }

@@ -15,6 +15,12 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
-<Ionicons aria-hidden name={name} size={size} color={colors[color]} style={{ width: size, height: size, lineHeight: size }} />
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ width: size, height: size, lineHeight: size }}
+    />
   );
 }

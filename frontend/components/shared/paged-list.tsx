@@ -40,7 +40,17 @@ export function PagedList<Item>({
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // Read while rendering, because React Query keeps only such properties up to date.
-  const { error, hasNextPage, isEnabled, isFetching, isFetchingNextPage, isFetchNextPageError, isRefetchError, fetchNextPage, refetch } = query;
+  const {
+    error,
+    hasNextPage,
+    isEnabled,
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    isRefetchError,
+    fetchNextPage,
+    refetch,
+  } = query;
   const canLoadNextPage = !isFetching && hasNextPage;
 
   function refreshItems(): void {

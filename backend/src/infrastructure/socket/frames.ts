@@ -16,5 +16,7 @@ export function parseFrame(text: string): ClientFrame | InvalidFrame {
   } catch {
     return { type: 'invalid' };
   }
-  return clientFrame.safeParse(json).data ?? { type: 'invalid', ...withClientId.safeParse(json).data };
+  return (
+    clientFrame.safeParse(json).data ?? { type: 'invalid', ...withClientId.safeParse(json).data }
+  );
 }

@@ -64,7 +64,9 @@ export class SocketHub {
       connection.caller ? [{ connection, id: connection.caller.sessionId }] : [],
     );
     if (sessions.length === 0) return;
-    const activeIds = new Set(await this.handlers.findActiveSessionIds(sessions.map(({ id }) => id)));
+    const activeIds = new Set(
+      await this.handlers.findActiveSessionIds(sessions.map(({ id }) => id)),
+    );
     const ended = sessions.filter(({ id }) => !activeIds.has(id));
     this.closeAsSignedOut(ended.map(({ connection }) => connection));
   }

@@ -18,7 +18,8 @@ import {
 } from './rules';
 import { toMessage } from './views';
 
-const isAccepted = <Result>(result: Result | Refusal): result is Result => !(result instanceof Refusal);
+const isAccepted = <Result>(result: Result | Refusal): result is Result =>
+  !(result instanceof Refusal);
 
 const getConversationIds = (items: { conversationId: string }[]): string[] =>
   items.map(({ conversationId }) => conversationId);
@@ -29,7 +30,10 @@ function publishFrame(work: Work, userIds: (string | null)[], frame: ServerFrame
 
 async function storeNewMessages(work: Work, accepted: AcceptedMessage[]): Promise<void> {
   if (accepted.length === 0) return;
-  await insertMessages(work.db, accepted.map(({ message }) => message));
+  await insertMessages(
+    work.db,
+    accepted.map(({ message }) => message),
+  );
   await announceMessages(
     work,
     accepted.flatMap(({ message: { conversationId }, recipientId }) =>
@@ -39,14 +43,20 @@ async function storeNewMessages(work: Work, accepted: AcceptedMessage[]): Promis
 }
 
 /** Returns one result for each draft. A resent draft returns the message stored the first time. */
-export const sendMessages = (context: Context, drafts: MessageDraft[]): Promise<(Message | Refusal)[]> =>
+export const sendMessages = (
+  context: Context,
+  drafts: MessageDraft[],
+): Promise<(Message | Refusal)[]> =>
   transact(context, async (work) => {
     const conversations = await lockConversations(work.db, getConversationIds(drafts));
     // A separate statement after the lock, so that it sees what another process has just committed.
     const resent = await findResentMessages(work.db, drafts);
     const results = acceptDrafts(drafts, conversations, resent.map(toMessage), work.now);
     const accepted = results.filter(isAccepted);
-    await storeNewMessages(work, accepted.filter(({ isDuplicate }) => !isDuplicate));
+    await storeNewMessages(
+      work,
+      accepted.filter(({ isDuplicate }) => !isDuplicate),
+    );
     for (const { message, senderId, recipientId } of accepted) {
       publishFrame(work, [senderId, recipientId], { type: 'message:new', message });
     }
@@ -60,7 +70,9 @@ export const markMessagesRead = (
 ): Promise<(ReadReceipt | Refusal)[]> =>
   transact(context, async (work) => {
     const conversations = await lockConversations(work.db, getConversationIds(requests));
-    const results = requests.map((request) => acceptRead(request, conversations.get(request.conversationId)));
+    const results = requests.map((request) =>
+      acceptRead(request, conversations.get(request.conversationId)),
+    );
     const receipts = results.filter(isAccepted);
     await advanceReadSeqs(work.db, receipts);
     for (const { otherPartyId, ...receipt } of receipts) {

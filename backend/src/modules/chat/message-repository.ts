@@ -9,7 +9,10 @@ export type MessageRow = Omit<Selectable<Messages>, 'sentAt'> & { sentAt: Date |
 type MessageText = Pick<MessageRow, 'id' | 'body'>;
 
 /** Returns the stored messages that have the sender and `clientId` of one of `drafts`. */
-export async function findResentMessages(db: Database, drafts: MessageDraft[]): Promise<MessageRow[]> {
+export async function findResentMessages(
+  db: Database,
+  drafts: MessageDraft[],
+): Promise<MessageRow[]> {
   const { rows } = await sql<MessageRow>`
     SELECT messages.* FROM unnest(
       ${drafts.map(({ senderId }) => senderId)}::uuid[],
@@ -40,7 +43,9 @@ export async function insertMessages(db: Database, messages: Message[]): Promise
       unread_rider = unread_rider + cardinality(array_remove(sender_ids, rider_id))
     FROM added
     -- The planner cannot count the rows of a JSON value, and would scan the table without the ids.
-    WHERE id = conversation_id AND id = ANY(${messages.map(({ conversationId }) => conversationId)})`.execute(db);
+    WHERE id = conversation_id AND id = ANY(${messages.map(({ conversationId }) => conversationId)})`.execute(
+    db,
+  );
 }
 
 /** Returns messages newest first. `afterSeq` and `beforeSeq` are exclusive. */

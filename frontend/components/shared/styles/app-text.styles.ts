@@ -10,4 +10,6 @@ export const useStyles = createStyles(() => ({
 }));
 
 // A sheet, because react-native-web recompiles an inline style on every render.
-export const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+export const useColorStyles = createStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);
