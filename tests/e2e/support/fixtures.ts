@@ -15,7 +15,6 @@ const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: 'Pacific/Auck
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
 export const test = base.extend<{ world: World; openApp: OpenApp }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async world({}, use) {
     const world = await startWorld({ webRoot: DEV_APP });
     await use(world);
