@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import {
   getDialogButton,
   getNextRide,
-  getRideCard,
+  getScheduledRide,
   markTodayCompleted,
   skipSelectedRide,
 } from './support/ride-steps';
@@ -72,7 +72,7 @@ test('a carpool runs for two weeks, from an empty search to completed rides', as
     await openNotice(riderPage, 'Your ride is on Mon, Mar 8');
     await skipSelectedRide(riderPage);
     await openNotice(driverPage, "Ana can't ride on Mon, Mar 8");
-    await expect(getRideCard(driverPage)).toContainText(/Ana\s*Can’t go/);
+    await expect(getScheduledRide(driverPage)).toContainText(/Ana\s*Can’t go/);
   });
 
   await test.step('Mon, Mar 8: the driver skips Wednesday, and sees the rider read it', async () => {
@@ -80,8 +80,8 @@ test('a carpool runs for two weeks, from an empty search to completed rides', as
     await driverPage.getByRole('radio', { name: /March 10/ }).click();
     await skipSelectedRide(driverPage);
     await openNotice(riderPage, "Rosa can't drive on Wed, Mar 10");
-    await expect(getRideCard(riderPage)).toContainText('Driver can’t go');
-    await expect(getRideCard(driverPage)).toContainText('Has seen that you can’t go');
+    await expect(getScheduledRide(riderPage)).toContainText('Driver can’t go');
+    await expect(getScheduledRide(driverPage)).toContainText('Has seen that you can’t go');
   });
 
   await test.step('Sun, Mar 14: each ride was reminded once, except the skipped Wednesday', async () => {

@@ -2,7 +2,12 @@ import { createCarpool, listSkippedDates, setPickup, skipDate } from '../backend
 import { postRoute } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
 import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
-import { getDialogButton, getNextRide, getRideCard, skipSelectedRide } from './support/ride-steps';
+import {
+  getDialogButton,
+  getNextRide,
+  getScheduledRide,
+  skipSelectedRide,
+} from './support/ride-steps';
 
 const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
 const WITH_CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
@@ -43,12 +48,12 @@ test("a rider acknowledges a driver's skip, and the driver sees it", async ({ wo
   const { driver, rider } = await createCarpool(world);
   const [driverPage, riderPage] = [await openApp(driver, '/week'), await openApp(rider)];
   await skipSelectedRide(driverPage);
-  await expect(getRideCard(driverPage)).toContainText('Hasn’t seen it yet');
+  await expect(getScheduledRide(driverPage)).toContainText('Hasn’t seen it yet');
 
   await expect(riderPage.getByRole('main')).toContainText('Marta can’t drive on Monday, March 1');
   await expect(getNextRide(riderPage)).toContainText('Tomorrow');
   await riderPage.getByRole('button', { name: 'Got it' }).click();
-  await expect(getRideCard(driverPage)).toContainText('Has seen that you can’t go');
+  await expect(getScheduledRide(driverPage)).toContainText('Has seen that you can’t go');
 });
 
 test('a skip is undone from the same ride', async ({ world, openApp }) => {
@@ -59,7 +64,7 @@ test('a skip is undone from the same ride', async ({ world, openApp }) => {
   expect(await listSkippedDates(rider)).toEqual(['2027-03-10']);
 
   await page.getByRole('button', { name: 'I can go after all' }).click();
-  await expect(getRideCard(page)).toContainText('You ride');
+  await expect(getScheduledRide(page)).toContainText('You ride');
   expect(await listSkippedDates(rider)).toEqual([]);
 });
 
@@ -91,7 +96,7 @@ test('My week is readable offline, with skipping disabled', async ({ world, open
   await page.getByRole('button', { name: 'My week' }).click();
   await expect(page.getByRole('status').filter({ hasText: 'offline' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Thursday, March 11, ride skipped' })).toBeVisible();
-  await expect(getRideCard(page)).toContainText('8ABC123');
+  await expect(getScheduledRide(page)).toContainText('8ABC123');
   await expect(page.getByRole('main')).toContainText(/Last updated Mon, Mar 1, 6:0\d\sAM/);
   await expect(page.getByRole('button', { name: 'Can’t go' })).toBeDisabled();
 });

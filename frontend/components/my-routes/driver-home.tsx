@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChooseRoutesBanner, GraceBanner } from '@/components/pro/pro-banners';
 import { UpgradeDialog } from '@/components/pro/upgrade-dialog';
-import { NextRideCard } from '@/components/rides/next-ride-card';
+import { NextRideStrip } from '@/components/rides/next-ride-strip';
 import { Button } from '@/components/shared/button';
 import { Chip } from '@/components/shared/chip';
 import { EmptyState } from '@/components/shared/empty-state';
@@ -41,7 +41,7 @@ export function DriverHome(): ReactNode {
         )}
         hero={
           <RoleHero title={t('myRoutes.heroTitle')}>
-            <NextRideCard />
+            <NextRideStrip />
             <GraceBanner>
               <Chip label={t('pro.fixPayment')} onPress={() => router.navigate('/pro')} />
             </GraceBanner>

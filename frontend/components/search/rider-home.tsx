@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NextRideCard } from '@/components/rides/next-ride-card';
+import { NextRideStrip } from '@/components/rides/next-ride-strip';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { useToday } from '@/hooks/use-now';
 import { ownRequestsQuery } from '@/services/api/own-requests';
@@ -32,7 +32,7 @@ export function RiderHome(): ReactNode {
   const hero = (
     <>
       <RoleHero title={t('search.title')}>
-        <NextRideCard isCollapsed={searchDate === today} />
+        <NextRideStrip isCollapsed={searchDate === today} />
         {isFolded ? (
           <SearchSummary search={search} onPress={() => setIsEditing(true)} />
         ) : (

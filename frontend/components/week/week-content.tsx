@@ -19,7 +19,7 @@ import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
 import { getRideKey } from '@/utils/rides';
 import { CalendarSheet } from './calendar-sheet';
 import { DayGrid } from './day-grid';
-import { RideCard } from './ride-card';
+import { ScheduledRide } from './scheduled-ride';
 import { SkipSheet } from './skip-sheet';
 import { SkippedDates } from './skipped-dates';
 import { TimeOffSheet } from './time-off-sheet';
@@ -75,7 +75,7 @@ export function WeekContent(): ReactNode {
               <AppText color="muted">{t('week.noRideOnDate')}</AppText>
             )}
             {selectedRides.map((ride) => (
-              <RideCard
+              <ScheduledRide
                 key={getRideKey(ride)}
                 ride={ride}
                 today={today}

@@ -11,7 +11,7 @@ import { StaleRidesWarning } from './stale-rides-warning';
 import { WeekLink } from './week-link';
 
 /** Leads Home for both roles. A person without rides gets no card. */
-export function NextRideCard({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
+export function NextRideStrip({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
   const { query, rides, now, today } = useUpcomingRides();
   const nextLeg = findNextLeg(rides, now);
 

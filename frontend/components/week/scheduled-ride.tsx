@@ -16,7 +16,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { isSharedRide, isUnseenCancellation } from '@/utils/rides';
 import { RideActions } from './ride-actions';
 import { SeatRows } from './seat-rows';
-import { useStyles } from './styles/ride-card.styles';
+import { useStyles } from './styles/scheduled-ride.styles';
 
 const STATUS_BADGES = {
   rider: { icon: 'person', tone: 'positive' },
@@ -32,13 +32,13 @@ function getRideStatus(ride: Ride): keyof typeof STATUS_BADGES {
   return isCompleted(ride) ? 'completed' : ride.role;
 }
 
-interface RideCardProps {
+interface ScheduledRideProps {
   ride: Ride;
   today: string;
   onSkip: () => void;
 }
 
-export function RideCard({ ride, today, onSkip }: RideCardProps): ReactNode {
+export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
@@ -49,7 +49,7 @@ export function RideCard({ ride, today, onSkip }: RideCardProps): ReactNode {
   const listedDate = ride.date < today ? today : ride.date;
 
   return (
-    <Card testID="ride-card">
+    <Card testID="scheduled-ride">
       <Row wrap spaceBetween>
         <AppText
           variant="title"
