@@ -1,3 +1,4 @@
+import type { Role } from '@tuleruta/contract/schemas/fields';
 import { router } from 'expo-router';
 import { setRole } from './session';
 
@@ -7,8 +8,8 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-/** Closes the pushed screens and shows the Requests tab in the rider's role. */
-export function openOwnRequests(): void {
-  setRole('rider');
-  router.dismissTo('/requests');
+/** Closes the pushed screens and shows the tab at `path` in `role`. */
+export function openTabInRole(path: '/' | '/requests', role: Role): void {
+  setRole(role);
+  router.dismissTo(path);
 }

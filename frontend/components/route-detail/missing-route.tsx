@@ -1,16 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
 import { invalidateTopics } from '@/services/api/invalidation';
-import { setRole } from '@/services/session';
+import { openTabInRole } from '@/services/navigation';
 
 function openSearch(): void {
   // The cached results may still list the missing route.
   void invalidateTopics(['routes']);
-  setRole('rider');
-  router.dismissTo('/');
+  openTabInRole('/', 'rider');
 }
 
 export function MissingRoute(): ReactNode {

@@ -11,7 +11,7 @@ import { Button } from '@/components/shared/button';
 import { Row } from '@/components/shared/layout';
 import type { SeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
-import { openOwnRequests } from '@/services/navigation';
+import { openTabInRole } from '@/services/navigation';
 
 interface SeatRequestFooterProps {
   route: Route;
@@ -61,7 +61,7 @@ export function OpenRequestFooter({
           compact
           variant="outlined"
           label={t('routeDetail.viewRequest')}
-          onPress={openOwnRequests}
+          onPress={() => openTabInRole('/requests', 'rider')}
         />
         <Button
           compact

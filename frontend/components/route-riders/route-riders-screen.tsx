@@ -16,7 +16,7 @@ import { PagedList } from '@/components/shared/paged-list';
 import { Screen } from '@/components/shared/screen';
 import { TopBar } from '@/components/shared/top-bar';
 import { useRouteRiders } from '@/hooks/rides/use-route-riders';
-import { setRole } from '@/services/session';
+import { openTabInRole } from '@/services/navigation';
 import { CatchUpCard } from './catch-up-card';
 import { PickupSheet } from './pickup-sheet';
 import { RemoveRiderSheet } from './remove-rider-sheet';
@@ -26,11 +26,6 @@ import { SeatsByDayCard } from './seats-by-day-card';
 type OpenSheet =
   | { kind: 'completion'; ride: Ride }
   | { kind: 'pickup' | 'remove' | 'safety'; request: SeatRequest };
-
-function openInbox(): void {
-  setRole('driver');
-  router.dismissTo('/requests');
-}
 
 export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
@@ -101,7 +96,10 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
             title={t('routeRiders.empty.title')}
             message={t('routeRiders.empty.body')}
           >
-            <Button label={t('routeRiders.empty.action')} onPress={openInbox} />
+            <Button
+              label={t('routeRiders.empty.action')}
+              onPress={() => openTabInRole('/requests', 'driver')}
+            />
           </EmptyState>
         }
       />

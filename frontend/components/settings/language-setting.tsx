@@ -5,18 +5,14 @@ import { Field } from '@/components/shared/field';
 import { LanguagePicker } from '@/components/shared/language-picker';
 import { useAccount } from '@/contexts/account';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useApiMutation } from '@/hooks/use-api-mutation';
+import { useProfileUpdate } from '@/hooks/use-profile-update';
 import { setLanguage, useLanguage } from '@/services/language';
-import { updateSessionUser } from '@/services/session';
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { language: savedLanguage } = useAccount();
-  const update = useApiMutation('PATCH /api/me', {
-    onSuccess: updateSessionUser,
-    onError: () => setLanguage(savedLanguage),
-  });
+  const update = useProfileUpdate({ onError: () => setLanguage(savedLanguage) });
   const errorMessage = useErrorMessage(update.error);
 
   function changeLanguage(newLanguage: Language): void {

@@ -10,7 +10,7 @@ import type * as z from 'zod';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { setServerProblems } from '@/hooks/use-form-field';
 import { cacheOwnRequest } from '@/services/api/own-requests';
-import { openOwnRequests } from '@/services/navigation';
+import { openTabInRole } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { getAvailableDays, getFullDays } from '@/utils/seat-availability';
 
@@ -50,7 +50,7 @@ export function useSeatRequestForm(route: Route, preferredDays: number[]): SeatR
 
   // An effect, so that the unsaved-changes guard is off before the screen closes.
   useEffect(() => {
-    if (creation.isSuccess) openOwnRequests();
+    if (creation.isSuccess) openTabInRole('/requests', 'rider');
   }, [creation.isSuccess]);
 
   return {
