@@ -120,10 +120,12 @@ export class JobQueue {
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (this.lastWorkerPoolId = workerPool.id));
     // A restart recovers from an outage sooner than the worker's own backoff, which reaches a minute.
+    // Only on this error: an earlier shutdown can release the LISTEN connection twice, which throws.
     events.once('pool:listen:error', ({ workerPool }) => void workerPool.gracefulShutdown());
-    events.once('worker:getJob:error', ({ worker }) => void worker.workerPool.gracefulShutdown());
-    // Otherwise such a worker rejects, which graphile-worker prints to stderr past its logger.
-    events.on('worker:getJob:error', ({ worker }) => void worker.release(true));
+    // Otherwise a poll that fails during shutdown is printed to stderr, past the logger.
+    events.once('pool:gracefulShutdown', () => {
+      events.on('worker:getJob:error', ({ worker }) => void worker.release(true));
+    });
     const toTask =
       (job: Job<unknown>): Task =>
       (payload) =>

@@ -10,19 +10,28 @@ import { createTestDatabase, startWorld } from '../support/world';
 
 const METRICS_TOKEN = 'sixteen-characters';
 
-async function startProxy(databaseUrl) {
+/** A connection that sends `stalledStatement` gets no response, and outlasts `disconnect`. */
+async function startProxy(databaseUrl, stalledStatement) {
   const { hostname, port } = new URL(databaseUrl);
-  const sockets = [];
+  const sockets = new Set();
+  const stalledSockets = [];
   let isConnected = true;
   const server = createServer((socket) => {
     if (!isConnected) return socket.destroy();
-    sockets.push(socket);
+    sockets.add(socket);
+    socket.on('data', (data) => {
+      if (!stalledStatement || !data.includes(stalledStatement)) return;
+      socket.cork();
+      sockets.delete(socket);
+      stalledSockets.push(socket);
+    });
     pipeline(socket, connect(Number(port || 5432), hostname), socket, () => undefined);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
+    stalledSockets,
     disconnect() {
       isConnected = false;
       for (const socket of sockets) socket.destroy();
@@ -33,10 +42,10 @@ async function startProxy(databaseUrl) {
   };
 }
 
-async function startProxiedWorld() {
+async function startProxiedWorld({ stalledStatement } = {}) {
   const database = await createTestDatabase();
   onTestFinished(database.release);
-  const proxy = await startProxy(database.url);
+  const proxy = await startProxy(database.url, stalledStatement);
   const world = await startWorld({
     databaseUrl: proxy.url,
     environment: { LOG_LEVEL: 'silent', METRICS_TOKEN },
@@ -50,6 +59,14 @@ async function countLockWaits(world) {
     `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );
   return rowCount;
+}
+
+async function disconnectDuringJobPoll(world, proxy) {
+  const client = await world.context.pool.connect();
+  await client.query('BEGIN; LOCK graphile_worker.jobs');
+  await expect.poll(() => countLockWaits(world)).toBeGreaterThan(0);
+  proxy.disconnect();
+  client.release(true);
 }
 
 test('requests get 503 during an outage, and succeed after it', async () => {
@@ -96,18 +113,29 @@ test.each([
     .toContain(id);
 });
 
+test('an outage during the job worker’s LISTEN causes no unhandled rejection', async () => {
+  const { world, proxy } = await startProxiedWorld({ stalledStatement: 'LISTEN "jobs:insert"' });
+  const warn = vi.spyOn(world.context.log, 'warn');
+  const onRejection = vi.fn();
+  process.on('unhandledRejection', onRejection);
+  onTestFinished(() => void process.off('unhandledRejection', onRejection));
+  await expect.poll(() => proxy.stalledSockets).toHaveLength(1);
+
+  await disconnectDuringJobPoll(world, proxy);
+  expect((await world.nobody.send('GET /api/health')).status).toBe(503);
+  proxy.stalledSockets[0].destroy();
+
+  await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
+  expect(onRejection).not.toHaveBeenCalled();
+});
+
 test('an outage prints nothing outside the structured log', async () => {
   const { world, proxy } = await startProxiedWorld();
   const trace = vi.spyOn(console, 'trace');
   onTestFinished(() => trace.mockRestore());
   const warn = vi.spyOn(world.context.log, 'warn');
-  // Holds the workers in their poll for jobs, so that the outage interrupts it.
-  const client = await world.context.pool.connect();
-  await client.query('BEGIN; LOCK graphile_worker.jobs');
-  await expect.poll(() => countLockWaits(world)).toBeGreaterThan(0);
 
-  proxy.disconnect();
-  client.release(true);
+  await disconnectDuringJobPoll(world, proxy);
   await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
   expect(trace).not.toHaveBeenCalled();
 });
