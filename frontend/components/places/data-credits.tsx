@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapCredit } from '@/components/map/map-credit';
-import { AppText } from '@/components/shared/app-text';
-import { BottomSheet } from '@/components/shared/bottom-sheet';
+import { CreditsSheet } from '@/components/settings/credits-sheet';
 import { IconButton } from '@/components/shared/icon-button';
 import { Row } from '@/components/shared/layout';
 
@@ -14,14 +13,10 @@ export function DataCredits(): ReactNode {
       <MapCredit />
       <IconButton
         icon="information-circle-outline"
-        label={t('places.credits.title')}
+        label={t('credits.title')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <BottomSheet title={t('places.credits.title')} onClose={() => setIsOpen(false)}>
-          <AppText>{t('places.credits.text')}</AppText>
-        </BottomSheet>
-      )}
+      {isOpen && <CreditsSheet onClose={() => setIsOpen(false)} />}
     </Row>
   );
 }

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/app-text';
-import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { useLanguage } from '@/services/language';
 import { openPublicPage } from '@/services/public-pages';
+import { CreditsSheet } from './credits-sheet';
 
 const PAGES = [
   { page: 'support', icon: 'help-buoy-outline' },
@@ -30,18 +29,11 @@ export function AboutGroup(): ReactNode {
         ))}
         <MenuRow
           icon="heart-outline"
-          label={t('settings.credits.title')}
+          label={t('credits.title')}
           onPress={() => setAreCreditsOpen(true)}
         />
       </MenuGroup>
-      {areCreditsOpen && (
-        <BottomSheet title={t('settings.credits.title')} onClose={() => setAreCreditsOpen(false)}>
-          <AppText variant="section">{t('settings.credits.places')}</AppText>
-          <AppText>{t('places.credits.text')}</AppText>
-          <AppText variant="section">{t('settings.credits.fonts')}</AppText>
-          <AppText>{t('settings.credits.fontsText')}</AppText>
-        </BottomSheet>
-      )}
+      {areCreditsOpen && <CreditsSheet onClose={() => setAreCreditsOpen(false)} />}
     </>
   );
 }

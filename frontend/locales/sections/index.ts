@@ -1,5 +1,6 @@
 export { chat } from './chat';
 export { common } from './common';
+export { credits } from './credits';
 export { errors } from './errors';
 export { map } from './map';
 export { myRequests } from './my-requests';

@@ -34,10 +34,6 @@ export const places = defineStrings({
       distance: '{{miles}} mi away',
       area: 'General area, with no exact point',
     },
-    credits: {
-      title: 'Data credits',
-      text: 'Map, street and place data © OpenStreetMap contributors (ODbL 1.0). Town names from GeoNames (CC BY 4.0). Other sources: US Census Bureau, US EPA, US OSHA, California’s departments of Education and of Health Care Access and Information, All the Places, OpenCage and Amtrak. We selected and edited the data.',
-    },
   },
   es: {
     placeholder: { origin: '¿De dónde sales?', destination: '¿A dónde vas?' },
@@ -75,10 +71,6 @@ export const places = defineStrings({
         'Cualquiera puede ver dónde empieza y termina una ruta, por eso no usamos tu dirección exacta.',
       distance: 'A {{miles}} mi',
       area: 'Zona general, sin punto exacto',
-    },
-    credits: {
-      title: 'Créditos de los datos',
-      text: 'Datos de mapas, calles y sitios © colaboradores de OpenStreetMap (ODbL 1.0). Nombres de ciudades de GeoNames (CC BY 4.0). Otras fuentes: la Oficina del Censo, la EPA y la OSHA de EE. UU., los departamentos de Educación y de Acceso e Información de Salud de California, All the Places, OpenCage y Amtrak. Seleccionamos y editamos los datos.',
     },
   },
 });

@@ -55,13 +55,6 @@ export const settings = defineStrings({
       saved: 'Saved. You can now sign in with it.',
     },
     download: { title: 'Download my data', summary: 'Everything we keep about you, in one file' },
-    credits: {
-      title: 'Credits',
-      places: 'Places and map',
-      fonts: 'Type and icons',
-      fontsText:
-        'Poppins, by the Indian Type Foundry, under the SIL Open Font License. Ionicons, by Ionic, under the MIT License.',
-    },
     signOut: {
       action: 'Sign out',
       title: 'Sign out?',
@@ -144,13 +137,6 @@ export const settings = defineStrings({
     download: {
       title: 'Descargar mis datos',
       summary: 'Todo lo que guardamos de ti, en un archivo',
-    },
-    credits: {
-      title: 'Créditos',
-      places: 'Sitios y mapa',
-      fonts: 'Tipografía e íconos',
-      fontsText:
-        'Poppins, de Indian Type Foundry, con licencia SIL OFL. Ionicons, de Ionic, con licencia MIT.',
     },
     signOut: {
       action: 'Cerrar sesión',

@@ -83,14 +83,8 @@ export const NEWCOMER_STOPS: TourStop[] = [
     expectedText: 'places.useLocation',
   },
   {
-    name: 'place credits',
-    file: 'components/places/data-credits.tsx',
-    steps: [pressControl('places.credits.title')],
-    expectedText: 'places.credits.text',
-  },
-  {
     name: 'place not found',
-    steps: [closeOverlay, enterText('places.searchLabel', 'zzqqxx')],
+    steps: [enterText('places.searchLabel', 'zzqqxx')],
     expectedText: 'places.notFound.title',
   },
   {

@@ -200,9 +200,9 @@ export const RIDER_STOPS: TourStop[] = [
   },
   {
     name: 'credits',
-    file: 'components/settings/about-group.tsx',
-    steps: [goBack, pressControl('settings.credits.title')],
-    expectedText: 'settings.credits.fontsText',
+    file: 'components/settings/credits-sheet.tsx',
+    steps: [goBack, pressControl('credits.title')],
+    expectedText: 'credits.data.text',
   },
   {
     name: 'sign out',
