@@ -5,11 +5,11 @@ import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from './package.json';
-import { backendPath, WEB_APP_PATH } from './src/infrastructure/paths';
+import { resolveBackendPath, WEB_APP_PATH } from './src/infrastructure/paths';
 
-await rm(backendPath('dist'), { recursive: true, force: true });
+await rm(resolveBackendPath('dist'), { recursive: true, force: true });
 await build({
-  absWorkingDir: backendPath(),
+  absWorkingDir: resolveBackendPath(),
   entryPoints: ['src/main.ts', 'src/commands/*.ts'],
   outdir: 'dist',
   bundle: true,

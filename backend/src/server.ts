@@ -11,7 +11,7 @@ import { registerMonitoring } from './infrastructure/http/monitoring';
 import { serveWebApp } from './infrastructure/http/web-app';
 import { JobQueue } from './infrastructure/job-queue';
 import { gatewaySms, smtpMailer } from './infrastructure/mail';
-import { dropEndedRateWindows, postgresRateLimiter } from './infrastructure/rate-limiter';
+import { dropEndedRateWindows, createPostgresRateLimiter } from './infrastructure/rate-limiter';
 import { Scheduler } from './infrastructure/scheduler';
 import type { Services } from './infrastructure/services';
 import type { Settings } from './infrastructure/settings';
@@ -35,7 +35,7 @@ function createContext(settings: Settings, services: Services, log: Context['log
     db: openDatabase(pool),
     mail,
     sms: services.sms ?? (gateway ? gatewaySms(mail, gateway) : undefined),
-    rateLimiter: services.rateLimiter ?? postgresRateLimiter(pool, services.clock),
+    rateLimiter: services.rateLimiter ?? createPostgresRateLimiter(pool, services.clock),
     events: new EventBus(pool, log),
     jobs: new JobQueue(),
     scheduler: new Scheduler(),

@@ -13,7 +13,7 @@ export const DAY_MS = 24 * HOUR_MS;
 let wallClockFormat: Intl.DateTimeFormat | undefined;
 
 /** The date and time in Stockton at an instant, whatever the zone of this device. */
-export function wallClock(instant: Date): { date: string; time: string } {
+export function getWallClock(instant: Date): { date: string; time: string } {
   wallClockFormat ??= new Intl.DateTimeFormat('en-US', {
     timeZone: TIME_ZONE,
     year: 'numeric',
@@ -28,19 +28,19 @@ export function wallClock(instant: Date): { date: string; time: string } {
   return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
-export const stocktonDate = (instant: Date): string => wallClock(instant).date;
+export const toStocktonDate = (instant: Date): string => getWallClock(instant).date;
 
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
-export const daysBetween = (from: string, to: string): number =>
+export const countDaysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** Both ends included. */
-export const datesBetween = (from: string, to: string): string[] =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
+export const listDatesBetween = (from: string, to: string): string[] =>
+  Array.from({ length: countDaysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
 
-export const weekdayOf = (date: string): number => new Date(date).getUTCDay();
+export const getWeekday = (date: string): number => new Date(date).getUTCDay();
 
 export const toMinutes = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -53,4 +53,5 @@ export function fromMinutes(minutes: number): string {
 export const returnsNextDay = (departTime: string, returnTime: string): boolean =>
   returnTime < departTime;
 
-export const shifted = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);
+export const addMilliseconds = (instant: Date, ms: number): Date =>
+  new Date(instant.getTime() + ms);

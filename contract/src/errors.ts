@@ -69,7 +69,7 @@ export const FIELD_PROBLEMS = [
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 export type FieldProblems = Record<string, FieldProblem>;
 
-export const asFieldProblem = (message: string | undefined): FieldProblem =>
+export const toFieldProblem = (message: string | undefined): FieldProblem =>
   FIELD_PROBLEMS.find((problem) => problem === message) ?? 'INVALID';
 
 export interface ErrorBody {

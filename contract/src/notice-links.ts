@@ -9,7 +9,7 @@ export interface NoticeLink {
 
 const screen = (path: string): NoticeLink => ({ path, query: {} });
 
-export function noticeLink({ kind, routeId, conversationId, date }: NoticeTarget): NoticeLink {
+export function getNoticeLink({ kind, routeId, conversationId, date }: NoticeTarget): NoticeLink {
   switch (kind) {
     case 'message':
       return screen(conversationId ? `/chat/${conversationId}` : '/chats');

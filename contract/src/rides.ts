@@ -6,10 +6,10 @@ import {
   MINUTE_MS,
   MINUTES_PER_DAY,
   returnsNextDay,
-  shifted,
-  stocktonDate,
+  addMilliseconds,
+  toStocktonDate,
   toMinutes,
-  wallClock,
+  getWallClock,
 } from './calendar';
 import type { Ride, RideSeat } from './schemas/rides';
 
@@ -20,7 +20,7 @@ export interface Meeting {
 }
 
 /** The pickup agreed for a seat, or else the route's own start. */
-export function pickupOf(ride: Ride, seat?: RideSeat): Meeting {
+export function getPickup(ride: Ride, seat?: RideSeat): Meeting {
   const time = seat?.pickup.time ?? ride.departTime;
   // A ride that departs at 23:50 makes its 00:05 pickup on the next date.
   const daysApart = Math.round((toMinutes(ride.departTime) - toMinutes(time)) / MINUTES_PER_DAY);
@@ -31,16 +31,17 @@ export function pickupOf(ride: Ride, seat?: RideSeat): Meeting {
   };
 }
 
-export const ownSeat = (ride: Ride): RideSeat | undefined =>
+export const getOwnSeat = (ride: Ride): RideSeat | undefined =>
   ride.role === 'rider' ? ride.seats[0] : undefined;
 
 /** When and where the viewer has to be. */
-export const meetingOf = (ride: Ride): Meeting => pickupOf(ride, ownSeat(ride));
+export const getMeeting = (ride: Ride): Meeting => getPickup(ride, getOwnSeat(ride));
 
 /** The viewer said that they can't go, so it is theirs to undo. */
-export const isOwnSkip = (ride: Ride): boolean => (ownSeat(ride) ?? ride).skipped;
+export const isOwnSkip = (ride: Ride): boolean => (getOwnSeat(ride) ?? ride).skipped;
 
-export const goingSeats = (ride: Ride): RideSeat[] => ride.seats.filter((seat) => !seat.skipped);
+export const getAttendingSeats = (ride: Ride): RideSeat[] =>
+  ride.seats.filter((seat) => !seat.skipped);
 
 export const isCompleted = (ride: Ride): boolean => ride.seats.some((seat) => seat.completed);
 
@@ -52,16 +53,16 @@ export interface Leg extends Meeting {
 }
 
 export function isBeforeInstant(meeting: Meeting, instant: Date): boolean {
-  const { date, time } = wallClock(instant);
+  const { date, time } = getWallClock(instant);
   return `${meeting.date} ${meeting.time}` < `${date} ${time}`;
 }
 
 /** The viewer's next leg of `ride` at `now`, or null once every leg has departed. */
 export function getCurrentLeg(ride: Ride, now: Date): Leg | null {
-  const cutoff = shifted(now, -DEPARTURE_GRACE_MS);
-  const stops = [pickupOf(ride), ...ride.seats.map((seat) => pickupOf(ride, seat))];
+  const cutoff = addMilliseconds(now, -DEPARTURE_GRACE_MS);
+  const stops = [getPickup(ride), ...ride.seats.map((seat) => getPickup(ride, seat))];
   if (stops.some((stop) => !isBeforeInstant(stop, cutoff)))
-    return { ...meetingOf(ride), isReturn: false };
+    return { ...getMeeting(ride), isReturn: false };
   if (!ride.returnTime) return null;
 
   const returnLeg = {
@@ -75,12 +76,12 @@ export function getCurrentLeg(ride: Ride, now: Date): Leg | null {
 
 /** From today on, or from an earlier date with a leg still to travel, as on a night shift. */
 export const isUpcomingRide = (ride: Ride, now: Date): boolean =>
-  ride.date >= stocktonDate(now) || (!ride.skipped && getCurrentLeg(ride, now) !== null);
+  ride.date >= toStocktonDate(now) || (!ride.skipped && getCurrentLeg(ride, now) !== null);
 
 /** A driver who cancels on riders with less notice than this has it counted in their record. */
 export const LATE_SKIP_HOURS = 12;
 
 export const isLateSkip = (ride: Ride, now: Date): boolean =>
   ride.role === 'driver' &&
-  goingSeats(ride).length > 0 &&
-  isBeforeInstant(pickupOf(ride), shifted(now, LATE_SKIP_HOURS * HOUR_MS));
+  getAttendingSeats(ride).length > 0 &&
+  isBeforeInstant(getPickup(ride), addMilliseconds(now, LATE_SKIP_HOURS * HOUR_MS));

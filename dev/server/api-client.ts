@@ -15,7 +15,7 @@ export interface LooseInput {
   body?: unknown;
 }
 
-export class CallFailed extends Error {
+export class ApiCallError extends Error {
   readonly status: number;
   readonly code: ErrorBody['code'];
   readonly fields: ErrorBody['fields'];
@@ -60,10 +60,10 @@ export class ApiClient {
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };
   }
 
-  /** Throws `CallFailed` on a refusal. */
+  /** Throws `ApiCallError` on a refusal. */
   async call<E extends Endpoint>(endpoint: E, input?: Partial<Input<E>>): Promise<Output<E>> {
     const answer = await this.send(endpoint, input as LooseInput);
-    if (answer.status >= 400) throw new CallFailed(endpoint, answer);
+    if (answer.status >= 400) throw new ApiCallError(endpoint, answer);
     return answer.body as Output<E>;
   }
 }

@@ -3,7 +3,7 @@ import which from 'which';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Launch options for the Chromium that is already installed. */
-export function installedChromium(): { executablePath: string } {
+export function findChromium(): { executablePath: string } {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

@@ -40,7 +40,7 @@ async function onServer(statement: string, values: string[] = []): Promise<pg.Qu
   }
 }
 
-export async function namedDatabase(name: string, template = 'template0'): Promise<OwnDatabase> {
+export async function ensureDatabase(name: string, template = 'template0'): Promise<OwnDatabase> {
   const { rowCount } = await onServer('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
     await onServer(
@@ -51,8 +51,8 @@ export async function namedDatabase(name: string, template = 'template0'): Promi
 }
 
 /** Empty, or a copy of the database named `template`, which must have no open connection. */
-export async function temporaryDatabase(template?: string): Promise<OwnDatabase> {
+export async function createTemporaryDatabase(template?: string): Promise<OwnDatabase> {
   const name = `tuleruta_temp_${randomBytes(6).toString('hex')}`;
-  const { url } = await namedDatabase(name, template);
+  const { url } = await ensureDatabase(name, template);
   return { url, release: async () => void (await onServer(`DROP DATABASE ${name} WITH (FORCE)`)) };
 }

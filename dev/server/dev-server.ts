@@ -75,7 +75,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     push,
     sms: outbox.sms,
     verifier: store,
-    rateLimiter: { allows: async () => true },
+    rateLimiter: { tryConsume: async () => true },
     ...options.services,
   };
   const { app, context } = await buildServer(settings, services, options.webRoot);

@@ -1,11 +1,11 @@
 // Writes Kysely's table types from the migrations. Run it after changing one.
 
 import { migrate } from '@tuleruta/backend/infrastructure/database/migrate';
-import { backendPath } from '@tuleruta/backend/infrastructure/paths';
+import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
 import { Cli } from 'kysely-codegen';
-import { temporaryDatabase } from './databases';
+import { createTemporaryDatabase } from './databases';
 
-const database = await temporaryDatabase();
+const database = await createTemporaryDatabase();
 try {
   await migrate(database.url);
   await new Cli().generate({
@@ -14,7 +14,7 @@ try {
     camelCase: true,
     dateParser: 'string',
     includePattern: 'public.*',
-    outFile: backendPath('src', 'infrastructure', 'database', 'schema.ts'),
+    outFile: resolveBackendPath('src', 'infrastructure', 'database', 'schema.ts'),
   });
 } finally {
   await database.release();

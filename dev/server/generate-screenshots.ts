@@ -4,8 +4,8 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { installedChromium } from './chromium';
-import { temporaryDatabase } from './databases';
+import { findChromium } from './chromium';
+import { createTemporaryDatabase } from './databases';
 import { seedDemoCity } from './demo/city';
 import { startDevServer } from './dev-server';
 import { exportWebApp } from './expo';
@@ -18,8 +18,8 @@ const MONDAY_MORNING = new Date('2027-03-01T06:10:00-08:00');
 const webRoot = process.env.WEB_BUILD ?? path.join(import.meta.dirname, '../dist');
 if (!process.env.WEB_BUILD) await exportWebApp('dev', webRoot);
 
-const browser = await chromium.launch(installedChromium());
-const database = await temporaryDatabase();
+const browser = await chromium.launch(findChromium());
+const database = await createTemporaryDatabase();
 const server = await startDevServer({ databaseUrl: database.url, webRoot });
 try {
   server.clock.set(MONDAY_MORNING);

@@ -3,7 +3,7 @@
 import { networkInterfaces } from 'node:os';
 import { runProgram } from '@tuleruta/backend/infrastructure/program';
 import closeWithGrace from 'close-with-grace';
-import { namedDatabase, temporaryDatabase } from './databases';
+import { ensureDatabase, createTemporaryDatabase } from './databases';
 import { installDemoCity } from './demo/install';
 import { listDemoLogins, type DemoKind, type DemoLogin } from './demo/logins';
 import { startDevServer } from './dev-server';
@@ -44,8 +44,8 @@ await runProgram(async () => {
   await requireFreePort(host, port, 'PORT');
   if (withApp) await requireFreePort(host, appPort, 'APP_PORT');
   const database = await (databaseName === 'temporary'
-    ? temporaryDatabase()
-    : namedDatabase(databaseName));
+    ? createTemporaryDatabase()
+    : ensureDatabase(databaseName));
   if (env.DEMO_DATA !== 'off') await installDemoCity(database.url);
 
   const server = await startDevServer({

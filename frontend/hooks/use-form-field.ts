@@ -1,4 +1,4 @@
-import { asFieldProblem } from '@tuleruta/contract/errors';
+import { toFieldProblem } from '@tuleruta/contract/errors';
 import {
   useController,
   type Control,
@@ -23,7 +23,7 @@ export function useFormField<Values extends FieldValues, Name extends FieldPath<
 ): FieldProps<FieldPathValue<Values, Name>> {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const error = fieldState.error && t(`problems.${asFieldProblem(fieldState.error.message)}`);
+  const error = fieldState.error && t(`problems.${toFieldProblem(fieldState.error.message)}`);
   return { value: field.value, onChange: field.onChange, error };
 }
 

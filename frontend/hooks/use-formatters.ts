@@ -1,4 +1,4 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
+import { toStocktonDate } from '@tuleruta/contract/calendar';
 import {
   formatDate,
   formatDays,
@@ -28,7 +28,7 @@ const createFormatters = (language: Language): Formatters => ({
   formatTime: (time) => formatTime(time, language),
   formatDate: (date, style) => formatDate(date, language, style),
   formatInstantDate: (instant, style) =>
-    formatDate(stocktonDate(new Date(instant)), language, style),
+    formatDate(toStocktonDate(new Date(instant)), language, style),
   formatWeekday: (day, style) => formatWeekday(day, language, style),
   formatDays: (days) => formatDays(days, language),
 });

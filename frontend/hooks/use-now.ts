@@ -1,4 +1,4 @@
-import { MINUTE_MS, stocktonDate } from '@tuleruta/contract/calendar';
+import { MINUTE_MS, toStocktonDate } from '@tuleruta/contract/calendar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { getServerTime, subscribeToClockCorrections } from '@/services/server-clock';
@@ -23,4 +23,4 @@ export function useNow(): Date {
 }
 
 /** Today's date in Stockton. */
-export const useToday = (): string => stocktonDate(useNow());
+export const useToday = (): string => toStocktonDate(useNow());

@@ -1,4 +1,4 @@
-import { noticeLink, toHref } from '@tuleruta/contract/notice-links';
+import { getNoticeLink, toHref } from '@tuleruta/contract/notice-links';
 import type { PushPayload } from '@tuleruta/contract/schemas/notices';
 import { router, type Href } from 'expo-router';
 import { callApi } from './api/client';
@@ -16,7 +16,7 @@ export function markNoticesSeen(ids: string[]): void {
 
 /** Opens the screen that a notice or a push is about, in the role that it concerns. */
 export function openNotice(target: PushPayload['data'], currentPath: string): void {
-  const link = noticeLink(target);
+  const link = getNoticeLink(target);
   const href = toHref(link) as Href;
   setRole(target.role);
   if (target.noticeId) markNoticesSeen([target.noticeId]);

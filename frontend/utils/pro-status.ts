@@ -1,4 +1,4 @@
-import { stocktonDate } from '@tuleruta/contract/calendar';
+import { toStocktonDate } from '@tuleruta/contract/calendar';
 import type { Plan, ProStatus, Subscription } from '@tuleruta/contract/schemas/subscriptions';
 
 const MONTHS_PER_YEAR = 12;
@@ -28,14 +28,14 @@ export function summarizeProStatus(status: ProStatus): ProSummary[] {
     summaries.push({
       source: subscription.plan,
       state: SUBSCRIPTION_STATES[subscription.status],
-      date: stocktonDate(new Date(subscription.expiresAt)),
+      date: toStocktonDate(new Date(subscription.expiresAt)),
     });
   }
   if (grantedUntil) {
     summaries.push({
       source: 'granted',
       state: 'ends',
-      date: stocktonDate(new Date(grantedUntil)),
+      date: toStocktonDate(new Date(grantedUntil)),
     });
   }
   return summaries;

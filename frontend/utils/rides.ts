@@ -1,12 +1,12 @@
 // Derives what Home, My week and Riders on route show from lists of dated rides.
 
-import { datesBetween, weekdayOf } from '@tuleruta/contract/calendar';
+import { listDatesBetween, getWeekday } from '@tuleruta/contract/calendar';
 import {
   getCurrentLeg,
-  goingSeats,
+  getAttendingSeats,
   isCompleted,
-  ownSeat,
-  pickupOf,
+  getOwnSeat,
+  getPickup,
   type Leg,
   type Meeting,
 } from '@tuleruta/contract/rides';
@@ -30,11 +30,12 @@ export const getRideKey = ({ routeId, date }: Pick<Ride, 'routeId' | 'date'>): s
 const getSortKey = ({ date, time }: Meeting): string => `${date} ${time}`;
 
 /** Both the driver and at least one rider are going. */
-export const isSharedRide = (ride: Ride): boolean => !ride.skipped && goingSeats(ride).length > 0;
+export const isSharedRide = (ride: Ride): boolean =>
+  !ride.skipped && getAttendingSeats(ride).length > 0;
 
 export const sortSeatsByPickup = (ride: Ride): RideSeat[] =>
   [...ride.seats].sort((a, b) =>
-    getSortKey(pickupOf(ride, a)).localeCompare(getSortKey(pickupOf(ride, b))),
+    getSortKey(getPickup(ride, a)).localeCompare(getSortKey(getPickup(ride, b))),
   );
 
 /** The soonest leg that the viewer shares with someone, in either role. */
@@ -59,18 +60,18 @@ export function groupRidesByRoute(rides: Ride[]): RouteRides[] {
 
 /** Whether a route that repeats on the weekdays of `dates` runs between `from` and `until`. */
 export function hasRideBetween({ dates }: RouteRides, from: string, until: string): boolean {
-  const weekdays = dates.map(weekdayOf);
-  return datesBetween(from, until).some((date) => weekdays.includes(weekdayOf(date)));
+  const weekdays = dates.map(getWeekday);
+  return listDatesBetween(from, until).some((date) => weekdays.includes(getWeekday(date)));
 }
 
 /** The driver skipped a ride that the viewer still counts on. */
 export function isUnseenCancellation(ride: Ride): boolean {
-  const seat = ownSeat(ride);
+  const seat = getOwnSeat(ride);
   return seat?.sawSkip === false && !seat.skipped;
 }
 
 export const listCompletableSeats = (ride: Ride): RideSeat[] =>
-  ride.skipped ? [] : goingSeats(ride).filter((seat) => !seat.completed);
+  ride.skipped ? [] : getAttendingSeats(ride).filter((seat) => !seat.completed);
 
 /** A skip outranks the day's other rides, since it is what needs a new plan. */
 export function getDayStatus(rides: Ride[]): DayStatus {

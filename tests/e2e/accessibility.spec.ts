@@ -22,7 +22,7 @@ for (const [accountName, stops] of Object.entries(TOUR)) {
 }
 
 test('Space toggles a checkbox', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   const checkbox = page.getByRole('checkbox', { name: 'Sunday' });
 
   await checkbox.press('Space');
@@ -35,7 +35,7 @@ test('a dialog takes the focus before its first button, and gives it back on Esc
   world,
   openApp,
 }) => {
-  const page = await openApp(await world.person(), '/settings');
+  const page = await openApp(await world.createUser(), '/settings');
   const opener = page.getByRole('main').getByRole('button', { name: 'Delete account' });
   const dialog = page.getByRole('dialog');
 

@@ -105,7 +105,7 @@ test('days and times are Stockton’s, and the screen has no accessibility viola
     [rider, 'second'],
     [driver, 'third'],
   ]) {
-    await world.advance(DAY_MS);
+    await world.advanceClock(DAY_MS);
     await sendAs(sender, id, [body]);
   }
   const page = await openApp(rider, `/chat/${id}`);

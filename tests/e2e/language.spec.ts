@@ -5,7 +5,7 @@ import {
   FIELD_PROBLEMS,
   type ErrorBody,
 } from '@tuleruta/contract/errors';
-import { START } from '../backend/support/world';
+import { START_TIME } from '../backend/support/world';
 import { expect, test } from './support/fixtures';
 import { findEnglishWords, splitWords } from './support/tour/english';
 import { runTour } from './support/tour/run-tour';
@@ -18,7 +18,7 @@ async function submitRefusedContact(page: Page, body: ErrorBody) {
     route.fulfill({
       status: ERROR_STATUS[body.code],
       json: body,
-      headers: { 'x-server-time': START },
+      headers: { 'x-server-time': START_TIME },
     }),
   );
   await page.getByRole('textbox').press('Enter');

@@ -3,8 +3,8 @@ import { expect, test } from './support/fixtures';
 import { runSearch } from './support/rider-steps';
 
 async function openRouteDetail(world, openApp) {
-  const route = await postRoute(await world.person());
-  return openApp(await world.person(), `/route/${route.id}`);
+  const route = await postRoute(await world.createUser());
+  return openApp(await world.createUser(), `/route/${route.id}`);
 }
 
 test('route detail shows the pickup circle and the destination', async ({ world, openApp }) => {
@@ -26,8 +26,8 @@ test('the map loads nothing from another host', async ({ world, openApp }) => {
 });
 
 test('a tap on a marker selects its route', async ({ world, openApp }) => {
-  await postRoute(await world.person());
-  const page = await openApp(await world.person());
+  await postRoute(await world.createUser());
+  const page = await openApp(await world.createUser());
   await runSearch(page);
 
   await page.getByTestId('map-marker-result').click({ force: true });
@@ -36,8 +36,8 @@ test('a tap on a marker selects its route', async ({ world, openApp }) => {
 });
 
 test('the map’s code is downloaded again after a failure', async ({ world, openApp }) => {
-  await postRoute(await world.person());
-  const page = await openApp(await world.person());
+  await postRoute(await world.createUser());
+  const page = await openApp(await world.createUser());
   await page.route('**/leaflet-map-*.js', (route) => route.abort(), { times: 1 });
 
   await runSearch(page);

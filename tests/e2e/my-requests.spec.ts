@@ -3,8 +3,8 @@ import { expect, test } from './support/fixtures';
 import { getRequestCard } from './support/rider-steps';
 
 async function createSeat(world) {
-  const driver = await world.person({ displayName: 'Diego' });
-  const rider = await world.person();
+  const driver = await world.createUser({ displayName: 'Diego' });
+  const rider = await world.createUser();
   return { driver, rider, request: await seatRider(driver, rider, await postRoute(driver)) };
 }
 
@@ -13,8 +13,8 @@ test('requests are grouped by status, open ones first, with the reason for a dec
   openApp,
 }) => {
   const { rider } = await createSeat(world);
-  await requestSeat(rider, await postRoute(await world.person()));
-  const decliningDriver = await world.person({ displayName: 'Nora' });
+  await requestSeat(rider, await postRoute(await world.createUser()));
+  const decliningDriver = await world.createUser({ displayName: 'Nora' });
   const { id } = await requestSeat(rider, await postRoute(decliningDriver));
   await decliningDriver.call('POST /api/requests/:id/decline', {
     params: { id },
@@ -45,8 +45,8 @@ test('an accepted request shows the agreed pickup', async ({ world, openApp }) =
 });
 
 test('a rider cancels a pending request with a reason', async ({ world, openApp }) => {
-  const driver = await world.person({ displayName: 'Diego' });
-  const rider = await world.person();
+  const driver = await world.createUser({ displayName: 'Diego' });
+  const rider = await world.createUser();
   await requestSeat(rider, await postRoute(driver));
   const page = await openApp(rider, '/requests');
 

@@ -13,7 +13,7 @@ test('acceptance check 1: a free driver creates two routes, and a third shows th
   world,
   openApp,
 }) => {
-  const driver = await world.person({ defaultRole: 'driver' });
+  const driver = await world.createUser({ defaultRole: 'driver' });
   const page = await openApp(driver);
   await addRouteThroughScreens(page, { isFirstRoute: true });
   await addRouteThroughScreens(page, { destination: 'University of the Pacific' });
@@ -31,7 +31,7 @@ test('a new request shows on its route and leads to the inbox', async ({ world, 
   const page = await openApp(driver);
   await expect(getRouteCard(page)).toBeVisible();
 
-  await requestSeat(await world.person({ displayName: 'Ana' }), route);
+  await requestSeat(await world.createUser({ displayName: 'Ana' }), route);
 
   await page.getByRole('button', { name: '1 pending request' }).click();
   await expect(getInboxCard(page, 'Ana')).toBeVisible();
@@ -39,7 +39,7 @@ test('a new request shows on its route and leads to the inbox', async ({ world, 
 
 test('pausing names the accepted riders first', async ({ world, openApp }) => {
   const driver = await createConfirmedDriver(world);
-  await seatRider(driver, await world.person({ displayName: 'Ana' }), await postRoute(driver));
+  await seatRider(driver, await world.createUser({ displayName: 'Ana' }), await postRoute(driver));
   const page = await openApp(driver);
 
   await chooseRouteOption(page, 'Pause route');
@@ -52,7 +52,7 @@ test('pausing names the accepted riders first', async ({ world, openApp }) => {
 
 test('deleting names the riders and cancels their requests', async ({ world, openApp }) => {
   const driver = await createConfirmedDriver(world);
-  const rider = await world.person({ displayName: 'Ana' });
+  const rider = await world.createUser({ displayName: 'Ana' });
   await seatRider(driver, rider, await postRoute(driver));
   const page = await openApp(driver);
 

@@ -3,8 +3,8 @@ import { toggleDevSetting } from './support/dev-panel-steps';
 import { expect, test } from './support/fixtures';
 
 async function createRoute(world) {
-  const driver = await world.person({ displayName: 'Luis' });
-  const rider = await world.person({ displayName: 'Ana' });
+  const driver = await world.createUser({ displayName: 'Luis' });
+  const rider = await world.createUser({ displayName: 'Ana' });
   return { driver, rider, route: await postRoute(driver) };
 }
 
@@ -52,7 +52,7 @@ test('the link in a notice e-mail opens its screen in the right role', async ({
 }) => {
   const { driver, rider, route } = await createRoute(world);
   await requestSeat(rider, route);
-  await world.advance(3 * 60_000);
+  await world.advanceClock(3 * 60_000);
   const [link] = /http\S+/.exec(world.outbox.items[0].text);
 
   const page = await openApp(driver, link);
@@ -70,5 +70,5 @@ test('with push denied, a banner and a live tab badge take over', async ({ world
   await requestSeat(rider, route);
 
   await expect(page.getByRole('tab', { name: 'Requests, 1 new' })).toBeVisible();
-  expect(world.push.sentTo(driver.id)).toEqual([]);
+  expect(world.push.listSent(driver.id)).toEqual([]);
 });

@@ -6,12 +6,12 @@ import { getResultCards, runSearch } from './support/rider-steps';
 const ROUTE_COUNT = PAGE_SIZE + 1;
 
 async function openResults(world, openApp) {
-  const driver = await world.person();
+  const driver = await world.createUser();
   await subscribe(driver);
   for (let index = 0; index < ROUTE_COUNT; index++) {
     await postRoute(driver, { pricePerSeat: 1 + index / 4 });
   }
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await runSearch(page);
   await page.getByText(`Over ${PAGE_SIZE} rides found`).waitFor();
   return page;

@@ -32,8 +32,8 @@ test('acceptance check 11: with location denied, a typed address still finds a r
   world,
   openApp,
 }) => {
-  await postRoute(await world.person());
-  const page = await openApp(await world.person(), '/', { permissions: [] });
+  await postRoute(await world.createUser());
+  const page = await openApp(await world.createUser(), '/', { permissions: [] });
   const picker = await openPlacePicker(page, 'From');
 
   await picker.getByRole('button', { name: 'Use my location' }).click();
@@ -46,7 +46,11 @@ test('acceptance check 11: with location denied, a typed address still finds a r
 });
 
 test('a rider’s current position is searched exactly', async ({ world, openApp }) => {
-  const page = await openApp(await world.person(), '/', locateAt(TRIP.originLat, TRIP.originLng));
+  const page = await openApp(
+    await world.createUser(),
+    '/',
+    locateAt(TRIP.originLat, TRIP.originLng),
+  );
   const picker = await openPlacePicker(page, 'From');
 
   await picker.getByRole('button', { name: 'Use my location' }).click();
@@ -56,7 +60,7 @@ test('a rider’s current position is searched exactly', async ({ world, openApp
 });
 
 test('a position beyond 40 km is refused', async ({ world, openApp }) => {
-  const page = await openApp(await world.person(), '/', locateAt(38.58, -121.49));
+  const page = await openApp(await world.createUser(), '/', locateAt(38.58, -121.49));
   const picker = await openPlacePicker(page, 'From');
 
   await picker.getByRole('button', { name: 'Use my location' }).click();
@@ -65,7 +69,7 @@ test('a position beyond 40 km is refused', async ({ world, openApp }) => {
 });
 
 test('unknown text and a distant town get different messages', async ({ world, openApp }) => {
-  const picker = await openPlacePicker(await openApp(await world.person()), 'From');
+  const picker = await openPlacePicker(await openApp(await world.createUser()), 'From');
 
   await picker.getByRole('textbox').fill('zzqqxx');
   await expect(picker.getByText(/Try a cross street/)).toBeVisible();
@@ -76,7 +80,7 @@ test('unknown text and a distant town get different messages', async ({ world, o
 });
 
 test('the pin starts on the city centre', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   const picker = await openPinMap(page);
 
   await picker.getByRole('button', { name: 'Use this spot' }).click();
@@ -85,7 +89,7 @@ test('the pin starts on the city centre', async ({ world, openApp }) => {
 });
 
 test('a tap on the map’s top left moves the pin northwest', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   const picker = await openPinMap(page);
 
   await picker.getByTestId('map').click({ position: { x: 40, y: 40 } });
@@ -97,7 +101,7 @@ test('a tap on the map’s top left moves the pin northwest', async ({ world, op
 });
 
 test('the pin map has no accessibility violations', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await openPinMap(page);
 
   const { violations } = await new AxeBuilder({ page }).include('[role=dialog]').analyze();
@@ -106,7 +110,7 @@ test('the pin map has no accessibility violations', async ({ world, openApp }) =
 });
 
 test('a recent place can be chosen offline after a restart', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await choosePlace(page, 'From', 'Delta College');
   await page.route('**/api/**', (route) => route.abort());
   await page.routeWebSocket(/./, (socket) => socket.close());

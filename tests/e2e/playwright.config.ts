@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { installedChromium } from '../../dev/server/chromium';
+import { findChromium } from '../../dev/server/chromium';
 
 export default defineConfig({
   globalSetup: './support/export-apps.ts',
@@ -10,5 +10,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: installedChromium(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: { launchOptions: findChromium(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
 });

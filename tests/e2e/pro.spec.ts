@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { seatRider, storeEvent, subscribe } from '../backend/support/carpool';
-import { START, type TestPerson, type World } from '../backend/support/world';
+import { seatRider, postStoreEvent, subscribe } from '../backend/support/carpool';
+import { START_TIME, type TestUser, type World } from '../backend/support/world';
 import { toggleDevSetting } from './support/dev-panel-steps';
 import {
   chooseRouteOption,
@@ -11,14 +11,18 @@ import {
 } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
 
-const isPro = async (driver: TestPerson) => (await driver.call('GET /api/me')).isPro;
+const isPro = async (driver: TestUser) => (await driver.call('GET /api/me')).isPro;
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 async function createProDriver(world: World, routeCount = 0) {
   const driver = await createConfirmedDriver(world);
   const receipt = await subscribe(driver);
   const routes = await postNumberedRoutes(driver, routeCount);
-  return { driver, routes, sendStoreEvent: (event: string) => storeEvent(driver, receipt, event) };
+  return {
+    driver,
+    routes,
+    sendStoreEvent: (event: string) => postStoreEvent(driver, receipt, event),
+  };
 }
 
 /** Pays at the store while the server fails to verify the receipt. */
@@ -29,7 +33,7 @@ async function payWithoutVerification(page: Page) {
       ? route.fulfill({
           status: 503,
           json: { code: 'UNAVAILABLE' },
-          headers: { 'x-server-time': START },
+          headers: { 'x-server-time': START_TIME },
         })
       : route.continue(),
   );
@@ -43,7 +47,7 @@ test('acceptance check 10: when Pro expires the driver is prompted, and two rout
   openApp,
 }) => {
   const { driver, routes, sendStoreEvent } = await createProDriver(world, 4);
-  await seatRider(driver, await world.person({ displayName: 'Ana' }), routes[1]);
+  await seatRider(driver, await world.createUser({ displayName: 'Ana' }), routes[1]);
   const page = await openApp(driver);
   await expect(page.getByText('Unlimited with Pro')).toBeVisible();
 

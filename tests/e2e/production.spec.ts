@@ -1,7 +1,7 @@
 // What `npm run build && npm start` serves, with real SMTP and no stand-in.
 
-import { backendPath } from '@tuleruta/backend/infrastructure/paths';
-import { temporaryDatabase } from '../../dev/server/databases';
+import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { startProductionProcess } from '../../dev/server/production-process';
 import { Outbox } from '../../dev/server/stand-ins/outbox';
 import { completeProfile, signInThroughScreens } from './support/account-steps';
@@ -11,12 +11,15 @@ import { getRequestCard, getResultCards, runSearch } from './support/rider-steps
 
 const test = base.extend({
   async world({}, use) {
-    const database = await temporaryDatabase();
+    const database = await createTemporaryDatabase();
     const outbox = new Outbox();
-    const { child, client, exit } = await startProductionProcess([backendPath('dist/main.js')], {
-      DATABASE_URL: database.url,
-      SMTP_URL: await outbox.start(),
-    });
+    const { child, client, exit } = await startProductionProcess(
+      [resolveBackendPath('dist/main.js')],
+      {
+        DATABASE_URL: database.url,
+        SMTP_URL: await outbox.start(),
+      },
+    );
     await use({ url: client.url, outbox });
     child.kill();
     await exit;

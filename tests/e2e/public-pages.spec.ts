@@ -20,7 +20,7 @@ for (const [locale, colorScheme] of [
 }
 
 test('an account is deleted from a browser without JavaScript', async ({ world, openApp }) => {
-  const user = await world.person({ contact: '+12095550142' });
+  const user = await world.createUser({ contact: '+12095550142' });
   const page = await openApp(null, '/delete-account', { javaScriptEnabled: false });
   await page.getByLabel('Your phone or e-mail').fill('209.555.0142');
   await page.getByRole('button', { name: 'Send code' }).click();
@@ -29,7 +29,7 @@ test('an account is deleted from a browser without JavaScript', async ({ world, 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByRole('alert')).toContainText("That code isn't right");
 
-  await page.getByLabel('six-digit code').fill(world.outbox.latestCode(user.contact));
+  await page.getByLabel('six-digit code').fill(world.outbox.getLatestCode(user.contact));
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByRole('status')).toHaveText('Your account has been deleted.');
   expect((await user.send('GET /api/me')).status).toBe(401);

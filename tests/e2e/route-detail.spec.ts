@@ -9,9 +9,12 @@ test('a request carries the chosen days and the note, and leads to My Requests',
   world,
   openApp,
 }) => {
-  const driver = await world.person({ displayName: 'Diego' });
+  const driver = await world.createUser({ displayName: 'Diego' });
   const route = await postRoute(driver, { days: [1, 2, 3] });
-  const page = await openApp(await world.person({ defaultRole: 'driver' }), `/route/${route.id}`);
+  const page = await openApp(
+    await world.createUser({ defaultRole: 'driver' }),
+    `/route/${route.id}`,
+  );
 
   await page.getByRole('checkbox', { name: 'Tuesday' }).uncheck();
   await page.getByLabel('Note to the driver').fill('I can meet at the bus stop');
@@ -26,10 +29,10 @@ test('a full day is not preselected, and choosing it shows a warning', async ({
   world,
   openApp,
 }) => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const route = await postRoute(driver, { seats: 1 });
-  await seatRider(driver, await world.person(), route, { days: [1] });
-  const page = await openApp(await world.person(), `/route/${route.id}`);
+  await seatRider(driver, await world.createUser(), route, { days: [1] });
+  const page = await openApp(await world.createUser(), `/route/${route.id}`);
   await expect(page.getByRole('img', { name: 'Monday: Full' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Monday' })).not.toBeChecked();
 
@@ -43,8 +46,8 @@ test('the car and record are public, and the plate appears on acceptance', async
   world,
   openApp,
 }) => {
-  const driver = await world.person({ car: CAR });
-  const rider = await world.person();
+  const driver = await world.createUser({ car: CAR });
+  const rider = await world.createUser();
   const request = await requestSeat(rider, await postRoute(driver));
   const page = await openApp(rider, `/route/${request.routeId}`);
   await expect(page.getByText('Honda Civic, Blue')).toBeVisible();
@@ -81,8 +84,8 @@ const UNREQUESTABLE_ROUTES = [
 
 for (const { description, changeRoute, expectedText } of UNREQUESTABLE_ROUTES) {
   test(`${description} says why it takes no request`, async ({ world, openApp }) => {
-    const driver = await world.person();
-    const rider = await world.person();
+    const driver = await world.createUser();
+    const rider = await world.createUser();
     const route = await postRoute(driver);
     await changeRoute({ driver, rider, route });
 
@@ -94,7 +97,7 @@ for (const { description, changeRoute, expectedText } of UNREQUESTABLE_ROUTES) {
 }
 
 test('a driver’s own route offers editing instead of a request', async ({ world, openApp }) => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const page = await openApp(driver, `/route/${(await postRoute(driver)).id}`);
 
   await expect(page.getByRole('button', { name: 'Edit route' })).toBeVisible();
@@ -102,8 +105,8 @@ test('a driver’s own route offers editing instead of a request', async ({ worl
 });
 
 test('going back with an unsent note asks first', async ({ world, openApp }) => {
-  const route = await postRoute(await world.person());
-  const page = await openApp(await world.person(), `/route/${route.id}`);
+  const route = await postRoute(await world.createUser());
+  const page = await openApp(await world.createUser(), `/route/${route.id}`);
   await page.getByLabel('Note to the driver').fill('Hello');
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -113,9 +116,9 @@ test('going back with an unsent note asks first', async ({ world, openApp }) => 
 });
 
 test('a shared link opens its route after sign-in', async ({ world, openApp }) => {
-  const route = await postRoute(await world.person());
-  const recipient = await world.person();
-  const senderPage = await openApp(await world.person(), `/route/${route.id}`, {
+  const route = await postRoute(await world.createUser());
+  const recipient = await world.createUser();
+  const senderPage = await openApp(await world.createUser(), `/route/${route.id}`, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await senderPage.getByRole('button', { name: 'Share this route' }).click();
@@ -126,7 +129,7 @@ test('a shared link opens its route after sign-in', async ({ world, openApp }) =
   await page.getByLabel('Phone or e-mail').fill(recipient.contact);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(world.outbox.latestCode(recipient.contact));
+  await page.getByLabel('6-digit code').fill(world.outbox.getLatestCode(recipient.contact));
 
   await expect(
     page.getByRole('heading', { name: `From ${route.originLabel} to ${route.destLabel}` }),
@@ -135,8 +138,8 @@ test('a shared link opens its route after sign-in', async ({ world, openApp }) =
 });
 
 test('blocking the driver returns to results without their route', async ({ world, openApp }) => {
-  await postRoute(await world.person({ displayName: 'Diego' }));
-  const page = await openApp(await world.person());
+  await postRoute(await world.createUser({ displayName: 'Diego' }));
+  const page = await openApp(await world.createUser());
   await runSearch(page);
   await getResultCards(page).click();
 

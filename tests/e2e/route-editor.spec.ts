@@ -96,8 +96,8 @@ test('a route refused at the limit survives buying Pro', async ({ world, openApp
 test('an edit names the affected riders before it is saved', async ({ world, openApp }) => {
   const driver = await createConfirmedDriver(world);
   const route = await postRoute(driver);
-  await seatRider(driver, await world.person({ displayName: 'Ana' }), route, { days: [1] });
-  await seatRider(driver, await world.person({ displayName: 'Ben' }), route, { days: [1, 2] });
+  await seatRider(driver, await world.createUser({ displayName: 'Ana' }), route, { days: [1] });
+  await seatRider(driver, await world.createUser({ displayName: 'Ben' }), route, { days: [1, 2] });
   const page = await openApp(driver, `/route/${route.id}/edit`);
 
   await page.getByRole('checkbox', { name: 'Monday' }).click();
@@ -114,8 +114,8 @@ test('an edit names the affected riders before it is saved', async ({ world, ope
 test('a refused edit says why and keeps the form', async ({ world, openApp }) => {
   const driver = await createConfirmedDriver(world);
   const route = await postRoute(driver, { seats: 2 });
-  await seatRider(driver, await world.person(), route);
-  await seatRider(driver, await world.person(), route);
+  await seatRider(driver, await world.createUser(), route);
+  await seatRider(driver, await world.createUser(), route);
   const page = await openApp(driver, `/route/${route.id}/edit`);
   await page.getByRole('textbox', { name: 'Notes' }).fill('Smaller car');
   await page.getByRole('button', { name: 'Fewer seats' }).click();

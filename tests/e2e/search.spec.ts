@@ -1,4 +1,10 @@
-import { kmNorth, postRoute, requestSeat, seatRider, subscribe } from '../backend/support/carpool';
+import {
+  offsetLatitude,
+  postRoute,
+  requestSeat,
+  seatRider,
+  subscribe,
+} from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
 import { choosePlace, getPlaceField } from './support/place-steps';
 import { getRequestCard, getResultCards, getSearchedTrip, runSearch } from './support/rider-steps';
@@ -6,8 +12,8 @@ import { getRequestCard, getResultCards, getSearchedTrip, runSearch } from './su
 /** Posts a Monday 07:30 route whose ends lie the given distances from the default search's. */
 async function postRouteAtDistance(driver, originKm: number, destinationKm: number) {
   const trip = await getSearchedTrip(driver);
-  const originLat = kmNorth(trip.originLat, originKm);
-  const destLat = kmNorth(trip.destLat, destinationKm);
+  const originLat = offsetLatitude(trip.originLat, originKm);
+  const destLat = offsetLatitude(trip.destLat, destinationKm);
   return postRoute(driver, {
     ...trip,
     originLat,
@@ -22,8 +28,8 @@ test('acceptance check 2: a route 3 km from the origin and 2 km from the destina
   world,
   openApp,
 }) => {
-  await postRouteAtDistance(await world.person({ displayName: 'Diego' }), 3, 2);
-  const page = await openApp(await world.person());
+  await postRouteAtDistance(await world.createUser({ displayName: 'Diego' }), 3, 2);
+  const page = await openApp(await world.createUser());
 
   await runSearch(page);
 
@@ -38,8 +44,8 @@ test('acceptance check 3: a route 6 km from the origin gives the empty state', a
   world,
   openApp,
 }) => {
-  await postRouteAtDistance(await world.person(), 6, 2);
-  const page = await openApp(await world.person());
+  await postRouteAtDistance(await world.createUser(), 6, 2);
+  const page = await openApp(await world.createUser());
 
   await runSearch(page);
 
@@ -52,11 +58,11 @@ test('acceptance check 4: a Pro route comes before a closer one, with a badge', 
   world,
   openApp,
 }) => {
-  const proDriver = await world.person({ displayName: 'Paula' });
+  const proDriver = await world.createUser({ displayName: 'Paula' });
   await subscribe(proDriver);
   await postRouteAtDistance(proDriver, 3, 2);
-  await postRouteAtDistance(await world.person({ displayName: 'Frank' }), 1, 1);
-  const page = await openApp(await world.person());
+  await postRouteAtDistance(await world.createUser({ displayName: 'Frank' }), 1, 1);
+  const page = await openApp(await world.createUser());
 
   await runSearch(page);
 
@@ -67,7 +73,7 @@ test('a search without places or days shows each error beside its field', async 
   world,
   openApp,
 }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
     await page.getByRole('checkbox', { name }).uncheck();
   }
@@ -82,7 +88,7 @@ test('a search without places or days shows each error beside its field', async 
 });
 
 test('swapping moves a place to the empty field', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await choosePlace(page, 'From', 'Delta College');
 
   await page.getByRole('button', { name: 'Swap start and destination' }).click();
@@ -92,11 +98,11 @@ test('swapping moves a place to the empty field', async ({ world, openApp }) => 
 });
 
 test('a result names the searched days that are full', async ({ world, openApp }) => {
-  const driver = await world.person();
-  await seatRider(driver, await world.person(), await postRoute(driver, { seats: 1 }), {
+  const driver = await world.createUser();
+  await seatRider(driver, await world.createUser(), await postRoute(driver, { seats: 1 }), {
     days: [1],
   });
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
 
   await runSearch(page, { days: [1, 2] });
 
@@ -107,10 +113,10 @@ test('an empty search says how many rides a wider time finds, and shows them in 
   world,
   openApp,
 }) => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   await postRoute(driver, { departTime: '08:20' });
   await postRoute(driver, { departTime: '06:35' });
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await runSearch(page);
 
   await page.getByRole('button', { name: 'Widen the time: 2 rides' }).click();
@@ -119,8 +125,8 @@ test('an empty search says how many rides a wider time finds, and shows them in 
 });
 
 test('an alert is a shortcut to its search until it is removed', async ({ world, openApp }) => {
-  await postRoute(await world.person(), { departTime: '08:20' });
-  const rider = await world.person();
+  await postRoute(await world.createUser(), { departTime: '08:20' });
+  const rider = await world.createUser();
   const page = await openApp(rider);
   await runSearch(page);
   await page.getByRole('button', { name: 'Alert me' }).click();
@@ -142,8 +148,8 @@ test('a returning rider gets from opening the app to a sent request within four 
   world,
   openApp,
 }) => {
-  await postRoute(await world.person({ displayName: 'Diego' }));
-  const rider = await world.person();
+  await postRoute(await world.createUser({ displayName: 'Diego' }));
+  const rider = await world.createUser();
   const page = await openApp(rider);
   await runSearch(page, { days: [1, 3] });
   await expect(getResultCards(page)).toHaveCount(1);
@@ -161,8 +167,8 @@ test('a window past midnight preselects the next weekday of a route that leaves 
   world,
   openApp,
 }) => {
-  await postRoute(await world.person(), { departTime: '00:30' });
-  const page = await openApp(await world.person());
+  await postRoute(await world.createUser(), { departTime: '00:30' });
+  const page = await openApp(await world.createUser());
   await runSearch(page, { days: [1], earliest: '23:00', latest: '01:00' });
 
   await getResultCards(page).click();
@@ -171,8 +177,8 @@ test('a window past midnight preselects the next weekday of a route that leaves 
 });
 
 test('a route opens from the results before the server answers', async ({ world, openApp }) => {
-  const route = await postRoute(await world.person());
-  const page = await openApp(await world.person());
+  const route = await postRoute(await world.createUser());
+  const page = await openApp(await world.createUser());
   await runSearch(page);
   await page.route(`**/api/routes/${route.id}`, () => undefined);
 
@@ -185,8 +191,8 @@ test('a cold start offline shows the last search and the requests, read-only', a
   world,
   openApp,
 }) => {
-  const driver = await world.person({ displayName: 'Diego' });
-  const rider = await world.person();
+  const driver = await world.createUser({ displayName: 'Diego' });
+  const rider = await world.createUser();
   await postRoute(driver);
   const request = await requestSeat(rider, await postRoute(driver, { departTime: '15:00' }));
   const page = await openApp(rider);
@@ -212,7 +218,7 @@ test('a cold start offline shows the last search and the requests, read-only', a
 });
 
 test('offering an empty search as a route fills in the editor', async ({ world, openApp }) => {
-  const page = await openApp(await world.person());
+  const page = await openApp(await world.createUser());
   await runSearch(page, { days: [2] });
 
   await page.getByRole('button', { name: 'Offer this route' }).click();

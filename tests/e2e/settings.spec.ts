@@ -3,7 +3,7 @@ import { pressAndConfirm } from './support/account-steps';
 import { expect, test } from './support/fixtures';
 
 test('a new name and default role take effect on Home', async ({ world, openApp }) => {
-  const page = await openApp(await world.person(), '/settings/profile');
+  const page = await openApp(await world.createUser(), '/settings/profile');
 
   await page.getByLabel('Display name').fill('  María   José ');
   await page.getByRole('radio', { name: 'Driver' }).click();
@@ -14,7 +14,7 @@ test('a new name and default role take effect on Home', async ({ world, openApp 
 });
 
 test('the car is saved', async ({ world, openApp }) => {
-  const person = await world.person();
+  const person = await world.createUser();
   const page = await openApp(person, '/settings/car');
   const car = { make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' };
 
@@ -25,7 +25,7 @@ test('the car is saved', async ({ world, openApp }) => {
 });
 
 test('notification switches are saved', async ({ world, openApp }) => {
-  const person = await world.person();
+  const person = await world.createUser();
   const page = await openApp(person, '/settings/notifications');
 
   await page.getByRole('switch', { name: 'Ride reminders' }).click();
@@ -37,22 +37,22 @@ test('notification switches are saved', async ({ world, openApp }) => {
 });
 
 test('a phone number is added with a code to each contact', async ({ world, openApp }) => {
-  const person = await world.person();
+  const person = await world.createUser();
   const page = await openApp(person, '/settings');
   await page.getByRole('button', { name: /^Phone/ }).click();
   await page.getByLabel('New phone number').fill('209.555.0142');
   await page.getByRole('button', { name: 'Send codes' }).click();
   await page.getByLabel(person.contact).waitFor();
 
-  await page.getByLabel(person.contact).fill(world.outbox.latestCode(person.contact));
-  await page.getByLabel('555-0142').fill(world.outbox.latestCode('+12095550142'));
+  await page.getByLabel(person.contact).fill(world.outbox.getLatestCode(person.contact));
+  await page.getByLabel('555-0142').fill(world.outbox.getLatestCode('+12095550142'));
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Phone (209) 555-0142' })).toBeVisible();
 });
 
 test('the data download holds the account', async ({ world, openApp }) => {
-  const person = await world.person();
+  const person = await world.createUser();
   const page = await openApp(person, '/settings');
   const download = page.waitForEvent('download');
 
@@ -63,7 +63,7 @@ test('the data download holds the account', async ({ world, openApp }) => {
 });
 
 test('deleting the account returns to Welcome', async ({ world, openApp }) => {
-  const page = await openApp(await world.person(), '/settings');
+  const page = await openApp(await world.createUser(), '/settings');
 
   await pressAndConfirm(page, 'Delete account');
 

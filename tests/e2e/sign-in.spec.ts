@@ -35,7 +35,7 @@ test('an unreachable server keeps the contact and offers a retry', async ({ open
 });
 
 test('a language chosen on Welcome is saved to an existing account', async ({ world, openApp }) => {
-  const person = await world.person({ language: 'es' });
+  const person = await world.createUser({ language: 'es' });
   const page = await openApp(null);
 
   await page.getByRole('radio', { name: 'English' }).click();
@@ -49,8 +49,8 @@ test('the next person on a shared phone gets nothing of the previous one', async
   world,
   openApp,
 }) => {
-  const first = await world.person({ displayName: 'Luis', defaultRole: 'driver' });
-  const second = await world.person({ displayName: 'Ana' });
+  const first = await world.createUser({ displayName: 'Luis', defaultRole: 'driver' });
+  const second = await world.createUser({ displayName: 'Ana' });
   const route = await postRoute(first);
   const page = await openApp(first);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
@@ -69,7 +69,7 @@ test('an offline sign-out revokes the token once the connection returns', async 
   world,
   openApp,
 }) => {
-  const person = await world.person();
+  const person = await world.createUser();
   const page = await openApp(person, '/profile');
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await page.evaluate(() => document.fonts.ready);

@@ -2,9 +2,9 @@ import { postRoute } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
 
 async function createReportedDriver(world) {
-  const staff = await world.person({ displayName: 'Sam Staff', isStaff: true });
-  const driver = await world.person({ displayName: 'Rex Driver' });
-  const reporter = await world.person({ displayName: 'Ana Ruiz' });
+  const staff = await world.createUser({ displayName: 'Sam Staff', isStaff: true });
+  const driver = await world.createUser({ displayName: 'Rex Driver' });
+  const reporter = await world.createUser({ displayName: 'Ana Ruiz' });
   const route = await postRoute(driver, { notes: 'Pay a month ahead' });
   await reporter.call('POST /api/reports', {
     body: { userId: driver.id, routeId: route.id, reason: 'scam' },

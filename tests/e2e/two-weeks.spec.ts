@@ -29,7 +29,7 @@ test('a carpool runs for two weeks, from an empty search to completed rides', as
   openApp,
 }) => {
   const driver = await createConfirmedDriver(world, { displayName: 'Rosa' });
-  const rider = await world.person({ displayName: 'Ana' });
+  const rider = await world.createUser({ displayName: 'Ana' });
   const driverPage = await openApp(driver);
   const riderPage = await openApp(rider);
 
@@ -46,7 +46,7 @@ test('a carpool runs for two weeks, from an empty search to completed rides', as
   await test.step('Tue, Mar 2: a new route fires the alert, and a seat is requested', async () => {
     await world.setClock('2027-03-02T12:00:00-08:00');
     await addRouteThroughScreens(driverPage, { ...TRIP, days: ['Monday', 'Wednesday'] });
-    await world.settle();
+    await world.runDueWork();
     await openNotice(riderPage, 'A ride matches your alert');
     await riderPage.getByRole('button', { name: 'Request seat' }).click();
     await expect(getRequestCard(riderPage, 'Rosa')).toContainText('Pending');

@@ -132,8 +132,8 @@ test('the hour after midnight is 00, although Hermes on Android formats it as 24
     );
 
   jest.isolateModules(() => {
-    const { wallClock } = jest.requireActual('@tuleruta/contract/calendar');
-    expect(wallClock(new Date('2027-03-01T00:30:00-08:00'))).toEqual({
+    const { getWallClock } = jest.requireActual('@tuleruta/contract/calendar');
+    expect(getWallClock(new Date('2027-03-01T00:30:00-08:00'))).toEqual({
       date: '2027-03-01',
       time: '00:30',
     });

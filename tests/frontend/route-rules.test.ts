@@ -4,7 +4,7 @@ import { calculateFairShare, formatPriceInput, isFarAboveShare, parsePrice } fro
 import { summarizeProStatus } from '@/utils/pro-status';
 import { findAffectedRiders, getRouteChanges } from '@/utils/route-changes';
 import { convertToFormValues, createFormValues, routeFormSchema } from '@/utils/route-form';
-import { kmNorth, ROUTE } from '../backend/support/carpool';
+import { offsetLatitude, ROUTE } from '../backend/support/carpool';
 
 fc.configureGlobal({ seed: Number(process.env.SEED ?? 95202) });
 
@@ -71,7 +71,7 @@ describe('fair share', () => {
   const origin = { lat: 37.9, lng: -121.3 };
   const createTrip = (distanceKm, seats) => ({
     origin,
-    destination: { ...origin, lat: kmNorth(origin.lat, distanceKm) },
+    destination: { ...origin, lat: offsetLatitude(origin.lat, distanceKm) },
     isRoundTrip: true,
     seats,
   });

@@ -4,6 +4,6 @@ import path from 'node:path';
 // Found through the package's name, so that it holds for the source and for the built bundle.
 const root = path.dirname(createRequire(import.meta.url).resolve('@tuleruta/backend/package.json'));
 
-export const backendPath = (...segments: string[]): string => path.join(root, ...segments);
+export const resolveBackendPath = (...segments: string[]): string => path.join(root, ...segments);
 
-export const WEB_APP_PATH = backendPath('..', 'frontend', 'dist');
+export const WEB_APP_PATH = resolveBackendPath('..', 'frontend', 'dist');

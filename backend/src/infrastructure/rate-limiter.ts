@@ -1,4 +1,4 @@
-import { MINUTE_MS, shifted } from '@tuleruta/contract/calendar';
+import { MINUTE_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import type pg from 'pg';
 import type { Context } from './context';
 import { keyedHash } from './hashing';
@@ -13,13 +13,13 @@ const COUNT_CALL = `
     ends_at = CASE WHEN current.ends_at > $2 THEN current.ends_at ELSE $3 END
   RETURNING calls`;
 
-export const postgresRateLimiter = (pool: pg.Pool, clock: Clock): RateLimiter => ({
-  async allows(key, limit) {
+export const createPostgresRateLimiter = (pool: pg.Pool, clock: Clock): RateLimiter => ({
+  async tryConsume(key, limit) {
     const now = clock.now();
     const { rows } = await pool.query<{ calls: number }>({
       name: 'count call',
       text: COUNT_CALL,
-      values: [key, now, shifted(now, limit.minutes * MINUTE_MS)],
+      values: [key, now, addMilliseconds(now, limit.minutes * MINUTE_MS)],
     });
     return rows.every(({ calls }) => calls <= limit.calls);
   },
@@ -33,7 +33,7 @@ export async function enforceRateLimit(
   limit: { calls: number; minutes: number },
 ): Promise<void> {
   const callerKey = 'userId' in caller ? caller.userId : keyedHash(settings, caller.ip);
-  if (!(await rateLimiter.allows(`${callerKey} ${action}`, limit))) refuse('RATE_LIMITED');
+  if (!(await rateLimiter.tryConsume(`${callerKey} ${action}`, limit))) refuse('RATE_LIMITED');
 }
 
 export const dropEndedRateWindows: Sweep = {

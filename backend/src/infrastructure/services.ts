@@ -34,7 +34,7 @@ export interface ReceiptVerifier {
 
 export interface RateLimiter {
   /** Counts a call, and says whether it is within the limit. */
-  allows(key: string, limit: { calls: number; minutes: number }): Promise<boolean>;
+  tryConsume(key: string, limit: { calls: number; minutes: number }): Promise<boolean>;
 }
 
 export interface Services {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CODE_LENGTH, LIMITS } from '../limits';
-import { tidyCode } from '../sign-in-code';
+import { normalizeCode } from '../sign-in-code';
 import { count, line } from './fields';
 
 /** A US phone number or an e-mail address, as typed. */
@@ -8,7 +8,7 @@ export const contact = line(LIMITS.contact);
 
 export const code = z
   .string('REQUIRED')
-  .overwrite(tidyCode)
+  .overwrite(normalizeCode)
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'NOT_A_CODE');
 
 export const codeSent = z.object({

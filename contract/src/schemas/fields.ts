@@ -3,7 +3,7 @@
 import * as z from 'zod';
 import { LANGUAGES } from '../language';
 import { LIMITS, type Range } from '../limits';
-import { isPlainText, textLength, tidyText } from '../text';
+import { isPlainText, countCharacters, normalizeText } from '../text';
 
 const looksBlank = (value: string): boolean => /^[\s\p{Cf}\u2800\u3164]*$/u.test(value);
 
@@ -11,12 +11,12 @@ const bounded = (base: z.ZodString, { min, max }: Range): z.ZodString =>
   base
     .refine(isPlainText, { error: 'BAD_CHARACTERS', abort: true })
     .refine((value) => min === 0 || !looksBlank(value), { error: 'REQUIRED', abort: true })
-    .refine((value) => textLength(value) >= min, 'TOO_SHORT')
-    .refine((value) => textLength(value) <= max, 'TOO_LONG')
+    .refine((value) => countCharacters(value) >= min, 'TOO_SHORT')
+    .refine((value) => countCharacters(value) <= max, 'TOO_LONG')
     .meta({ minLength: min, maxLength: max });
 
 export const text = (range: Range): z.ZodString =>
-  bounded(z.string('REQUIRED').overwrite(tidyText), range);
+  bounded(z.string('REQUIRED').overwrite(normalizeText), range);
 
 // A name is set into other text, which these invisible characters would reverse.
 const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
@@ -26,7 +26,9 @@ export const line = (range: Range): z.ZodString =>
   bounded(
     z
       .string('REQUIRED')
-      .overwrite((value) => tidyText(value.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ')),
+      .overwrite((value) =>
+        normalizeText(value.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' '),
+      ),
     range,
   );
 

@@ -1,7 +1,7 @@
 // The demo city of `npm run dev`. Browser tests and screenshots can seed it too.
 
 import { DAY_MS } from '@tuleruta/contract/calendar';
-import { settle } from '../settle';
+import { runDueWork } from '../due-work';
 import {
   createDemoAccounts,
   createDemoCarpools,
@@ -37,7 +37,7 @@ export async function seedDemoCity(server: DemoServer): Promise<DemoCity> {
   await addRecentActivity({ ...city, server, rewindClock });
 
   rewindClock(0);
-  await settle(context);
+  await runDueWork(context);
   outbox.items.length = 0;
   return city;
 }

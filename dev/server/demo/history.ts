@@ -1,7 +1,7 @@
 // Replays the past weeks day by day, which gives drivers their points and staff their charts.
 
-import { DAY_MS, stocktonDate, weekdayOf } from '@tuleruta/contract/calendar';
-import { settle } from '../settle';
+import { DAY_MS, toStocktonDate, getWeekday } from '@tuleruta/contract/calendar';
+import { runDueWork } from '../due-work';
 import type { Carpool, DemoServer } from './demo-user';
 import { addCommute, readCommutes } from './residents';
 
@@ -41,13 +41,13 @@ export async function replayHistory(
       const carpool = await addCommute(server, commute);
       if (carpool) carpools.push(carpool);
     }
-    const date = stocktonDate(server.clock.now());
-    const scheduled = carpools.filter(({ request }) => request.days.includes(weekdayOf(date)));
+    const date = toStocktonDate(server.clock.now());
+    const scheduled = carpools.filter(({ request }) => request.days.includes(getWeekday(date)));
     const searching = scheduled.filter((_, index) => (index + ageDays) % CARPOOLS_PER_SEARCH === 0);
     await Promise.all([
       ...scheduled.map((carpool) => completeRide(carpool, date)),
-      ...searching.map((carpool) => searchMorningRides(carpool, weekdayOf(date))),
+      ...searching.map((carpool) => searchMorningRides(carpool, getWeekday(date))),
     ]);
-    await settle(server.context);
+    await runDueWork(server.context);
   }
 }

@@ -1,17 +1,17 @@
-import { onlyPage } from '@tuleruta/backend/infrastructure/database/paging';
+import { toSinglePage } from '@tuleruta/backend/infrastructure/database/paging';
 import * as z from 'zod';
 import type { DevRoutes } from '../dev-server';
-import { settle } from '../settle';
+import { runDueWork } from '../due-work';
 
 export const addBasicRoutes: DevRoutes = (app, context, { outbox, clock }) => {
-  app.get('/outbox', () => onlyPage(outbox.items));
+  app.get('/outbox', () => toSinglePage(outbox.items));
 
   const body = z.object({ now: z.iso.datetime({ offset: true }) });
   app.post('/clock', { schema: { body } }, async (request) => {
     // What is already queued belongs to the time before the jump.
-    await settle(context);
+    await runDueWork(context);
     clock.set(new Date(request.body.now));
-    await settle(context);
+    await runDueWork(context);
     return { now: clock.now() };
   });
 };

@@ -1,4 +1,4 @@
-import { onlyPage } from '@tuleruta/backend/infrastructure/database/paging';
+import { toSinglePage } from '@tuleruta/backend/infrastructure/database/paging';
 import { refuse } from '@tuleruta/backend/infrastructure/refusal';
 import { transact } from '@tuleruta/backend/infrastructure/transaction';
 import { startSession } from '@tuleruta/backend/modules/auth/session-service';
@@ -9,7 +9,7 @@ import { DEMO_CONTACTS, listDemoLogins } from '../demo/logins';
 import type { DevRoutes } from '../dev-server';
 
 export const addLoginRoutes: DevRoutes = (app, context) => {
-  app.get('/logins', async () => onlyPage(await listDemoLogins(context.db)));
+  app.get('/logins', async () => toSinglePage(await listDemoLogins(context.db)));
 
   // Sends no code, since a contact gets only ten a day.
   const login = z.object({ contact: z.enum(DEMO_CONTACTS) });

@@ -1,4 +1,4 @@
-import { onlyPage } from '@tuleruta/backend/infrastructure/database/paging';
+import { toSinglePage } from '@tuleruta/backend/infrastructure/database/paging';
 import * as z from 'zod';
 import type { DevRoutes } from '../dev-server';
 import type { SentPush } from '../stand-ins/local-push';
@@ -6,7 +6,7 @@ import type { SentPush } from '../stand-ins/local-push';
 export const addPushRoutes: DevRoutes = (app, _context, { push }) => {
   const querystring = z.object({ userId: z.string().optional() });
   app.get('/pushes', { schema: { querystring } }, ({ query }) =>
-    onlyPage(push.sentTo(query.userId)),
+    toSinglePage(push.listSent(query.userId)),
   );
 
   // What a phone's link to its push network would be.

@@ -26,7 +26,7 @@ export class LocalPush extends EventEmitter<{ push: [SentPush] }> implements Pus
   }
 
   /** Newest first. */
-  sentTo(userId: string | undefined): SentPush[] {
+  listSent(userId: string | undefined): SentPush[] {
     return this.sent.filter((push) => !userId || push.userId === userId).reverse();
   }
 }

@@ -8,7 +8,7 @@ import type {
   ReceiptVerifier,
   VerifiedReceipt,
 } from '@tuleruta/backend/infrastructure/services';
-import { DAY_MS, shifted } from '@tuleruta/contract/calendar';
+import { DAY_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import type { Plan } from '@tuleruta/contract/schemas/subscriptions';
 import { DateTime } from 'luxon';
 import type pg from 'pg';
@@ -72,7 +72,7 @@ export class LocalStore implements ReceiptVerifier {
     const { expiresAt } = (await this.verify(receipt)) ?? refuse('NOT_FOUND');
     const outcomes: Record<StoreEvent, [VerifiedReceipt['status'], Date]> = {
       cancel: ['cancelled', expiresAt],
-      grace: ['grace', shifted(expiresAt, GRACE_MS)],
+      grace: ['grace', addMilliseconds(expiresAt, GRACE_MS)],
       expire: ['expired', this.clock.now()],
       refund: ['expired', this.clock.now()],
     };

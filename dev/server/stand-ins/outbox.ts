@@ -64,7 +64,7 @@ export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
     return this.stop();
   }
 
-  latestCode(to: string): string {
+  getLatestCode(to: string): string {
     return findLatestCode(this.items, to);
   }
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tuleruta/contract/limits';
-import { textLength } from '@tuleruta/contract/text';
+import { countCharacters } from '@tuleruta/contract/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
@@ -25,7 +25,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const { colors } = useTheme();
   const styles = useStyles();
   const { text, error, canSend, setText, sendText, sendQuickReply } = useComposer(conversationId);
-  const characterCount = textLength(text);
+  const characterCount = countCharacters(text);
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (!isSendKey(event)) return;

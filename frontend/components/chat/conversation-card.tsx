@@ -1,4 +1,4 @@
-import { daysBetween, wallClock, weekdayOf, WEEKDAYS } from '@tuleruta/contract/calendar';
+import { countDaysBetween, getWallClock, getWeekday, WEEKDAYS } from '@tuleruta/contract/calendar';
 import type { Conversation } from '@tuleruta/contract/schemas/chat';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,9 +17,10 @@ import { formatShortTrip } from '@/utils/format-short-trip';
 import { useStyles } from './styles/conversation-card.styles';
 
 function formatTimestamp(instant: string, today: string, formatters: Formatters): string {
-  const { date, time } = wallClock(new Date(instant));
+  const { date, time } = getWallClock(new Date(instant));
   if (date >= today) return formatters.formatTime(time);
-  if (daysBetween(date, today) < WEEKDAYS.length) return formatters.formatWeekday(weekdayOf(date));
+  if (countDaysBetween(date, today) < WEEKDAYS.length)
+    return formatters.formatWeekday(getWeekday(date));
   return formatters.formatDate(date, 'dayMonth');
 }
 

@@ -1,4 +1,4 @@
-import { daysBetween } from '@tuleruta/contract/calendar';
+import { countDaysBetween } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ export function DaySeparator({ date, today }: { date: string; today: string }): 
 
   function getLabel(): string {
     if (date === today) return t('chat.today');
-    if (daysBetween(date, today) === 1) return t('chat.yesterday');
+    if (countDaysBetween(date, today) === 1) return t('chat.yesterday');
     return capitalizeFirstLetter(
       formatDate(date, getYear(date) === getYear(today) ? 'long' : 'withYear'),
     );

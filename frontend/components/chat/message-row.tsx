@@ -1,4 +1,4 @@
-import { stocktonDate, wallClock } from '@tuleruta/contract/calendar';
+import { toStocktonDate, getWallClock } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChatItem } from '@/services/chat/chat-items';
@@ -26,8 +26,8 @@ export function MessageRow({
   onSelect,
 }: MessageRowProps): ReactNode {
   const styles = useStyles();
-  const { date, time } = wallClock(new Date(item.sentAt));
-  const isFirstOfDay = !previousItem || stocktonDate(new Date(previousItem.sentAt)) !== date;
+  const { date, time } = getWallClock(new Date(item.sentAt));
+  const isFirstOfDay = !previousItem || toStocktonDate(new Date(previousItem.sentAt)) !== date;
   const isSameSender = (previousItem?.status === 'received') === (item.status === 'received');
 
   return (

@@ -1,4 +1,4 @@
-import { wallClock } from '@tuleruta/contract/calendar';
+import { getWallClock } from '@tuleruta/contract/calendar';
 import type { Notice } from '@tuleruta/contract/schemas/notices';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function NoticeCard({
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatters();
-  const { date, time } = wallClock(new Date(notice.createdAt));
+  const { date, time } = getWallClock(new Date(notice.createdAt));
   return (
     <Card onPress={onPress} style={styles.card}>
       {!isLargeText && <NoticeIcon kind={notice.kind} />}

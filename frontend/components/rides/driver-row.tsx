@@ -1,4 +1,4 @@
-import { ownSeat } from '@tuleruta/contract/rides';
+import { getOwnSeat } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { ChatButton } from './chat-button';
 
 export function DriverRow({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();
-  const seat = ownSeat(ride);
+  const seat = getOwnSeat(ride);
   return (
     <PersonRow
       person={ride.driver}

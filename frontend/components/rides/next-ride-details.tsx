@@ -1,4 +1,4 @@
-import { meetingOf } from '@tuleruta/contract/rides';
+import { getMeeting } from '@tuleruta/contract/rides';
 import type { RideSeat } from '@tuleruta/contract/schemas/rides';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { DriverRow } from './driver-row';
 import { RideFacts } from './ride-facts';
 
 export function NextRideDetails({ ride, leg }: RideLeg): ReactNode {
-  const destLabel = leg.isReturn ? meetingOf(ride).place : ride.destLabel;
+  const destLabel = leg.isReturn ? getMeeting(ride).place : ride.destLabel;
   return (
     <>
       <Column gap="sm">

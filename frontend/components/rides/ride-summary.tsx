@@ -1,4 +1,4 @@
-import { meetingOf } from '@tuleruta/contract/rides';
+import { getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { Fact } from '@/components/shared/fact';
@@ -9,7 +9,7 @@ import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
 /** Identifies the ride that a sheet acts on. */
 export function RideSummary({ ride }: { ride: Ride }): ReactNode {
   const { formatDate, formatTime } = useFormatters();
-  const { date, time } = meetingOf(ride);
+  const { date, time } = getMeeting(ride);
   return (
     <Column gap="xs">
       <Fact

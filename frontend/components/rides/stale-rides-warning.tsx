@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { wallClock } from '@tuleruta/contract/calendar';
+import { getWallClock } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/banner';
@@ -21,7 +21,7 @@ export function StaleRidesWarning({ query }: StaleRidesWarningProps): ReactNode 
   const isOverdue = useIsRefreshOverdue(isFetching);
   if (isOnline && !isError && !isOverdue) return null;
 
-  const { date, time } = wallClock(toServerTime(dataUpdatedAt));
+  const { date, time } = getWallClock(toServerTime(dataUpdatedAt));
   return (
     <Banner
       tone="warning"

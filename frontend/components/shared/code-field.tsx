@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from '@tuleruta/contract/limits';
-import { tidyCode } from '@tuleruta/contract/sign-in-code';
+import { normalizeCode } from '@tuleruta/contract/sign-in-code';
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldProps } from '@/hooks/use-form-field';
@@ -48,7 +48,9 @@ export function CodeField({
           {...inputProps}
           aria-label={label}
           value={value}
-          onChangeText={(text) => onChange(tidyCode(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) =>
+            onChange(normalizeCode(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
+          }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"

@@ -1,4 +1,4 @@
-import { textLength } from '@tuleruta/contract/text';
+import { countCharacters } from '@tuleruta/contract/text';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/theme';
@@ -30,7 +30,7 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = textLength(value);
+  const characterCount = countCharacters(value);
   const counter = characterLimit !== undefined && (
     <AppText
       variant="caption"

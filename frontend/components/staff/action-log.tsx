@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { wallClock } from '@tuleruta/contract/calendar';
+import { getWallClock } from '@tuleruta/contract/calendar';
 import type { StaffAction } from '@tuleruta/contract/schemas/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { getStaffActionsQuery } from '@/services/api/staff';
 function ActionCard({ action }: { action: StaffAction }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const { date, time } = wallClock(new Date(action.createdAt));
+  const { date, time } = getWallClock(new Date(action.createdAt));
   const name = action.subject?.displayName ?? t('common.deletedUser');
   return (
     <Card>

@@ -1,4 +1,4 @@
-import { weekdayOf, WEEKDAYS } from '@tuleruta/contract/calendar';
+import { getWeekday, WEEKDAYS } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export function DayGrid({ days, selectedDate, onSelect }: DayGridProps): ReactNo
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.weekday}
           >
-            {capitalizeFirstLetter(formatWeekday(weekdayOf(date)))}
+            {capitalizeFirstLetter(formatWeekday(getWeekday(date)))}
           </AppText>
         ))}
       </View>

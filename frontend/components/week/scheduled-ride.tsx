@@ -1,4 +1,4 @@
-import { isCompleted, meetingOf } from '@tuleruta/contract/rides';
+import { isCompleted, getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): Reac
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const { formatRelativeDate, formatReturn } = useRideFormatters();
-  const meeting = meetingOf(ride);
+  const meeting = getMeeting(ride);
   const status = getRideStatus(ride);
   const returnText = formatReturn(ride);
   const listedDate = ride.date < today ? today : ride.date;

@@ -1,4 +1,4 @@
-import { pickupOf } from '@tuleruta/contract/rides';
+import { getPickup } from '@tuleruta/contract/rides';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function SeatRows({ ride }: { ride: Ride }): ReactNode {
     if (seat.skipped) return t('week.seat.skipped');
     if (seat.completed) return t('week.status.completed');
     if (ride.skipped) return t(seat.sawSkip ? 'week.seat.seen' : 'week.seat.unseen');
-    const { time, place } = pickupOf(ride, seat);
+    const { time, place } = getPickup(ride, seat);
     return `${formatTime(time)} · ${place}`;
   }
 

@@ -1,4 +1,4 @@
-import { meetingOf } from '@tuleruta/contract/rides';
+import { getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function TimeOffSheet({
             key={ride.routeId}
             role="checkbox"
             label={t('rides.toDestination', { destination: ride.destLabel })}
-            description={`${t(`week.status.${ride.role}`)} · ${formatTime(meetingOf(ride).time)}`}
+            description={`${t(`week.status.${ride.role}`)} · ${formatTime(getMeeting(ride).time)}`}
             value={form.selectedIds.includes(ride.routeId)}
             onChange={(isSelected) => form.setSelected(ride.routeId, isSelected)}
           />

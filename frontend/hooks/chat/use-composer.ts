@@ -1,4 +1,4 @@
-import { asFieldProblem } from '@tuleruta/contract/errors';
+import { toFieldProblem } from '@tuleruta/contract/errors';
 import type { QuickReply } from '@tuleruta/contract/quick-replies';
 import { messageBody } from '@tuleruta/contract/schemas/chat';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function useComposer(conversationId: string): ComposerState {
   const { t } = useTranslation();
   const text = useDraft(conversationId);
   const parsed = messageBody.safeParse(text);
-  const problem = parsed.error && asFieldProblem(parsed.error.issues[0]?.message);
+  const problem = parsed.error && toFieldProblem(parsed.error.issues[0]?.message);
 
   return {
     text,

@@ -1,5 +1,5 @@
-import { daysBetween, returnsNextDay } from '@tuleruta/contract/calendar';
-import { goingSeats } from '@tuleruta/contract/rides';
+import { countDaysBetween, returnsNextDay } from '@tuleruta/contract/calendar';
+import { getAttendingSeats } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Car } from '@tuleruta/contract/schemas/users';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function useRideFormatters(): RideFormatters {
 
   return {
     formatRelativeDate(date) {
-      const dayOffset = daysBetween(today, date);
+      const dayOffset = countDaysBetween(today, date);
       if (dayOffset === -1) return t('rides.yesterday');
       if (dayOffset === 0) return t('rides.today');
       if (dayOffset === 1) return t('rides.tomorrow');
@@ -34,7 +34,7 @@ export function useRideFormatters(): RideFormatters {
       return plate ? `${description}, ${t('rides.plate', { plate })}` : description;
     },
     formatCash(ride) {
-      const total = ride.pricePerSeat * goingSeats(ride).length;
+      const total = ride.pricePerSeat * getAttendingSeats(ride).length;
       return total === 0
         ? t('rides.noCharge')
         : t(`rides.cash.${ride.role}`, { price: formatPrice(total) });

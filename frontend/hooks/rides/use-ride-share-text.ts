@@ -1,4 +1,4 @@
-import { goingSeats, meetingOf } from '@tuleruta/contract/rides';
+import { getAttendingSeats, getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -9,8 +9,8 @@ export function useRideShareText(ride: Ride): string {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { formatCar, formatReturn } = useRideFormatters();
-  const { date, time, place } = meetingOf(ride);
-  const names = goingSeats(ride)
+  const { date, time, place } = getMeeting(ride);
+  const names = getAttendingSeats(ride)
     .map((seat) => seat.rider.displayName)
     .join(', ');
 

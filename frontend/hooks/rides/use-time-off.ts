@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
 import { isCompleted, isLateSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
@@ -27,7 +27,7 @@ interface TimeOffForm extends Selection {
 /** Skips a range of dates on any of the routes in `rides`. */
 export function useTimeOff(rides: Ride[], onSkipped: () => void): TimeOffForm {
   const now = useNow();
-  const today = stocktonDate(now);
+  const today = toStocktonDate(now);
   const routes = groupRidesByRoute(rides);
   const selection = useSelection(routes.map(({ firstRide }) => firstRide.routeId));
   const [from, setFrom] = useState(addDays(today, 1));

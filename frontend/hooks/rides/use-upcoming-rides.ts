@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { stocktonDate } from '@tuleruta/contract/calendar';
+import { toStocktonDate } from '@tuleruta/contract/calendar';
 import { isUpcomingRide } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { useNow } from '@/hooks/use-now';
@@ -17,5 +17,5 @@ export function useUpcomingRides(): UpcomingRides {
   const query = useInfiniteQuery(upcomingRidesQuery);
   // Offline, the cached list can be days old.
   const rides = query.data?.filter((ride) => isUpcomingRide(ride, now)) ?? [];
-  return { query, rides, now, today: stocktonDate(now) };
+  return { query, rides, now, today: toStocktonDate(now) };
 }

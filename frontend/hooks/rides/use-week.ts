@@ -1,4 +1,4 @@
-import { addDays, datesBetween } from '@tuleruta/contract/calendar';
+import { addDays, listDatesBetween } from '@tuleruta/contract/calendar';
 import { UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import { getCurrentLeg } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
@@ -27,7 +27,7 @@ export function useWeek(): Week {
   const { rides, now, today } = upcoming;
 
   const lastDate = addDays(today, UPCOMING_DAYS - 1);
-  const dates = datesBetween(today, lastDate);
+  const dates = listDatesBetween(today, lastDate);
   // Skipped rides count too, so that skipping one doesn't move the selection away from its undo.
   const requestedDate = params.date ?? rides.find((ride) => getCurrentLeg(ride, now))?.date;
   const selectedDate = dates.find((date) => date === requestedDate) ?? today;

@@ -2,13 +2,13 @@ import { MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat, SEARCH, seatRider, subscribe } from '../support/carpool';
-import { tablesHolding } from '../support/database-scan';
-import { blankImage, uploadPhoto } from '../support/photos';
+import { findTablesContaining } from '../support/database-scan';
+import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
 // The production rate limiter, because it writes user ids to a table.
-const world = sharedWorld({
+const world = setUpSharedWorld({
   services: { rateLimiter: undefined },
   environment: { LOG_LEVEL: 'error' },
 });
@@ -37,7 +37,7 @@ async function useDriverFeatures(driver, rider, text) {
   await sendSingleMessage(driver, request.conversationId, text);
   await completeRide(driver, rider, route);
   await skipRide(driver, route, text);
-  const { id } = await requestSeat(await world.person(), route);
+  const { id } = await requestSeat(await world.createUser(), route);
   await driver.call('POST /api/requests/:id/decline', { params: { id }, body: { reason: text } });
   await subscribe(driver);
 }
@@ -58,10 +58,10 @@ async function useRiderFeatures(rider, driver, text) {
 
 test("no table, queued jobs included, keeps a deleted user's name, contacts or tokens", async () => {
   const [email, displayName] = ['xiomara@example.org', 'Xiomara Quetzal'];
-  const user = await world.person({ contact: email, phone: '+12095550177', displayName });
-  const otherUser = await world.person();
+  const user = await world.createUser({ contact: email, phone: '+12095550177', displayName });
+  const otherUser = await world.createUser();
   await world.signIn(email);
-  await uploadPhoto(user, await blankImage().jpeg().toBuffer());
+  await uploadPhoto(user, await createBlankImage().jpeg().toBuffer());
   await user.call('PUT /api/me/push-token', { body: { token: 'deleted-device' } });
   await otherUser.call('PUT /api/me/push-token', { body: { token: 'other-device' } });
 
@@ -71,27 +71,27 @@ test("no table, queued jobs included, keeps a deleted user's name, contacts or t
   const text = `Call (209) 555-0177 or write to ${email}`;
   await useDriverFeatures(user, otherUser, text);
   await useRiderFeatures(user, otherUser, text);
-  const staff = await world.person({ isStaff: true });
+  const staff = await world.createUser({ isStaff: true });
   await staff.call('PUT /api/staff/people/:id/pro', {
     params: { id: user.id },
     body: { until: '2027-06-01', note: text },
   });
-  await world.advance(3 * MINUTE_MS);
-  expect(await tablesHolding(world, 'mail_notice failed')).toEqual(['_private_jobs']);
+  await world.advanceClock(3 * MINUTE_MS);
+  expect(await findTablesContaining(world, 'mail_notice failed')).toEqual(['_private_jobs']);
 
   await user.call('DELETE /api/me');
 
   for (const value of [email, '2095550177', '555-0177', displayName, 'deleted-device']) {
-    expect.soft(await tablesHolding(world, value), value).toEqual([]);
+    expect.soft(await findTablesContaining(world, value), value).toEqual([]);
   }
 });
 
 test("a deleted user's token and photo URL stop working", async () => {
-  const user = await world.person();
-  const { photoUrl } = await uploadPhoto(user, await blankImage().jpeg().toBuffer());
+  const user = await world.createUser();
+  const { photoUrl } = await uploadPhoto(user, await createBlankImage().jpeg().toBuffer());
   await user.call('DELETE /api/me');
   expect((await user.send('GET /api/me')).status).toBe(401);
-  expect((await world.nobody.send(`GET ${photoUrl}`)).status).toBe(404);
+  expect((await world.anonymous.send(`GET ${photoUrl}`)).status).toBe(404);
 });
 
 test("deleting a driver cancels the riders' requests and notifies them", async () => {

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { subscribe } from '../support/carpool';
-import { blankImage, uploadPhoto } from '../support/photos';
+import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test("a rider's export holds their profile and what they wrote", async () => {
   const { driver, rider } = await createScenario(world);
-  await uploadPhoto(rider, await blankImage().jpeg().toBuffer());
+  await uploadPhoto(rider, await createBlankImage().jpeg().toBuffer());
   await rider.call('POST /api/reports', {
     body: { userId: driver.id, reason: 'other', details: 'Speeding' },
   });
@@ -58,7 +58,7 @@ test("an export holds no credential and none of another user's private data", as
 });
 
 test('an export does not reveal who blocked or reported the user', async () => {
-  const [user, reporter] = [await world.person(), await world.person()];
+  const [user, reporter] = [await world.createUser(), await world.createUser()];
   await reporter.call('POST /api/reports', { body: { userId: user.id, reason: 'scam' } });
   await reporter.call('PUT /api/blocks/:userId', { params: { userId: user.id } });
   expect(JSON.stringify(await user.call('GET /api/me/export'))).not.toContain(reporter.id);

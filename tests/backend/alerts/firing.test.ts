@@ -1,28 +1,35 @@
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../dev/server/dev-server';
-import { settle } from '../../../dev/server/settle';
+import { runDueWork } from '../../../dev/server/due-work';
 import { SocketClient } from '../../../dev/server/socket-client';
-import { kmNorth, postRoute, requestSeat, seatRider, subscribe, TRIP } from '../support/carpool';
+import {
+  offsetLatitude,
+  postRoute,
+  requestSeat,
+  seatRider,
+  subscribe,
+  TRIP,
+} from '../support/carpool';
 import { decideRequest, editRoute, listNotices } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { removeAlert, saveAlert } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let driver, rider;
 
 beforeEach(async () => {
   await world.db.deleteFrom('alerts').execute();
-  [driver, rider] = await Promise.all([world.person(), world.person()]);
+  [driver, rider] = await Promise.all([world.createUser(), world.createUser()]);
 });
 
 async function getAlertedRouteIds(user) {
-  await world.settle();
+  await world.runDueWork();
   return (await listNotices(user, 'alert_matched')).map(({ routeId }) => routeId);
 }
 
 async function postFullRoute() {
   const route = await postRoute(driver, { seats: 1 });
-  const passenger = await world.person();
+  const passenger = await world.createUser();
   return { route, passenger, request: await seatRider(driver, passenger, route) };
 }
 
@@ -36,7 +43,7 @@ describe('an alert fires', () => {
   test.each([
     ['departTime', '09:00', '07:45'],
     ['days', [2], [1, 2]],
-    ['originLat', kmNorth(TRIP.originLat, 6), TRIP.originLat],
+    ['originLat', offsetLatitude(TRIP.originLat, 6), TRIP.originLat],
     ['status', 'paused', 'active'],
   ])('when a change of %s makes a route match', async (field, before, after) => {
     const route = await postRoute(driver, { [field]: before });
@@ -76,7 +83,7 @@ describe('an alert fires', () => {
     await rider.call('PUT /api/me/push-token', { body: { token: 'rider-device' } });
     await saveAlert(rider);
     await postRoute(driver);
-    await world.settle();
+    await world.runDueWork();
     const { body } = await rider.send('GET /dev/pushes', { query: { userId: rider.id } });
     expect(body.items).toMatchObject([{ title: 'A ride matches your alert' }]);
   });
@@ -86,7 +93,7 @@ describe('a route is announced once', () => {
   test('when it is paused and resumed', async () => {
     await saveAlert(rider);
     const route = await postRoute(driver);
-    await world.settle();
+    await world.runDueWork();
     await editRoute(driver, route, { status: 'paused' });
     await editRoute(driver, route, { status: 'active' });
     expect(await getAlertedRouteIds(rider)).toEqual([route.id]);
@@ -108,15 +115,15 @@ describe('a route is announced once', () => {
     await subscribe(driver);
     await saveAlert(rider);
     const routes = await Promise.all(Array.from({ length: 15 }, () => postRoute(driver)));
-    await Promise.all([world.settle(), settle(secondServer.context)]);
+    await Promise.all([world.runDueWork(), settle(secondServer.context)]);
     expect((await getAlertedRouteIds(rider)).sort()).toEqual(routes.map(({ id }) => id).sort());
   });
 });
 
 describe('an alert does not fire', () => {
   test.each([
-    ['origin', { originLat: kmNorth(TRIP.originLat, 5.01) }],
-    ['destination', { destLat: kmNorth(TRIP.destLat, 5.01) }],
+    ['origin', { originLat: offsetLatitude(TRIP.originLat, 5.01) }],
+    ['destination', { destLat: offsetLatitude(TRIP.destLat, 5.01) }],
     ['time', { departTime: '08:01' }],
     ['weekday', { days: [2] }],
     ['status', { status: 'paused' }],
@@ -166,7 +173,7 @@ describe('an alert does not fire', () => {
     await saveAlert(rider);
     await setSuspendedAt(world.clock.now());
     await postRoute(driver);
-    await world.settle();
+    await world.runDueWork();
     await setSuspendedAt(null);
     expect(await getAlertedRouteIds(rider)).toEqual([]);
   });
@@ -178,7 +185,7 @@ test("a match invalidates the rider's search results over the socket", async () 
   onTestFinished(() => socket.close());
 
   await postRoute(driver);
-  await world.settle();
+  await world.runDueWork();
 
   await expect
     .poll(() => socket.getFrames('changed').flatMap(({ topics }) => topics))

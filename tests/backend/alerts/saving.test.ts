@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { MAX_ALERTS } from '@tuleruta/contract/limits';
 import { beforeEach, expect, test } from 'vitest';
 import { SEARCH } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { removeAlert, saveAlert } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let rider;
 
 beforeEach(async () => {
-  rider = await world.person();
+  rider = await world.createUser();
 });
 
 const listAlerts = async (user) => (await user.call('GET /api/alerts')).items;
@@ -23,7 +23,7 @@ test('an alert keeps its search and labels', async () => {
 test("a user's own alerts are listed, newest first", async () => {
   const older = await saveAlert(rider, { days: [1] });
   const newer = await saveAlert(rider, { days: [2] });
-  await saveAlert(await world.person());
+  await saveAlert(await world.createUser());
   expect(await listAlerts(rider)).toEqual([newer, older]);
 });
 
@@ -59,6 +59,6 @@ test('a removed alert is no longer listed', async () => {
 
 test("another user's alert cannot be removed", async () => {
   const alert = await saveAlert(rider);
-  await expect(removeAlert(await world.person(), alert)).rejects.toMatchObject({ status: 404 });
+  await expect(removeAlert(await world.createUser(), alert)).rejects.toMatchObject({ status: 404 });
   expect(await listAlerts(rider)).toEqual([alert]);
 });

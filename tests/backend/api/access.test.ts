@@ -4,9 +4,9 @@ import { endpoints } from '@tuleruta/contract/api';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { seatRider } from '../support/carpool';
 import { buildValidInput, createScenario, ENDPOINTS, PRIVATE_TEXT } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let scenario;
 beforeAll(async () => void (scenario = await createScenario(world)));
 
@@ -40,14 +40,14 @@ test('only the expected endpoints are public', () => {
 });
 
 test.each(AUTHENTICATED_ENDPOINTS)('%s refuses a caller with no token', async (endpoint) => {
-  expect(await sendValidInput(world.nobody, endpoint)).toEqual(UNAUTHENTICATED);
+  expect(await sendValidInput(world.anonymous, endpoint)).toEqual(UNAUTHENTICATED);
 });
 
 describe('a suspended user', () => {
   let suspendedUser;
   beforeAll(async () => {
-    suspendedUser = await world.person();
-    const staff = await world.person({ isStaff: true });
+    suspendedUser = await world.createUser();
+    const staff = await world.createUser({ isStaff: true });
     await staff.call('POST /api/staff/people/:id/suspend', { params: { id: suspendedUser.id } });
   });
 
@@ -65,12 +65,15 @@ test.each(ENDPOINTS.filter((endpoint) => endpoint.includes('/staff/')))(
 );
 
 test.each(listByAccess('member'))('%s refuses an incomplete profile', async (endpoint) => {
-  const response = await sendValidInput(await world.person({ termsAcceptedAt: null }), endpoint);
+  const response = await sendValidInput(
+    await world.createUser({ termsAcceptedAt: null }),
+    endpoint,
+  );
   expect(response).toEqual({ status: 409, body: { code: 'PROFILE_INCOMPLETE' } });
 });
 
 async function createBlockedRider() {
-  const rider = await world.person();
+  const rider = await world.createUser();
   await seatRider(scenario.driver, rider, scenario.route);
   await scenario.driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } });
   return rider;
@@ -79,7 +82,7 @@ async function createBlockedRider() {
 describe.each([
   {
     name: 'a stranger',
-    createCaller: () => world.person(),
+    createCaller: () => world.createUser(),
     allowedEndpoints: ['GET /api/routes/:id', 'POST /api/routes/:id/requests'],
   },
   { name: 'a blocked former rider', createCaller: createBlockedRider, allowedEndpoints: [] },
@@ -108,7 +111,7 @@ test.each(listByAccess('staff'))('%s shows staff no contact and no chat', async 
   const ownScenario = await createScenario(world);
   const { driver, rider } = ownScenario;
   await driver.call('POST /api/reports', { body: { userId: rider.id, reason: 'other' } });
-  const staff = await world.person({ isStaff: true });
+  const staff = await world.createUser({ isStaff: true });
   const { body } = await staff.send(endpoint, buildValidInput(endpoint, ownScenario));
   for (const text of [driver.contact, rider.contact, PRIVATE_TEXT.message]) {
     expect(JSON.stringify(body)).not.toContain(text);

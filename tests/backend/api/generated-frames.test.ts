@@ -7,11 +7,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
 import { buildArbitrary, MALFORMED_VALUES } from '../support/generated-input';
 import { createScenario } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
 const VALID_FRAME_COUNT = 50;
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test.each(clientFrame.options.map((schema) => [schema.shape.type.value, schema]))(
   'valid and malformed %s frames cause no server error',

@@ -6,13 +6,13 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buildArbitrary, FORGED_CURSORS, MALFORMED_VALUES } from '../support/generated-input';
 import { buildValidInput, createScenario, ENDPOINTS } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
 const VALID_SAMPLES_PER_FIELD = 5;
 const RIDER_ENDPOINT =
   /\/(search|blocks|reports|alerts|cancel)|:id\/requests|^PATCH \/api\/requests/;
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const listFields = (endpoint) =>
   ['params', 'query', 'body'].flatMap((part) =>
@@ -29,8 +29,8 @@ function expectNoServerError({ status, body }, description) {
 }
 
 async function selectCaller(endpoint, { driver, rider }) {
-  if (endpoints[endpoint].access === 'staff') return world.person({ isStaff: true });
-  if (endpoint === 'POST /api/routes') return world.person({ isPro: true });
+  if (endpoints[endpoint].access === 'staff') return world.createUser({ isStaff: true });
+  if (endpoint === 'POST /api/routes') return world.createUser({ isPro: true });
   return RIDER_ENDPOINT.test(endpoint) ? rider : driver;
 }
 

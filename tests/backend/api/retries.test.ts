@@ -3,9 +3,9 @@
 import { endpoints } from '@tuleruta/contract/api';
 import { describe, expect, test } from 'vitest';
 import { buildValidInput, createScenario, ENDPOINTS } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const TABLE_BY_ENDPOINT = {
   'POST /api/routes': 'routes',
@@ -19,7 +19,7 @@ const countRows = async (table) => (await world.db.selectFrom(table).select('id'
 
 async function prepareRequest(endpoint) {
   const scenario = await createScenario(world);
-  const caller = endpoint.endsWith('/completions') ? scenario.driver : await world.person();
+  const caller = endpoint.endsWith('/completions') ? scenario.driver : await world.createUser();
   const input = buildValidInput(endpoint, scenario);
   input.body.clientId = crypto.randomUUID();
   return () => caller.call(endpoint, input);

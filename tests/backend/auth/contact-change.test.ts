@@ -1,30 +1,32 @@
 import { expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 async function codesFor(person, contact) {
   await person.call('POST /api/me/contact-codes', { body: { contact } });
-  const [currentCode, newCode] = [person.contact, contact].map((to) => world.outbox.latestCode(to));
+  const [currentCode, newCode] = [person.contact, contact].map((to) =>
+    world.outbox.getLatestCode(to),
+  );
   return { contact, currentCode, newCode };
 }
 const confirm = (person, body) => person.call('PUT /api/me/contact', { body });
 
 test('with both codes, a phone is added and signs in to the same account', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   const user = await confirm(person, await codesFor(person, '+12095550170'));
   expect(user).toMatchObject({ email: person.contact, phone: '+12095550170' });
   expect((await world.signIn('+12095550170')).id).toBe(person.id);
 });
 
 test('a changed address no longer leads to the account', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   await confirm(person, await codesFor(person, 'moved@example.org'));
   expect((await world.signIn(person.contact)).id).not.toBe(person.id);
 });
 
 test('a stolen session is not enough: the refusal names the wrong code', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   const codes = await codesFor(person, 'thief@example.org');
   await expect(confirm(person, { ...codes, currentCode: codes.newCode })).rejects.toMatchObject({
     code: 'WRONG_CODE',
@@ -34,14 +36,14 @@ test('a stolen session is not enough: the refusal names the wrong code', async (
 });
 
 test("a code for a change doesn't sign anyone in", async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   const { currentCode } = await codesFor(person, 'other@example.org');
   const body = { contact: person.contact, code: currentCode };
-  expect((await world.nobody.send('POST /api/auth/session', { body })).status).toBe(401);
+  expect((await world.anonymous.send('POST /api/auth/session', { body })).status).toBe(401);
 });
 
 test("another account's contact is refused only after its code was entered", async () => {
-  const [person, other] = [await world.person(), await world.person()];
+  const [person, other] = [await world.createUser(), await world.createUser()];
   const codes = await codesFor(person, other.contact);
   await expect(confirm(person, codes)).rejects.toMatchObject({ code: 'CONTACT_TAKEN' });
 });

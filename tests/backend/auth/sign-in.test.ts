@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld({ environment: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' } });
+const world = setUpSharedWorld({
+  environment: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' },
+});
 
 const post = async (url, payload, ip = '192.0.2.1') => {
   const headers = { 'x-forwarded-for': ip };
@@ -18,18 +20,18 @@ const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 async function freshCode(contact, ip?) {
   wait(MINUTE_MS);
   expect(await ask(contact, ip)).toMatchObject({ status: 200 });
-  return world.outbox.latestCode(contact);
+  return world.outbox.getLatestCode(contact);
 }
 
 describe('codes', () => {
   test('a new person gets a code in their language, and an account that needs a profile', async () => {
     const contact = 'lupe@example.org';
-    await world.nobody.call('POST /api/auth/code', { body: { contact, language: 'es' } });
+    await world.anonymous.call('POST /api/auth/code', { body: { contact, language: 'es' } });
     expect(sentTo(contact)).toMatchObject([
       { channel: 'email', text: expect.stringContaining('es tu código de TuleRuta') },
     ]);
 
-    const { token, user } = await enter(contact, world.outbox.latestCode(contact));
+    const { token, user } = await enter(contact, world.outbox.getLatestCode(contact));
     expect(Buffer.from(token, 'base64url')).toHaveLength(32);
     expect(user).toMatchObject({ email: contact, language: 'es', profileComplete: false });
   });
@@ -37,7 +39,7 @@ describe('codes', () => {
   test('spellings of a phone number and of a code lead to one account', async () => {
     const first = await world.signIn('+12095550142');
     expect(await ask('(209) 555-0142')).toMatchObject({ channel: 'sms', sentTo: '(209) 555-0142' });
-    const code = world.outbox.latestCode('+12095550142');
+    const code = world.outbox.getLatestCode('+12095550142');
     const again = await enter('1.209.555.0142', ` ${code.slice(0, 3)}-${code.slice(3)} `);
     expect(again.user.id).toBe(first.id);
   });
@@ -127,7 +129,7 @@ describe('sessions', () => {
   const statusOf = async (person) => (await person.send('GET /api/me')).status;
 
   test('a token lapses after 90 days unused, and use keeps it alive', async () => {
-    const [regular, absent] = [await world.person(), await world.person()];
+    const [regular, absent] = [await world.createUser(), await world.createUser()];
     wait(89 * DAY_MS);
     expect(await statusOf(regular)).toBe(200);
     wait(2 * DAY_MS);
@@ -144,7 +146,7 @@ describe('sessions', () => {
   });
 
   test('a push token belongs to one account at a time', async () => {
-    const [first, second] = [await world.person(), await world.person()];
+    const [first, second] = [await world.createUser(), await world.createUser()];
     for (const person of [first, second]) {
       await person.call('PUT /api/me/push-token', { body: { token: 'shared-phone' } });
     }

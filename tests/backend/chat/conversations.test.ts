@@ -7,10 +7,10 @@ import {
   getConversation,
   getReceivedBodies,
 } from '../support/conversation';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket, createConnectedConversation, pingServer, waitForError } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test('a request opens an empty conversation that names the route and the other party', async () => {
   const { id, driver, rider } = await createConversation(world);
@@ -33,12 +33,12 @@ test('a second request on the same route reuses the conversation', async () => {
 });
 
 test('the list is paged, with the latest message first', async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const route = await postRoute(driver);
   const socket = await connectSocket(driver);
   const ids = [];
   for (let count = 0; count < 22; count++) {
-    ids.push((await requestSeat(await world.person(), route)).conversationId);
+    ids.push((await requestSeat(await world.createUser(), route)).conversationId);
   }
   const messages = [];
   for (const id of ids.toReversed()) {
@@ -63,27 +63,27 @@ describe('a third person', () => {
     'gets 404 from %s',
     async (endpoint) => {
       const { id } = await createConversation(world);
-      const stranger = await world.person();
+      const stranger = await world.createUser();
       expect(await stranger.send(endpoint, { params: { id } })).toMatchObject({ status: 404 });
     },
   );
 
   test('cannot send a message', async () => {
     const { id } = await createConversation(world);
-    const socket = await connectSocket(await world.person());
+    const socket = await connectSocket(await world.createUser());
     await expect(socket.sendMessage(id, 'hello')).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('cannot mark messages read', async () => {
     const { id } = await createConversation(world);
-    const socket = await connectSocket(await world.person());
+    const socket = await connectSocket(await world.createUser());
     socket.sendFrame({ type: 'read', conversationId: id });
     expect(await waitForError(socket)).toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('receives no frame of the conversation', async () => {
     const { id, riderSocket, driverSocket } = await createConnectedConversation(world);
-    const socket = await connectSocket(await world.person());
+    const socket = await connectSocket(await world.createUser());
     await riderSocket.sendMessage(id, 'private');
     await expect.poll(() => getReceivedBodies(driverSocket)).toEqual(['private']);
     await pingServer(socket);

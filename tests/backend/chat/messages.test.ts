@@ -8,10 +8,10 @@ import {
   getReceivedBodies,
   sendAll,
 } from '../support/conversation';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket, createConnectedConversation } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test("a message reaches the other party and the sender's other device", async () => {
   const { id, rider, riderSocket, driverSocket } = await createConnectedConversation(world);

@@ -3,12 +3,12 @@ import { MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
 import { createBodies, getAllMessages, getBodies } from '../support/conversation';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { startWorld } from '../support/world';
 import { connectSocket, createConnectedConversation, pingServer } from './support';
 
 describe('with the production rate limiter', () => {
-  const world = sharedWorld({ services: { rateLimiter: undefined } });
+  const world = setUpSharedWorld({ services: { rateLimiter: undefined } });
 
   async function floodConversation() {
     const chat = await createConnectedConversation(world);
@@ -41,12 +41,12 @@ describe('with the production rate limiter', () => {
   test('a user who flooded can reconnect only after a minute', async () => {
     const { rider } = await floodConversation();
     await expect(connectSocket(rider)).rejects.toThrow('RATE_LIMITED');
-    await world.advance(MINUTE_MS);
+    await world.advanceClock(MINUTE_MS);
     expect(await pingServer(await connectSocket(rider))).toEqual({ type: 'pong' });
   });
 
   test('a socket that never reads is terminated', async () => {
-    const person = await world.person();
+    const person = await world.createUser();
     const client = await connectSocket(person);
     const serverSocket = [...world.app.websocketServer.clients].at(-1);
     client.socket.pause();
@@ -74,7 +74,7 @@ test('a socket that misses a heartbeat is terminated', async () => {
     await world.stop();
     vi.useRealTimers();
   });
-  const client = await connectSocket(await world.person());
+  const client = await connectSocket(await world.createUser());
   client.socket.pause();
   vi.advanceTimersByTime(MINUTE_MS);
   vi.useRealTimers();

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket, createConnectedConversation, pingServer, waitForError } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const UNAUTHENTICATED = { type: 'error', code: 'UNAUTHENTICATED' };
 
 test.each([
@@ -42,7 +42,7 @@ test("a change by one party sends `changed` to the other's socket", async () => 
 
 describe('ending a session', () => {
   test("by sign-out closes its socket, and not the account's other sockets", async () => {
-    const phone = await world.person();
+    const phone = await world.createUser();
     const phoneSocket = await connectSocket(phone);
     const tabletSocket = await connectSocket(await world.signIn(phone.contact));
     await phone.call('DELETE /api/auth/session');
@@ -53,9 +53,9 @@ describe('ending a session', () => {
 
   test.each([
     ['account deletion', (person) => person.call('DELETE /api/me')],
-    ['expiry', () => world.advance(91 * DAY_MS)],
+    ['expiry', () => world.advanceClock(91 * DAY_MS)],
   ])('by %s closes its socket', async (_name, endSession) => {
-    const person = await world.person();
+    const person = await world.createUser();
     const socket = await connectSocket(person);
     await endSession(person);
     await socket.closed;
@@ -72,7 +72,7 @@ describe('invalid input', () => {
     ['deep nesting', '['.repeat(10_000) + ']'.repeat(10_000)],
     ['binary data', Buffer.from([0, 255, 1])],
   ])('%s gets an error, and the socket stays usable', async (_name, data) => {
-    const client = await connectSocket(await world.person());
+    const client = await connectSocket(await world.createUser());
     client.socket.send(data);
     expect(await waitForError(client)).toEqual({ type: 'error', code: 'INVALID_INPUT' });
     expect(await pingServer(client)).toEqual({ type: 'pong' });
@@ -93,7 +93,7 @@ describe('invalid input', () => {
   });
 
   test('a frame over the size limit closes the socket with 1009', async () => {
-    const client = await connectSocket(await world.person());
+    const client = await connectSocket(await world.createUser());
     client.socket.send('a'.repeat(40_000));
     expect(await client.closed).toBe(1009);
   });

@@ -12,10 +12,10 @@ import {
   getReceivedBodies,
   sendAll,
 } from '../support/conversation';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let firstServer;
 let secondServer;
 

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { allowPush, mailTo } from '../notices/support';
 import { createBodies, getConversation, sendAll } from '../support/conversation';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { createConnectedConversation } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test('a read receipt reaches the sender', async () => {
   const { id, driver, riderSocket, driverSocket } = await createConnectedConversation(world);
@@ -64,8 +64,8 @@ test('a push names the sender and omits the text', async () => {
   const { id, rider, driverSocket } = await createConnectedConversation(world);
   await allowPush(rider);
   await driverSocket.sendMessage(id, 'The gate code is zebra');
-  await world.settle();
-  const pushes = world.push.sentTo(rider.id);
+  await world.runDueWork();
+  const pushes = world.push.listSent(rider.id);
   expect(pushes).toMatchObject([{ data: { kind: 'message', role: 'rider', conversationId: id } }]);
   expect(JSON.stringify(pushes)).toContain('Marta');
   expect(JSON.stringify(pushes)).not.toContain('zebra');
@@ -75,9 +75,9 @@ describe('without push', () => {
   test('an e-mail without the text follows after two minutes', async () => {
     const { id, rider, driverSocket } = await createConnectedConversation(world);
     await driverSocket.sendMessage(id, 'The gate code is zebra');
-    await world.advance(MINUTE_MS);
+    await world.advanceClock(MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
-    await world.advance(MINUTE_MS);
+    await world.advanceClock(MINUTE_MS);
     expect(mailTo(world, rider)).toMatchObject([{ text: expect.not.stringContaining('zebra') }]);
   });
 
@@ -85,10 +85,10 @@ describe('without push', () => {
     const { id, rider, driverSocket } = await createConnectedConversation(world);
     for (const body of createBodies(2)) {
       await driverSocket.sendMessage(id, body);
-      await world.advance(5 * MINUTE_MS);
+      await world.advanceClock(5 * MINUTE_MS);
     }
     expect(mailTo(world, rider)).toHaveLength(1);
-    await world.advance(HOUR_MS);
+    await world.advanceClock(HOUR_MS);
     expect(mailTo(world, rider)).toHaveLength(2);
   });
 
@@ -96,7 +96,7 @@ describe('without push', () => {
     const { id, rider, riderSocket, driverSocket } = await createConnectedConversation(world);
     await driverSocket.sendMessage(id, 'hello');
     await riderSocket.markRead(id);
-    await world.advance(5 * MINUTE_MS);
+    await world.advanceClock(5 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
   });
 });

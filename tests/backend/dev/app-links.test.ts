@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld({ appOrigins: ['http://localhost:8081'] });
+const world = setUpSharedWorld({ appOrigins: ['http://localhost:8081'] });
 
 const openLink = (path) =>
   fetch(world.url + path, { headers: { accept: 'text/html' }, redirect: 'manual' });

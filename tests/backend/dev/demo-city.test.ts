@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { installDemoCity } from '../../../dev/server/demo/install';
 import { DEMO_CONTACTS } from '../../../dev/server/demo/logins';
-import { SEARCH, storeEvent } from '../support/carpool';
+import { SEARCH, postStoreEvent } from '../support/carpool';
 import { startWorld } from '../support/world';
 
 let world;
@@ -11,7 +11,7 @@ beforeAll(async () => {
   world = await startWorld();
   world.clock.set(new Date());
   // Left over from an interrupted run.
-  await world.person({ contact: DEMO_CONTACTS.rider });
+  await world.createUser({ contact: DEMO_CONTACTS.rider });
   await installDemoCity(world.databaseUrl);
   return world.stop;
 });
@@ -19,7 +19,7 @@ beforeAll(async () => {
 const listRouteIds = () => world.db.selectFrom('routes').select('id').orderBy('id').execute();
 
 test('/dev/logins lists one account of each kind', async () => {
-  expect((await world.nobody.send('GET /dev/logins')).body.items).toMatchObject([
+  expect((await world.anonymous.send('GET /dev/logins')).body.items).toMatchObject([
     { kind: 'rider', contact: DEMO_CONTACTS.rider, displayName: 'Ana Torres' },
     { kind: 'driver' },
     { kind: 'proDriver' },
@@ -35,7 +35,7 @@ test("the demo rider's search for a morning commute finds rides", async () => {
 
 test('a demo login works more often than the daily limit of codes', async () => {
   for (let loginCount = 0; loginCount < 11; loginCount++) {
-    const { body } = await world.nobody.send('POST /dev/logins', {
+    const { body } = await world.anonymous.send('POST /dev/logins', {
       body: { contact: DEMO_CONTACTS.driver },
     });
     const user = await new ApiClient(world.url, body.token).call('GET /api/me');
@@ -47,7 +47,7 @@ test("the demo Pro driver's subscription can be expired", async () => {
   const driver = await world.signIn(DEMO_CONTACTS.proDriver);
   const { body } = await driver.send('GET /dev/store/receipt', { query: { userId: driver.id } });
 
-  await storeEvent(driver, body.receipt, 'expire');
+  await postStoreEvent(driver, body.receipt, 'expire');
 
   expect(await driver.call('GET /api/me')).toMatchObject({ isPro: false, mustChooseRoutes: true });
 });

@@ -1,12 +1,12 @@
 // Each command applies one operation to the reference model (`predict`) and to the server (`execute`).
 
-import { postRoute, requestSeat, storeEvent, subscribe } from '../support/carpool';
+import { postRoute, requestSeat, postStoreEvent, subscribe } from '../support/carpool';
 import { decideRequest, deleteRoute, editRoute, keepDays } from '../support/route-api';
 import { isOpen, TODAY } from './reference-model';
 
 /** An API client that also holds the model's state for that user. */
 export const createUser = async (world) =>
-  Object.assign(await world.person(), { isPro: false, wasProToday: false, points: 0 });
+  Object.assign(await world.createUser(), { isPro: false, wasProToday: false, points: 0 });
 
 // Only two users drive, so that the route limit is reached often.
 const listDrivers = ({ users }) => users.slice(0, 2);
@@ -95,7 +95,7 @@ export const COMMANDS = {
     weight: 3,
     listTargets: (state) => listDrivers(state).filter(({ isPro }) => isPro),
     predict: ({ model }, driver) => model.expirePro(driver),
-    execute: (_state, driver) => storeEvent(driver, driver.receipt, 'expire'),
+    execute: (_state, driver) => postStoreEvent(driver, driver.receipt, 'expire'),
   },
   deleteAccount: {
     weight: 1,

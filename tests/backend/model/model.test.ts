@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findInvariantViolations } from '../../../dev/server/invariants';
 import { listAllPages } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { COMMANDS, createUser } from './commands';
 import { ReferenceModel } from './reference-model';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const RUN_COUNT = Number(process.env.MODEL_RUNS ?? 6);
 const STEP_COUNT = 120;

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { carpool, PAUSE, REMINDER } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const noticesOf = async (person, query = {}) =>
   (await person.call('GET /api/notices', { query })).items;
 
@@ -38,7 +38,7 @@ test('only its reader can mark a notice as seen', async () => {
 });
 
 test('badges follow a request from the inbox to its answer being seen', async () => {
-  const [driver, rider] = [await world.person(), await world.person()];
+  const [driver, rider] = [await world.createUser(), await world.createUser()];
   const none = { notices: 0, messages: 0, pendingRequests: 0, requestUpdates: 0 };
   const { id } = await requestSeat(rider, await postRoute(driver));
   expect(await driver.call('GET /api/badges')).toEqual({ ...none, notices: 1, pendingRequests: 1 });
@@ -72,8 +72,8 @@ test('notices outlast the furthest skip, and are then dropped', async () => {
       .where('userId', '=', rider.id)
       .where('kind', '=', 'request_accepted')
       .execute();
-  await world.advance(91 * DAY_MS);
+  await world.advanceClock(91 * DAY_MS);
   expect(await stored()).toHaveLength(1);
-  await world.advance(30 * DAY_MS);
+  await world.advanceClock(30 * DAY_MS);
   expect(await stored()).toEqual([]);
 });

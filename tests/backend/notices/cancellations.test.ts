@@ -9,11 +9,11 @@ import {
   undoSkip,
 } from '../rides/support';
 import { retryFailedJobs } from '../support/jobs';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { allowPush, mailTo, setSwitches } from './support';
 
 const DATE = '2027-03-02';
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const listSubjects = (person, pattern: RegExp) =>
   mailTo(world, person)
@@ -25,10 +25,10 @@ describe("a driver's skip", () => {
     const { driver, rider, route } = await createCarpool(world);
     await allowPush(rider);
     await skipDate(driver, route, DATE);
-    await world.settle();
-    await world.advance(14 * MINUTE_MS);
+    await world.runDueWork();
+    await world.advanceClock(14 * MINUTE_MS);
     expect(listSubjects(rider, /can.t drive/)).toEqual([]);
-    await world.advance(2 * MINUTE_MS);
+    await world.advanceClock(2 * MINUTE_MS);
     expect(listSubjects(rider, /can.t drive/)).toHaveLength(1);
   });
 
@@ -36,7 +36,7 @@ describe("a driver's skip", () => {
     const { driver, rider, route } = await createCarpool(world);
     await skipDate(driver, route, DATE);
     await undoSkip(driver, route, DATE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(listSubjects(rider, /can.t drive/)).toEqual([]);
   });
 
@@ -47,7 +47,7 @@ describe("a driver's skip", () => {
       params: { id: route.id, date: DATE },
       body: {},
     });
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(listSubjects(rider, /can.t drive/)).toEqual([]);
   });
 });
@@ -67,14 +67,14 @@ describe('a notice that a ride is on', () => {
     await skipDate(driver, route, DATE);
     await undoSkip(driver, route, DATE);
     await changeRide({ driver, rider, route });
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(listSubjects(rider, /after all/)).toHaveLength(expectedCount);
   });
 
   test('is not mailed as an acceptance once the rider has been removed', async () => {
     const { driver, rider } = await createCarpool(world);
     await removeRider(driver, rider);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(listSubjects(rider, /^Marta/)).toEqual(['Marta removed you from the route']);
   });
 
@@ -85,19 +85,19 @@ describe('a notice that a ride is on', () => {
     world.push.isDown = true;
     await editRoute(driver, route, { status: 'active' });
     await editRoute(driver, route, { status: 'paused' });
-    await world.settle();
+    await world.runDueWork();
     world.push.isDown = false;
     await retryFailedJobs(world);
-    expect(world.push.sentTo(rider.id).map(({ data }) => data.kind)).toEqual(['route_paused']);
+    expect(world.push.listSent(rider.id).map(({ data }) => data.kind)).toEqual(['route_paused']);
   });
 
   test('is not mailed as a reminder for a date that has just been skipped', async () => {
     const { driver, rider, route } = await createCarpool(world);
     await setSwitches(rider, { remindersByMail: true });
-    await world.advance(13 * HOUR_MS);
+    await world.advanceClock(13 * HOUR_MS);
     expect(await listNotices(rider, 'ride_reminder')).toMatchObject([{ date: DATE }]);
     await skipDate(driver, route, DATE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(listSubjects(rider, /^Your ride is/)).toEqual([]);
   });
 });

@@ -1,24 +1,24 @@
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { allowPush, carpool, mailTo, PAUSE, REMINDER, setSwitches } from './support';
 
 describe('a notice that no push delivered', () => {
-  const world = sharedWorld({ environment: { LOG_LEVEL: 'error' } });
+  const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
 
   test('goes by e-mail once, after two minutes, with a link to its screen', async () => {
     const { rider, route, tell } = await carpool(world);
     await tell({ kind: 'ride_skipped', details: { dates: ['2027-03-02'] } });
-    await world.advance(1.5 * MINUTE_MS);
+    await world.advanceClock(1.5 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
 
-    await world.advance(0.5 * MINUTE_MS);
+    await world.advanceClock(0.5 * MINUTE_MS);
     expect(mailTo(world, rider)).toMatchObject([{ subject: "Marta can't drive on Tue, Mar 2" }]);
     expect(mailTo(world, rider)[0].text).toContain(
       `${world.url}/week?date=2027-03-02&routeId=${route.id}&as=rider&notice=`,
     );
-    await world.advance(HOUR_MS);
+    await world.advanceClock(HOUR_MS);
     expect(mailTo(world, rider)).toHaveLength(1);
   });
 
@@ -30,7 +30,7 @@ describe('a notice that no push delivered', () => {
     const { rider, tell } = await carpool(world);
     await prepare(rider);
     await tell(PAUSE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
   });
 
@@ -39,7 +39,7 @@ describe('a notice that no push delivered', () => {
     await tell(PAUSE);
     const [{ id }] = (await rider.call('GET /api/notices')).items;
     await rider.call('POST /api/notices/seen', { body: { ids: [id] } });
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
   });
 
@@ -48,7 +48,7 @@ describe('a notice that no push delivered', () => {
     await allowPush(rider);
     world.push.isDown = true;
     await tell(PAUSE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     world.push.isDown = false;
     expect(mailTo(world, rider)).toHaveLength(1);
   });
@@ -58,7 +58,7 @@ describe('a notice that no push delivered', () => {
     await setSwitches(asking.rider, { remindersByMail: true, noticesByMail: false });
     await silent.tell(REMINDER);
     await asking.tell(REMINDER);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(mailTo(world, silent.rider)).toEqual([]);
     expect(mailTo(world, asking.rider)[0].text).toContain('From The library');
   });
@@ -67,7 +67,7 @@ describe('a notice that no push delivered', () => {
     const { rider, tell } = await carpool(world);
     world.outbox.isDown = true;
     await tell(PAUSE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
     world.outbox.isDown = false;
     await retryFailedJobs(world);
@@ -80,7 +80,7 @@ describe('a notice that no push delivered', () => {
       const { driver, rider, tell } = await carpool(world);
       await driver.call('PATCH /api/me', { body: { displayName } });
       await tell(PAUSE);
-      await world.advance(3 * MINUTE_MS);
+      await world.advanceClock(3 * MINUTE_MS);
       const sent = world.outbox.items.filter(({ text }) => text.includes(displayName));
       expect(sent).toMatchObject([
         { to: rider.contact, subject: `${displayName} paused the route` },
@@ -90,7 +90,7 @@ describe('a notice that no push delivered', () => {
 });
 
 describe('on a server without push', () => {
-  const world = sharedWorld({
+  const world = setUpSharedWorld({
     services: { push: undefined, rateLimiter: undefined },
     environment: { SMS_NOTICES_PER_DAY: '2' },
   });
@@ -99,7 +99,7 @@ describe('on a server without push', () => {
     const { rider, tell } = await carpool(world, { contact: '+12094650134', language: 'es' });
     await allowPush(rider);
     await tell(PAUSE, PAUSE, PAUSE);
-    await world.advance(3 * MINUTE_MS);
+    await world.advanceClock(3 * MINUTE_MS);
     const text = expect.stringMatching(/^TuleRuta: Marta puso la ruta en pausa\n.+\nhttp/);
     expect(mailTo(world, rider)).toMatchObject(Array(2).fill({ channel: 'sms', text }));
 

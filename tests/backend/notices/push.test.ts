@@ -3,20 +3,20 @@ import { notify } from '@tuleruta/backend/modules/notices/service';
 import { HOUR_MS } from '@tuleruta/contract/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { allowPush, carpool, PAUSE, REMINDER, setSwitches } from './support';
 
-const world = sharedWorld({ environment: { LOG_LEVEL: 'error' } });
-const tokensReached = (person) => world.push.sentTo(person.id).map(({ token }) => token);
+const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
+const tokensReached = (person) => world.push.listSent(person.id).map(({ token }) => token);
 afterEach(() => void vi.restoreAllMocks());
 
 test("a notice is pushed in the reader's language, with where it leads", async () => {
   const { rider, route, tell } = await carpool(world, { language: 'es' });
   await allowPush(rider);
   await tell(PAUSE);
-  await world.settle();
+  await world.runDueWork();
   const [notice] = (await rider.call('GET /api/notices')).items;
-  expect(world.push.sentTo(rider.id)).toMatchObject([
+  expect(world.push.listSent(rider.id)).toMatchObject([
     {
       title: 'Marta puso la ruta en pausa',
       body: notice.body,
@@ -36,7 +36,7 @@ test('each device gets a push once, even when one of them needs another try', as
       payload.token === 'tablet' ? Promise.reject(new Error('Unreachable')) : send(userId, payload),
     );
   await tell(PAUSE);
-  await world.settle();
+  await world.runDueWork();
   expect(tokensReached(rider)).toEqual(['phone']);
 
   outage.mockRestore();
@@ -49,13 +49,13 @@ test('a switch stops the push of its kind, and the notice stays under the bell',
   await allowPush(rider);
   await setSwitches(rider, { routeChanges: false });
   await tell(PAUSE, REMINDER);
-  await world.settle();
-  expect(world.push.sentTo(rider.id).map(({ data }) => data.kind)).toEqual(['ride_reminder']);
+  await world.runDueWork();
+  expect(world.push.listSent(rider.id).map(({ data }) => data.kind)).toEqual(['ride_reminder']);
   expect((await rider.call('GET /api/badges')).notices).toBe(2);
 });
 
 test('a cause that is undone leaves no notice and no push', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   await allowPush(person);
   const undone = transact(world.context, async (work) => {
     await notify(work, [
@@ -64,7 +64,7 @@ test('a cause that is undone leaves no notice and no push', async () => {
     throw new Error('Refused');
   });
   await expect(undone).rejects.toThrow('Refused');
-  await world.settle();
+  await world.runDueWork();
   expect(tokensReached(person)).toEqual([]);
   expect((await person.call('GET /api/badges')).notices).toBe(0);
 });
@@ -76,8 +76,8 @@ test('a delayed push is dropped once the phone has changed hands or the ride has
   world.push.isDown = true;
   await sold.tell(PAUSE);
   await late.tell(REMINDER);
-  await world.advance(2 * HOUR_MS);
-  await allowPush(await world.person(), 'second-hand');
+  await world.advanceClock(2 * HOUR_MS);
+  await allowPush(await world.createUser(), 'second-hand');
 
   world.push.isDown = false;
   await retryFailedJobs(world);

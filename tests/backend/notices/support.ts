@@ -1,16 +1,16 @@
 import { transact } from '@tuleruta/backend/infrastructure/transaction';
 import { notify } from '@tuleruta/backend/modules/notices/service';
 import { postRoute, seatRider } from '../support/carpool';
-import type { TestPerson, World } from '../support/world';
+import type { TestUser, World } from '../support/world';
 
 /** Marta drives Luis, who has already seen that she accepted. */
 export async function carpool(world: World, riderFields = {}) {
-  const driver = await world.person({ displayName: 'Marta' });
-  const rider = await world.person({ displayName: 'Luis', ...riderFields });
+  const driver = await world.createUser({ displayName: 'Marta' });
+  const rider = await world.createUser({ displayName: 'Luis', ...riderFields });
   const route = await postRoute(driver);
   const request = await seatRider(driver, rider, route);
   await rider.call('POST /api/notices/request-updates/seen');
-  await world.settle();
+  await world.runDueWork();
   const base = { userId: rider.id, role: 'rider', actorId: driver.id, routeId: route.id };
   const tell = (...notices) =>
     transact(world.context, (work) =>
@@ -22,13 +22,13 @@ export async function carpool(world: World, riderFields = {}) {
   return { driver, rider, route, request, tell };
 }
 
-export const allowPush = (person: TestPerson, token = `phone-${person.id}`) =>
+export const allowPush = (person: TestUser, token = `phone-${person.id}`) =>
   person.call('PUT /api/me/push-token', { body: { token } });
 
-export const setSwitches = (person: TestPerson, notifications) =>
+export const setSwitches = (person: TestUser, notifications) =>
   person.call('PATCH /api/me', { body: { notifications } });
 
-export const mailTo = (world: World, person: TestPerson) =>
+export const mailTo = (world: World, person: TestUser) =>
   world.outbox.items.filter(({ to }) => to === person.contact);
 
 export const PAUSE = { kind: 'route_paused' };

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const getPage = async (path, headers = {}) => (await fetch(world.url + path, { headers })).text();
 
@@ -37,17 +37,17 @@ test('the support page links to SUPPORT_EMAIL', async () => {
 
 describe('the deletion form', () => {
   test('does not reveal whether a contact has an account', async () => {
-    const { contact } = await world.person();
+    const { contact } = await world.createUser();
     const knownPage = await submitDeletionForm({ contact });
     const unknownPage = await submitDeletionForm({ contact: 'unknown@example.org' });
     expect(unknownPage.replaceAll('unknown@example.org', contact)).toBe(knownPage);
   });
 
   test('refuses a code that was sent for signing in', async () => {
-    const user = await world.person();
+    const user = await world.createUser();
     const { contact } = user;
-    await world.nobody.call('POST /api/auth/code', { body: { contact } });
-    const html = await submitDeletionForm({ contact, code: world.outbox.latestCode(contact) });
+    await world.anonymous.call('POST /api/auth/code', { body: { contact } });
+    const html = await submitDeletionForm({ contact, code: world.outbox.getLatestCode(contact) });
     expect(html).toContain('role="alert"');
     expect((await user.send('GET /api/me')).status).toBe(200);
   });

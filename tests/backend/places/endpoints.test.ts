@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test('GET /api/places suggests places for typed text', async () => {
-  const rider = await world.person();
+  const rider = await world.createUser();
   const { items } = await rider.call('GET /api/places', { query: { q: 'Almacén de Amazon' } });
   expect(items[0]).toEqual({
     label: 'Amazon SCK1, Stockton',
@@ -17,7 +17,7 @@ test('GET /api/places suggests places for typed text', async () => {
 });
 
 test('POST /api/places/nearby lists five public spots and the grid cell', async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const { items } = await driver.call('POST /api/places/nearby', {
     body: { lat: 38, lng: -121.31 },
   });
@@ -26,7 +26,7 @@ test('POST /api/places/nearby lists five public spots and the grid cell', async 
 });
 
 test('POST /api/places/nearby refuses a point beyond 40 km', async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const { body } = await driver.send('POST /api/places/nearby', {
     body: { lat: 38.58, lng: -121.49 },
   });

@@ -84,7 +84,7 @@ test('reports its progress', async () => {
 test('a server with the output as PLACES_DIR finds an imported home', async () => {
   const world = await startWorld({ environment: { PLACES_DIR: (await runImport()).directory } });
   onTestFinished(() => world.stop());
-  const rider = await world.person();
+  const rider = await world.createUser();
   const { items } = await rider.call('GET /api/places', { query: { q: '210 canada verde' } });
   expect(items).toMatchObject([{ label: '210 Cañada Verde Street, Tuleburg', approximate: false }]);
 });

@@ -5,14 +5,14 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
-import { temporaryDatabase } from '../../../dev/server/databases';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { SEARCH } from '../support/carpool';
-import { blankImage, uploadPhoto } from '../support/photos';
+import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 /** Runs the line of docs/running.md that starts with `program`. */
 async function runDocumentedCommand(program, databaseUrl, cwd) {
@@ -38,10 +38,10 @@ async function readUserData(url, { driver, rider, request }) {
 
 test('the documented backup and restore keep accounts, photos, routes and chats', async () => {
   const scenario = await createScenario(world);
-  await uploadPhoto(scenario.driver, await blankImage().jpeg().toBuffer());
+  await uploadPhoto(scenario.driver, await createBlankImage().jpeg().toBuffer());
   const directory = await mkdtemp(path.join(tmpdir(), 'tuleruta-backup-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  const database = await temporaryDatabase();
+  const database = await createTemporaryDatabase();
   onTestFinished(database.release);
 
   await runDocumentedCommand('pg_dump', world.databaseUrl, directory);

@@ -71,7 +71,7 @@ async function disconnectDuringJobPoll(world, proxy) {
 
 test('requests get 503 during an outage, and succeed after it', async () => {
   const { world, proxy } = await startProxiedWorld();
-  const user = await world.person();
+  const user = await world.createUser();
 
   proxy.disconnect();
   for (const endpoint of ['GET /api/health', 'GET /api/me']) {
@@ -93,7 +93,7 @@ test.each([
   ['never finishes', () => new Promise(() => undefined)],
 ])('the job queue resumes after an outage, if a job %s', async (_description, getSendResult) => {
   const { world, proxy } = await startProxiedWorld();
-  const driver = await world.person();
+  const driver = await world.createUser();
   await driver.call('PUT /api/me/push-token', { body: { token: 'device' } });
   const route = await postRoute(driver);
   const warn = vi.spyOn(world.context.log, 'warn');
@@ -103,13 +103,13 @@ test.each([
   });
 
   // The outage can start before the response is sent.
-  await Promise.allSettled([requestSeat(await world.person(), route)]);
+  await Promise.allSettled([requestSeat(await world.createUser(), route)]);
   await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
   proxy.reconnect();
 
-  const { id } = await requestSeat(await world.person(), route);
+  const { id } = await requestSeat(await world.createUser(), route);
   await expect
-    .poll(() => world.push.sentTo(driver.id).map(({ data }) => data.requestId))
+    .poll(() => world.push.listSent(driver.id).map(({ data }) => data.requestId))
     .toContain(id);
 });
 

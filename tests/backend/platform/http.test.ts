@@ -2,9 +2,9 @@ import { migrate } from '@tuleruta/backend/infrastructure/database/migrate';
 import { endpoints } from '@tuleruta/contract/api';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
-import { temporaryDatabase } from '../../../dev/server/databases';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer } from '../../../dev/server/dev-server';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
 const METRICS_TOKEN = 'sixteen-characters';
 const AS_IN_PRODUCTION = {
@@ -15,10 +15,10 @@ const AS_IN_PRODUCTION = {
 };
 
 describe('with no optional service', () => {
-  const world = sharedWorld({ services: AS_IN_PRODUCTION, environment: { METRICS_TOKEN } });
+  const world = setUpSharedWorld({ services: AS_IN_PRODUCTION, environment: { METRICS_TOKEN } });
 
   test('the app is told so, and nothing falls back to a stand-in', async () => {
-    const person = await world.person();
+    const person = await world.createUser();
     expect(await person.call('GET /api/features')).toMatchObject({
       sms: false,
       push: false,
@@ -39,17 +39,17 @@ describe('with no optional service', () => {
     });
     onTestFinished(second.stop);
     second.clock.set(world.clock.now());
-    const person = await world.person();
+    const person = await world.createUser();
     const clients = [person, new ApiClient(second.url, person.token)];
     const answers = await Promise.all(
       Array.from({ length: 14 }, (_, n) => clients[n % 2].send('GET /api/me/export')),
     );
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(4);
-    expect((await (await world.person()).send('GET /api/me/export')).status).toBe(200);
+    expect((await (await world.createUser()).send('GET /api/me/export')).status).toBe(200);
   });
 
   test('the OpenAPI document holds every endpoint of the contract', async () => {
-    const { body } = await world.nobody.send('GET /api/openapi.json');
+    const { body } = await world.anonymous.send('GET /api/openapi.json');
     const documented = Object.entries(body.paths).flatMap(([path, methods]) =>
       Object.keys(methods).map(
         (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
@@ -61,7 +61,7 @@ describe('with no optional service', () => {
   test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
     'an empty body labelled %s is accepted',
     async (contentType) => {
-      const { token } = await world.person();
+      const { token } = await world.createUser();
       const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
       const response = await fetch(`${world.url}/api/rides/calendar`, { method: 'POST', headers });
       expect(response.status).toBe(200);
@@ -69,7 +69,9 @@ describe('with no optional service', () => {
   );
 
   test('metrics need their token', async () => {
-    expect((await (await world.person({ isStaff: true })).send('GET /metrics')).status).toBe(404);
+    expect((await (await world.createUser({ isStaff: true })).send('GET /metrics')).status).toBe(
+      404,
+    );
     const { body } = await new ApiClient(world.url, METRICS_TOKEN).send('GET /metrics');
     expect(body).toContain('tuleruta_http_seconds_count');
     expect(body).toContain('tuleruta_jobs_queued 0');
@@ -97,11 +99,11 @@ describe('with no optional service', () => {
 });
 
 describe('with an e-mail-to-SMS gateway', () => {
-  const world = sharedWorld({
+  const world = setUpSharedWorld({
     services: AS_IN_PRODUCTION,
     environment: { SMS_GATEWAY_ADDRESS: '{number}@sms.example.org', SMS_CODES_PER_DAY: '1' },
   });
-  const ask = (contact) => world.nobody.send('POST /api/auth/code', { body: { contact } });
+  const ask = (contact) => world.anonymous.send('POST /api/auth/code', { body: { contact } });
 
   test('texts go to it by SMTP, up to the daily cap', async () => {
     await ask('(209) 555-0142');
@@ -112,7 +114,7 @@ describe('with an e-mail-to-SMS gateway', () => {
 });
 
 test('servers that start together migrate a new database once', async () => {
-  const database = await temporaryDatabase();
+  const database = await createTemporaryDatabase();
   onTestFinished(database.release);
   const starts = await Promise.allSettled([1, 2, 3].map(() => migrate(database.url)));
   expect(starts.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);

@@ -1,13 +1,13 @@
 // The production entry point, as two processes that start together on an empty database.
 
-import { backendPath } from '@tuleruta/backend/infrastructure/paths';
+import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
-import { temporaryDatabase } from '../../../dev/server/databases';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startProductionProcess } from '../../../dev/server/production-process';
 import { Outbox } from '../../../dev/server/stand-ins/outbox';
 
-const NODE_ARGUMENTS = ['--import', 'tsx', backendPath('src/main.ts')];
+const NODE_ARGUMENTS = ['--import', 'tsx', resolveBackendPath('src/main.ts')];
 
 const outbox = new Outbox();
 let environment;
@@ -15,13 +15,13 @@ let servers;
 
 async function signIn({ client }, contact) {
   await client.call('POST /api/auth/code', { body: { contact } });
-  const body = { contact, code: outbox.latestCode(contact) };
+  const body = { contact, code: outbox.getLatestCode(contact) };
   const { token } = await client.call('POST /api/auth/session', { body });
   return new ApiClient(client.url, token);
 }
 
 beforeAll(async () => {
-  const database = await temporaryDatabase();
+  const database = await createTemporaryDatabase();
   environment = { DATABASE_URL: database.url, SMTP_URL: await outbox.start() };
   servers = await Promise.all(
     [1, 2].map(() => startProductionProcess(NODE_ARGUMENTS, environment)),

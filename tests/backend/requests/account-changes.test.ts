@@ -1,7 +1,7 @@
 import { createRoute } from '@tuleruta/backend/modules/routes/service';
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat, ROUTE } from '../support/carpool';
-import { tablesHolding } from '../support/database-scan';
+import { findTablesContaining } from '../support/database-scan';
 import {
   addRider,
   createAcceptedRequest,
@@ -12,15 +12,15 @@ import {
   listRequests,
   setPickup,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const blockUser = (user, { id }) =>
   user.call('PUT /api/blocks/:userId', { params: { userId: id } });
 
 async function suspendUser({ id }) {
-  const staff = await world.person({ isStaff: true });
+  const staff = await world.createUser({ isStaff: true });
   await staff.call('POST /api/staff/people/:id/suspend', { params: { id } });
 }
 
@@ -73,11 +73,11 @@ describe('a suspension', () => {
   test("hides the driver's route from users without a request", async () => {
     const { driver, route } = await createAcceptedRequest(world);
     await suspendUser(driver);
-    await expectErrorCode(getRoute(await world.person(), route), 'NOT_FOUND');
+    await expectErrorCode(getRoute(await world.createUser(), route), 'NOT_FOUND');
   });
 
   test('stops a write that was authenticated before it', async () => {
-    const driver = await world.person();
+    const driver = await world.createUser();
     await suspendUser(driver);
     await expectErrorCode(createRoute(world.context, driver.id, ROUTE), 'SUSPENDED');
   });
@@ -105,7 +105,7 @@ describe('an account deletion', () => {
     const { driver, rider, request } = await createAcceptedRequest(world, {}, { note: address });
     await setPickup(driver, request, { place: address, time: null });
     await rider.call('DELETE /api/me');
-    expect(await tablesHolding(world, address)).toEqual([]);
+    expect(await findTablesContaining(world, address)).toEqual([]);
   });
 
   test("erases the driver's route notes, also after a block", async () => {
@@ -113,6 +113,6 @@ describe('an account deletion', () => {
     const { driver, rider } = await createAcceptedRequest(world, { notes });
     await blockUser(rider, driver);
     await driver.call('DELETE /api/me');
-    expect(await tablesHolding(world, notes)).toEqual([]);
+    expect(await findTablesContaining(world, notes)).toEqual([]);
   });
 });

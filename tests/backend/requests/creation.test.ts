@@ -11,9 +11,9 @@ import {
   expectFieldError,
   listNotices,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test('a new request is pending and holds no seat', async () => {
   const fields = { days: [1, 3], note: '¡Hola! 🚗' };
@@ -48,7 +48,7 @@ test('the note is screened for slurs', async () => {
 
 test('a full day can be requested', async () => {
   const { route } = await createAcceptedRequest(world, { seats: 1 });
-  expect((await requestSeat(await world.person(), route)).status).toBe('pending');
+  expect((await requestSeat(await world.createUser(), route)).status).toBe('pending');
 });
 
 test('a driver cannot request their own route', async () => {
@@ -58,7 +58,7 @@ test('a driver cannot request their own route', async () => {
 
 test('simultaneous requests by one rider give one open request', async () => {
   const { route } = await createPendingRequest(world);
-  const rider = await world.person();
+  const rider = await world.createUser();
   const calls = Array.from({ length: 10 }, () => requestSeat(rider, route));
   expect(await countOutcomes(calls)).toEqual({ OK: 1, DUPLICATE_REQUEST: 9 });
 });
@@ -84,8 +84,8 @@ test('a rider can request a route three times in seven days', async () => {
   await decideRequest(rider, 'cancel', request);
   await decideRequest(rider, 'cancel', await requestSeat(rider, route));
   await decideRequest(rider, 'cancel', await requestSeat(rider, route));
-  await world.advance(6 * DAY_MS);
+  await world.advanceClock(6 * DAY_MS);
   await expectErrorCode(requestSeat(rider, route), 'TOO_MANY_REQUESTS');
-  await world.advance(DAY_MS);
+  await world.advanceClock(DAY_MS);
   expect((await requestSeat(rider, route)).status).toBe('pending');
 });

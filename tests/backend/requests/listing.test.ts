@@ -8,9 +8,9 @@ import {
   listAllPages,
   listRequests,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test.each([
   [undefined, ['declined', 'accepted', 'pending']],
@@ -21,7 +21,7 @@ test.each([
 ])('status=%s lists %j', async (status, expectedStatuses) => {
   const { driver, route } = await createPendingRequest(world);
   await addRider(world, { driver, route });
-  await decideRequest(driver, 'decline', await requestSeat(await world.person(), route));
+  await decideRequest(driver, 'decline', await requestSeat(await world.createUser(), route));
   const requests = await listRequests(driver, 'driver', { status });
   expect(requests.map((request) => request.status)).toEqual(expectedStatuses);
 });
@@ -45,7 +45,7 @@ test('requests are paged newest first', async () => {
   const { driver, route, request } = await createPendingRequest(world);
   const expectedIds = [request.id];
   for (let index = 0; index < PAGE_SIZE; index++) {
-    expectedIds.unshift((await requestSeat(await world.person(), route)).id);
+    expectedIds.unshift((await requestSeat(await world.createUser(), route)).id);
   }
   expect(await listRequests(driver, 'driver')).toHaveLength(PAGE_SIZE);
   const requests = await listAllPages(driver, 'GET /api/requests', { as: 'driver' });
@@ -56,10 +56,10 @@ test('order=status lists open requests first, across pages', async () => {
   const { driver, route, request } = await createPendingRequest(world);
   const pendingIds = [request.id];
   for (let index = 0; index < PAGE_SIZE; index++) {
-    pendingIds.unshift((await requestSeat(await world.person(), route)).id);
+    pendingIds.unshift((await requestSeat(await world.createUser(), route)).id);
   }
-  const accepted = await requestSeat(await world.person(), route);
-  const declined = await requestSeat(await world.person(), route);
+  const accepted = await requestSeat(await world.createUser(), route);
+  const declined = await requestSeat(await world.createUser(), route);
   await decideRequest(driver, 'accept', accepted);
   await decideRequest(driver, 'decline', declined);
 

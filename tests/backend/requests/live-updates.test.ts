@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
 import { createPendingRequest, decideRequest, deleteRoute, editRoute } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test.each([
   ['an accept', 'rider', ({ driver, request }) => decideRequest(driver, 'accept', request)],

@@ -13,9 +13,9 @@ import {
   listRequests,
   setPickup,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const PICKUP = { place: 'The library', time: '07:40' };
 
 describe('dropping a weekday', () => {
@@ -30,7 +30,7 @@ describe('dropping a weekday', () => {
       days: [2],
       route: { seatsLeft: { 1: 1, 2: 0 } },
     });
-    expect(await isSearchable(await world.person(), route)).toBe(true);
+    expect(await isSearchable(await world.createUser(), route)).toBe(true);
   });
 
   test('notifies the driver once, even if repeated', async () => {

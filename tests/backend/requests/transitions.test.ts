@@ -11,9 +11,9 @@ import {
   listNotices,
   listRequests,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const ACTIONS_TO_REACH = {
   pending: [],
@@ -59,7 +59,10 @@ test.each(VALID_TRANSITIONS)('%s: nobody but its actor can %s', async (from, act
   const fixture = await createRequestInStatus(from);
   const { recipient } = getParties(fixture, action);
   await expectErrorCode(decideRequest(recipient, action, fixture.request), 'FORBIDDEN');
-  await expectErrorCode(decideRequest(await world.person(), action, fixture.request), 'NOT_FOUND');
+  await expectErrorCode(
+    decideRequest(await world.createUser(), action, fixture.request),
+    'NOT_FOUND',
+  );
 });
 
 test.each([
@@ -91,7 +94,7 @@ test('an accept with one full day takes no seat on any day', async () => {
     { seats: 1, days: [1, 2] },
     { days: [1] },
   );
-  const rider = await world.person();
+  const rider = await world.createUser();
   await expectErrorCode(
     decideRequest(driver, 'accept', await requestSeat(rider, route)),
     'NO_SEATS',
@@ -122,10 +125,10 @@ test('a newly accepted rider is notified of dates that the driver already skippe
 });
 
 test('50 simultaneous accepts on one seat give one rider', async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const route = await postRoute(driver, { seats: 1 });
   const requests = await Promise.all(
-    Array.from({ length: 50 }, async () => requestSeat(await world.person(), route)),
+    Array.from({ length: 50 }, async () => requestSeat(await world.createUser(), route)),
   );
   const calls = requests.map((request) => decideRequest(driver, 'accept', request));
   expect(await countOutcomes(calls)).toEqual({ OK: 1, NO_SEATS: 49 });

@@ -1,14 +1,14 @@
-import { addDays, wallClock } from '@tuleruta/contract/calendar';
+import { addDays, getWallClock } from '@tuleruta/contract/calendar';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { createCarpool, editRoute, listRides, removeRider, setPickup, skipDate } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const openFeed = async (person) => (await person.call('POST /api/rides/calendar')).url;
-const fetchFeed = (url) => world.nobody.send(`GET ${new URL(url).pathname}`);
+const fetchFeed = (url) => world.anonymous.send(`GET ${new URL(url).pathname}`);
 
 async function readEvents(person) {
   const { body } = await fetchFeed(await openFeed(person));
@@ -22,7 +22,7 @@ function expandEvent(event, lastDate) {
   const instants = [];
   for (
     let next = iterator.next();
-    wallClock(next.toJSDate()).date <= lastDate;
+    getWallClock(next.toJSDate()).date <= lastDate;
     next = iterator.next()
   )
     instants.push(next.toJSDate());
@@ -56,7 +56,7 @@ describe('expansion by ical.js', () => {
           const expected = (await listRides(person))
             .filter((ride) => !ride.skipped)
             .map((ride) => ({ date: ride.date, time: ride.departTime }));
-          expect(expandEvent(event, addDays(today, 13)).map(wallClock)).toEqual(expected);
+          expect(expandEvent(event, addDays(today, 13)).map(getWallClock)).toEqual(expected);
         }
       },
     );
@@ -77,7 +77,7 @@ describe('expansion by ical.js', () => {
     world.clock.set(new Date('2027-03-13T12:00:00-08:00'));
     const { rider } = await createCarpool(world, { days: [0], departTime: '02:30' });
     const [event] = await readEvents(rider);
-    expect(expandEvent(event, '2027-03-21').map(wallClock)).toMatchObject([
+    expect(expandEvent(event, '2027-03-21').map(getWallClock)).toMatchObject([
       { date: '2027-03-14' },
       { date: '2027-03-21', time: '02:30' },
     ]);
@@ -88,7 +88,7 @@ describe('expansion by ical.js', () => {
     await setPickup(driver, rider, { place: '', time: '00:05' });
     await skipDate(rider, route, '2027-03-08');
     const [event] = await readEvents(rider);
-    expect(expandEvent(event, '2027-03-16').map(wallClock)).toEqual([
+    expect(expandEvent(event, '2027-03-16').map(getWallClock)).toEqual([
       { date: '2027-03-02', time: '00:05' },
       { date: '2027-03-16', time: '00:05' },
     ]);
@@ -98,7 +98,7 @@ describe('expansion by ical.js', () => {
     const { rider, route } = await createCarpool(world, { days: [1] });
     await skipDate(rider, route, '2027-03-02', { until: '2027-05-30' });
     const [event] = await readEvents(rider);
-    const dates = expandEvent(event, '2027-05-31').map((instant) => wallClock(instant).date);
+    const dates = expandEvent(event, '2027-05-31').map((instant) => getWallClock(instant).date);
     expect(dates).toEqual(['2027-03-01', '2027-05-31']);
   });
 });
@@ -155,14 +155,14 @@ describe('event content', () => {
 
 describe('the feed URL', () => {
   test('is stable until it is revoked', async () => {
-    const person = await world.person();
+    const person = await world.createUser();
     const url = await openFeed(person);
     expect(await openFeed(person)).toBe(url);
     expect(await person.call('GET /api/rides/calendar')).toEqual({ url });
   });
 
   test('stays dead after it is revoked and a new one is opened', async () => {
-    const person = await world.person();
+    const person = await world.createUser();
     const revokedUrl = await openFeed(person);
     await person.call('DELETE /api/rides/calendar');
     expect((await fetchFeed(await openFeed(person))).status).toBe(200);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { datesBetween } from '@tuleruta/contract/calendar';
+import { listDatesBetween } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
-import { storeEvent, subscribe } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { postStoreEvent, subscribe } from '../support/carpool';
+import { setUpSharedWorld } from '../support/shared-world';
 import {
   completeRide,
   createCarpool,
@@ -12,7 +12,7 @@ import {
   skipDate,
 } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const [MONDAY, TUESDAY] = ['2027-03-01', '2027-03-02'];
 const getPoints = async (person) => (await person.call('GET /api/me')).points;
 const setNow = (instant) => world.clock.set(new Date(instant));
@@ -42,7 +42,7 @@ describe('points', () => {
     const { driver, rider, route } = await createCarpool(world);
     const receipt = await subscribe(driver);
     setNow('2027-03-01T22:00:00-08:00');
-    await storeEvent(driver, receipt, 'expire');
+    await postStoreEvent(driver, receipt, 'expire');
     setNow('2027-03-02T09:00:00-08:00');
     expect((await completeRide(driver, route, MONDAY, [rider])).pointsAwarded).toBe(20);
     expect((await completeRide(driver, route, TUESDAY, [rider])).pointsAwarded).toBe(10);
@@ -193,7 +193,7 @@ describe('history', () => {
 
   test('pages list every completion once, newest first', async () => {
     const { driver, rider, route } = await createCarpool(world, { days: EVERY_DAY });
-    const dates = datesBetween(MONDAY, '2027-03-23');
+    const dates = listDatesBetween(MONDAY, '2027-03-23');
     setNow('2027-03-23T12:00:00-07:00');
     for (const date of dates) await completeRide(driver, route, date, [rider]);
 

@@ -2,7 +2,7 @@ import { sendReminders } from '@tuleruta/backend/modules/rides/reminder-service'
 import { describe, expect, test } from 'vitest';
 import { allowPush, mailTo, setSwitches } from '../notices/support';
 import { postRoute, requestSeat } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import {
   createCarpool,
   editRoute,
@@ -13,7 +13,7 @@ import {
   undoSkip,
 } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const TUESDAY = '2027-03-02';
 const MONDAY_EVENING = '2027-03-01T19:00:00-08:00';
 const listReminders = (person) => listNotices(person, 'ride_reminder');
@@ -62,7 +62,7 @@ describe('timing', () => {
 
   test('an edited departure time reschedules the reminder', async () => {
     const { driver, rider, route } = await createTuesdayCarpool({ departTime: '18:00' });
-    await world.settle();
+    await world.runDueWork();
     await editRoute(driver, route, { departTime: '06:00' });
     await world.setClock(MONDAY_EVENING);
     expect((await listReminders(rider))[0].title).toMatch(/6:00\sAM/);
@@ -90,7 +90,7 @@ describe('suppression', () => {
     await skipDate(driver, route, TUESDAY);
     await world.setClock('2027-03-01T21:00:00-08:00');
     await undoSkip(driver, route, TUESDAY);
-    await world.settle();
+    await world.runDueWork();
     expect(await listReminders(rider)).toHaveLength(1);
   });
 });
@@ -112,7 +112,7 @@ describe('delivery', () => {
     await setPickup(driver, rider, { place: '', time: '00:05' });
     await allowPush(rider);
     await world.setClock(MONDAY_EVENING);
-    expect(world.push.sentTo(rider.id)[0]).toMatchObject({
+    expect(world.push.listSent(rider.id)[0]).toMatchObject({
       title: expect.stringMatching(/Tue, Mar 2 at 12:05\sAM/),
       data: { kind: 'ride_reminder', date: '2027-03-01' },
     });
@@ -123,15 +123,15 @@ describe('delivery', () => {
     const optedInRider = await addRider();
     await setSwitches(optedInRider, { remindersByMail: true });
     await world.setClock(MONDAY_EVENING);
-    await world.advance(5 * 60_000);
+    await world.advanceClock(5 * 60_000);
     expect([listReminderMail(rider).length, listReminderMail(optedInRider).length]).toEqual([0, 1]);
   });
 });
 
 describe('unanswered requests', () => {
   test('the driver is nudged once, after a day', async () => {
-    const driver = await world.person();
-    await requestSeat(await world.person(), await postRoute(driver));
+    const driver = await world.createUser();
+    await requestSeat(await world.createUser(), await postRoute(driver));
     const nudgeCounts = [];
     for (const time of ['02T05:59', '02T06:05', '05T06:05']) {
       await world.setClock(`2027-03-${time}:00-08:00`);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import {
   completeRide,
   createCarpool,
@@ -12,7 +12,7 @@ import {
   undoSkip,
 } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-03-01', '2027-03-02', '2027-03-03'];
 
 describe('skipping', () => {
@@ -91,7 +91,7 @@ describe('skipping', () => {
 
   test('a user without a seat is refused', async () => {
     const { route } = await createCarpool(world);
-    await expect(skipDate(await world.person(), route, TUESDAY)).rejects.toMatchObject({
+    await expect(skipDate(await world.createUser(), route, TUESDAY)).rejects.toMatchObject({
       status: 403,
     });
   });
@@ -217,7 +217,7 @@ describe('who has seen a skip', () => {
   test('only a rider of the route can acknowledge', async () => {
     const { driver, route } = await createCarpool(world);
     await skipDate(driver, route, TUESDAY);
-    for (const person of [driver, await world.person()])
+    for (const person of [driver, await world.createUser()])
       await expect(acknowledgeSkip(person, route, TUESDAY)).rejects.toMatchObject({ status: 403 });
   });
 });

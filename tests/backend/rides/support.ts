@@ -1,15 +1,15 @@
 import { postRoute, seatRider } from '../support/carpool';
-import type { TestPerson, World } from '../support/world';
+import type { TestUser, World } from '../support/world';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** Marta drives Luis, by default at 07:30 from Monday to Friday. */
 export async function createCarpool(world: World, routeFields = {}) {
-  const driver = await world.person({ displayName: 'Marta' });
+  const driver = await world.createUser({ displayName: 'Marta' });
   const route = await postRoute(driver, routeFields);
 
   async function addRider(requestFields = {}, profile = {}) {
-    const rider = await world.person(profile);
+    const rider = await world.createUser(profile);
     return Object.assign(rider, { request: await seatRider(driver, rider, route, requestFields) });
   }
 
@@ -17,37 +17,37 @@ export async function createCarpool(world: World, routeFields = {}) {
   return { driver, rider, route, addRider };
 }
 
-export const listRides = async (person: TestPerson) => (await person.call('GET /api/rides')).items;
+export const listRides = async (person: TestUser) => (await person.call('GET /api/rides')).items;
 
-export const findRide = async (person: TestPerson, date: string) =>
+export const findRide = async (person: TestUser, date: string) =>
   (await listRides(person)).find((ride) => ride.date === date);
 
-export const listSkippedDates = async (person: TestPerson) =>
+export const listSkippedDates = async (person: TestUser) =>
   (await listRides(person)).filter((ride) => ride.skipped).map((ride) => ride.date);
 
 /** Oldest first. */
-export async function listNotices(person: TestPerson, kind: string) {
+export async function listNotices(person: TestUser, kind: string) {
   const { items } = await person.call('GET /api/notices');
   return items.filter((notice) => notice.kind === kind).reverse();
 }
 
-export const skipDate = (person: TestPerson, route, date: string, body = {}) =>
+export const skipDate = (person: TestUser, route, date: string, body = {}) =>
   person.call('PUT /api/routes/:id/skips/:date', { params: { id: route.id, date }, body });
 
-export const undoSkip = (person: TestPerson, route, date: string, query = {}) =>
+export const undoSkip = (person: TestUser, route, date: string, query = {}) =>
   person.call('DELETE /api/routes/:id/skips/:date', { params: { id: route.id, date }, query });
 
-export const completeRide = (driver: TestPerson, route, date: string, riders, fields = {}) =>
+export const completeRide = (driver: TestUser, route, date: string, riders, fields = {}) =>
   driver.call('POST /api/routes/:id/completions', {
     params: { id: route.id },
     body: { date, riderIds: riders.map((rider) => rider.id), ...fields },
   });
 
-export const setPickup = (driver: TestPerson, rider, body) =>
+export const setPickup = (driver: TestUser, rider, body) =>
   driver.call('PUT /api/requests/:id/pickup', { params: { id: rider.request.id }, body });
 
-export const editRoute = (driver: TestPerson, route, body) =>
+export const editRoute = (driver: TestUser, route, body) =>
   driver.call('PATCH /api/routes/:id', { params: { id: route.id }, body });
 
-export const removeRider = (driver: TestPerson, rider) =>
+export const removeRider = (driver: TestUser, rider) =>
   driver.call('POST /api/requests/:id/remove', { params: { id: rider.request.id } });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import {
   createCarpool,
   editRoute,
@@ -11,7 +11,7 @@ import {
   setPickup,
 } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const listDates = async (person) => (await listRides(person)).map((ride) => ride.date);
 
 test('a driver gets every scheduled date of the next 14 days', async () => {
@@ -60,7 +60,7 @@ test('a pickup is visible only to the driver and its rider', async () => {
 
 test('a pending request gives no rides', async () => {
   const { route } = await createCarpool(world);
-  const applicant = await world.person();
+  const applicant = await world.createUser();
   await requestSeat(applicant, route);
   expect(await listRides(applicant)).toEqual([]);
 });

@@ -15,9 +15,9 @@ import {
   listRequests,
   setPickup,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 describe('editing', () => {
   test.each([
@@ -129,7 +129,7 @@ describe('pausing', () => {
   test('a paused route takes no request and no accept', async () => {
     const { driver, route, request } = await createPendingRequest(world);
     await editRoute(driver, route, { status: 'paused' });
-    await expectErrorCode(requestSeat(await world.person(), route), 'ROUTE_PAUSED');
+    await expectErrorCode(requestSeat(await world.createUser(), route), 'ROUTE_PAUSED');
     await expectErrorCode(decideRequest(driver, 'accept', request), 'ROUTE_PAUSED');
   });
 });

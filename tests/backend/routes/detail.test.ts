@@ -10,9 +10,9 @@ import {
   listOwnRoutes,
   listRequests,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
 
 test("myRequest is the viewer's latest request", async () => {
@@ -24,7 +24,7 @@ test("myRequest is the viewer's latest request", async () => {
     status: 'pending',
     conversationId,
   });
-  expect((await getRoute(await world.person(), route)).myRequest).toBeNull();
+  expect((await getRoute(await world.createUser(), route)).myRequest).toBeNull();
 });
 
 test("the driver's list counts pending requests and riders", async () => {
@@ -66,9 +66,9 @@ describe('track record', () => {
     for (const date of ['2027-03-01', '2027-03-02']) {
       await driver.call('PUT /api/routes/:id/skips/:date', { params: { id: route.id, date } });
     }
-    await world.advance(89 * DAY_MS);
+    await world.advanceClock(89 * DAY_MS);
     expect((await getRoute(rider, route)).record.lateCancellations).toBe(1);
-    await world.advance(DAY_MS);
+    await world.advanceClock(DAY_MS);
     expect((await getRoute(rider, route)).record.lateCancellations).toBe(0);
   });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { postRoute, storeEvent, subscribe } from '../support/carpool';
+import { postRoute, postStoreEvent, subscribe } from '../support/carpool';
 import {
   addRider,
   deleteRoute,
@@ -8,18 +8,18 @@ import {
   listNotices,
   listOwnRoutes,
 } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 /** `routes` is oldest first, and `rider` has a seat on the newest. */
 async function createExpiredProDriver() {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const receipt = await subscribe(driver);
   const routes = [];
   for (let index = 0; index < 4; index++) routes.push(await postRoute(driver));
   const rider = await addRider(world, { driver, route: routes[3] });
-  await storeEvent(driver, receipt, 'expire');
+  await postStoreEvent(driver, receipt, 'expire');
   return { driver, rider, routes };
 }
 

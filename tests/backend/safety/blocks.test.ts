@@ -3,9 +3,9 @@ import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, test } from 'vitest';
 import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat, SEARCH, seatRider } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 const block = (person, other) =>
   person.call('PUT /api/blocks/:userId', { params: { userId: other.id } });
@@ -19,7 +19,7 @@ const finds = async (rider, route) =>
   );
 
 async function carpool() {
-  const [driver, rider] = [await world.person(), await world.person()];
+  const [driver, rider] = [await world.createUser(), await world.createUser()];
   const route = await postRoute(driver);
   await seatRider(driver, rider, route);
   return { driver, rider, route };
@@ -66,7 +66,7 @@ test('a year after the deletion, the block is forgotten', async () => {
   const { driver, rider } = await carpool();
   await block(driver, rider);
   await rider.call('DELETE /api/me');
-  await world.advance(366 * DAY_MS);
+  await world.advanceClock(366 * DAY_MS);
   expect(await blocksOf(await world.signIn(driver.contact))).toEqual([]);
   expect(await world.db.selectFrom('retainedContacts').selectAll().execute()).toEqual([]);
 });
@@ -95,7 +95,7 @@ test("a blocked user's unread message is not announced by e-mail", async () => {
   const { driver, rider } = await carpool();
   await sendSingleMessage(rider, (await latestRequest(rider)).conversationId, 'Answer me');
   await block(driver, rider);
-  await world.advance(3 * MINUTE_MS);
+  await world.advanceClock(3 * MINUTE_MS);
 
   const mail = world.outbox.items.filter(({ to }) => to === driver.contact);
   expect(mail.filter(({ subject }) => subject.startsWith('New message'))).toEqual([]);
@@ -108,7 +108,9 @@ test("a blocker who takes over the deleted account's contact is not blocked", as
 
   const { contact } = rider;
   await driver.call('POST /api/me/contact-codes', { body: { contact } });
-  const [currentCode, newCode] = [driver.contact, contact].map((to) => world.outbox.latestCode(to));
+  const [currentCode, newCode] = [driver.contact, contact].map((to) =>
+    world.outbox.getLatestCode(to),
+  );
   await driver.call('PUT /api/me/contact', { body: { contact, currentCode, newCode } });
   expect(await blocksOf(driver)).toEqual([]);
 });

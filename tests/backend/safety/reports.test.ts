@@ -1,17 +1,17 @@
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
-import { blankImage, uploadPhoto } from '../support/photos';
+import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld({ environment: { LOG_LEVEL: 'error' } });
+const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
 
 const fileReport = (reporter, subject, fields = {}) =>
   reporter.call('POST /api/reports', { body: { userId: subject.id, reason: 'other', ...fields } });
 
 async function findReport({ id }, query = {}) {
-  const staff = await world.person({ isStaff: true });
+  const staff = await world.createUser({ isStaff: true });
   const { items } = await staff.call('GET /api/staff/reports', { query });
   return items.find((report) => report.id === id);
 }
@@ -21,7 +21,7 @@ const listMailAbout = ({ id }) => world.outbox.items.filter(({ text }) => text.i
 test('a report is mailed to SUPPORT_EMAIL without names or details', async () => {
   const { driver, rider } = await createScenario(world);
   const report = await fileReport(rider, driver, { reason: 'no_show', details: 'Left me behind' });
-  await world.settle();
+  await world.runDueWork();
 
   const mail = listMailAbout(report);
   expect(mail).toMatchObject([
@@ -35,7 +35,7 @@ test('a report filed while the mail server is down is mailed once it is back', a
   world.outbox.isDown = true;
   onTestFinished(() => void (world.outbox.isDown = false));
   const report = await fileReport(rider, driver);
-  await world.settle();
+  await world.runDueWork();
   expect(listMailAbout(report)).toEqual([]);
 
   world.outbox.isDown = false;
@@ -46,7 +46,7 @@ test('a report filed while the mail server is down is mailed once it is back', a
 test('the evidence keeps the name, photo and route as they were', async () => {
   const { driver, rider, route } = await createScenario(world);
   const params = { id: route.id };
-  await uploadPhoto(driver, await blankImage().jpeg().toBuffer());
+  await uploadPhoto(driver, await createBlankImage().jpeg().toBuffer());
   await driver.call('PATCH /api/routes/:id', { params, body: { notes: 'Pay a deposit first' } });
   const report = await fileReport(rider, driver, { routeId: route.id });
 
@@ -70,7 +70,7 @@ test('the evidence holds the reported message', async () => {
 test("a message from someone else's conversation cannot be reported", async () => {
   const { rider, message } = await createScenario(world);
   await expect(
-    fileReport(await world.person(), rider, { messageId: message.id }),
+    fileReport(await world.createUser(), rider, { messageId: message.id }),
   ).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
@@ -82,8 +82,8 @@ test('a user who has been blocked can still report the blocker', async () => {
 });
 
 test('closing a report moves it out of the open queue', async () => {
-  const report = await fileReport(await world.person(), await world.person());
-  const staff = await world.person({ isStaff: true });
+  const report = await fileReport(await world.createUser(), await world.createUser());
+  const staff = await world.createUser({ isStaff: true });
   await staff.call('POST /api/staff/reports/:id/close', {
     params: report,
     body: { note: 'Warned' },
@@ -93,15 +93,15 @@ test('closing a report moves it out of the open queue', async () => {
 });
 
 test("a report outlives its subject's account by one year", async () => {
-  const subject = await world.person();
-  const report = await fileReport(await world.person(), subject);
+  const subject = await world.createUser();
+  const report = await fileReport(await world.createUser(), subject);
   await subject.call('DELETE /api/me');
 
-  await world.advance(364 * DAY_MS);
+  await world.advanceClock(364 * DAY_MS);
   expect(await findReport(report)).toMatchObject({
     subject: null,
     evidence: { displayName: subject.displayName },
   });
-  await world.advance(2 * DAY_MS);
+  await world.advanceClock(2 * DAY_MS);
   expect(await findReport(report)).toBeUndefined();
 });

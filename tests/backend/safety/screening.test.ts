@@ -1,12 +1,12 @@
 import { test } from 'vitest';
 import { createAcceptedRequest, expectFieldError, setPickup } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
 const SLUR = 'no wetbacks';
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test("a car's description is screened", async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const body = { car: { make: 'Ford', model: SLUR, color: 'negro' } };
   await expectFieldError(driver.call('PATCH /api/me', { body }), { 'car.model': 'OFFENSIVE' });
 });

@@ -1,21 +1,21 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { postRoute } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { CheckedClient } from '../support/world';
 import { searchPage } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let rider, route;
 
 beforeAll(async () => {
-  rider = await world.person();
-  route = await postRoute(await world.person());
+  rider = await world.createUser();
+  route = await postRoute(await world.createUser());
 });
 beforeEach(() => world.db.deleteFrom('searchCounts').execute());
 
 async function readCounts() {
-  await world.settle();
+  await world.runDueWork();
   return world.db.selectFrom('searchCounts').selectAll().execute();
 }
 

@@ -1,27 +1,29 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { kmNorth, postRoute, requestSeat, seatRider, TRIP } from '../support/carpool';
+import { offsetLatitude, postRoute, requestSeat, seatRider, TRIP } from '../support/carpool';
 import { decideRequest, deleteRoute, editRoute, getRoute } from '../support/route-api';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 import { clearSearchIndex, searchIds, searchPage } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let driver, rider;
 
 beforeEach(async () => {
   await clearSearchIndex(world);
-  [driver, rider] = await Promise.all([world.person(), world.person()]);
+  [driver, rider] = await Promise.all([world.createUser(), world.createUser()]);
 });
 
 describe('distance', () => {
   test.each(['originLat', 'destLat'])('%s matches up to 5 km and no further', async (field) => {
     const route = await postRoute(driver);
-    expect(await searchIds(rider, { [field]: kmNorth(TRIP[field], 4.9999) })).toEqual([route.id]);
-    expect(await searchIds(rider, { [field]: kmNorth(TRIP[field], 5.0001) })).toEqual([]);
+    expect(await searchIds(rider, { [field]: offsetLatitude(TRIP[field], 4.9999) })).toEqual([
+      route.id,
+    ]);
+    expect(await searchIds(rider, { [field]: offsetLatitude(TRIP[field], 5.0001) })).toEqual([]);
   });
 
   test('the pickup radius does not extend the match', async () => {
     await postRoute(driver, { pickupRadiusKm: 5 });
-    expect(await searchIds(rider, { originLat: kmNorth(TRIP.originLat, 6) })).toEqual([]);
+    expect(await searchIds(rider, { originLat: offsetLatitude(TRIP.originLat, 6) })).toEqual([]);
   });
 
   test.each(['originLat', 'destLat'])('%s outside the service area is refused', (field) =>
@@ -53,20 +55,20 @@ describe('time window', () => {
 describe('seats', () => {
   test('a route needs a free seat on at least one searched day', async () => {
     const route = await postRoute(driver, { seats: 1 });
-    await seatRider(driver, await world.person(), route, { days: [1] });
+    await seatRider(driver, await world.createUser(), route, { days: [1] });
     expect(await searchIds(rider, { days: [1] })).toEqual([]);
     expect(await searchIds(rider, { days: [1, 2] })).toEqual([route.id]);
   });
 
   test('a pending request holds no seat', async () => {
     const route = await postRoute(driver, { seats: 1 });
-    await requestSeat(await world.person(), route);
+    await requestSeat(await world.createUser(), route);
     expect(await searchIds(rider)).toEqual([route.id]);
   });
 
   test('a cancellation returns a full route to search', async () => {
     const route = await postRoute(driver, { seats: 1 });
-    const passenger = await world.person();
+    const passenger = await world.createUser();
     await decideRequest(passenger, 'cancel', await seatRider(driver, passenger, route));
     expect(await searchIds(rider)).toEqual([route.id]);
   });
@@ -117,18 +119,18 @@ describe('visibility', () => {
   test('a block hides nothing from a third user', async () => {
     const route = await postRoute(driver);
     await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
-    expect(await searchIds(await world.person())).toEqual([route.id]);
+    expect(await searchIds(await world.createUser())).toEqual([route.id]);
   });
 });
 
 describe('a result', () => {
   test('has the fields of the route detail, and both distances', async () => {
     const route = await postRoute(driver, { returnTime: '17:00', notes: '"Sí" \\ 🚗\nCash' });
-    await seatRider(driver, await world.person(), route, { days: [1] });
+    await seatRider(driver, await world.createUser(), route, { days: [1] });
     const { car, record, ...detail } = await getRoute(rider, route);
     const { items } = await searchPage(rider, {
-      originLat: kmNorth(TRIP.originLat, 3),
-      destLat: kmNorth(TRIP.destLat, 2),
+      originLat: offsetLatitude(TRIP.originLat, 3),
+      destLat: offsetLatitude(TRIP.destLat, 2),
     });
     expect(items).toEqual([
       { ...detail, originDistanceKm: expect.closeTo(3, 6), destDistanceKm: expect.closeTo(2, 6) },

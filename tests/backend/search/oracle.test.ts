@@ -6,11 +6,11 @@ import { PAGE_SIZE } from '@tuleruta/contract/limits';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { searchByBruteForce } from '../../../dev/server/search-oracle';
-import { kmNorth } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { offsetLatitude } from '../support/carpool';
+import { setUpSharedWorld } from '../support/shared-world';
 import { searchIds, widenSearch } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 // Points spread over about 9 km, so many lie near the 5 km limit. Origins are in the far north of
 // the service area, where the bounding box is tightest. Repeated points give ties in the order.
@@ -20,7 +20,7 @@ const offsets = fc.oneof(
   { weight: 1, arbitrary: fc.constant([0, 0, 0, 0]) },
 );
 const tripEnds = offsets.map(([a, b, c, d]) => ({
-  originLat: kmNorth(CITY_CENTER.lat, 34) + a,
+  originLat: offsetLatitude(CITY_CENTER.lat, 34) + a,
   originLng: CITY_CENTER.lng + b,
   destLat: CITY_CENTER.lat + c,
   destLng: CITY_CENTER.lng + d,
@@ -71,11 +71,11 @@ async function insertRoute({ db, now }, { ends, isPro, acceptedDays, ...fields }
 }
 
 beforeAll(async () => {
-  rider = await world.person();
+  rider = await world.createUser();
   const users = {
-    proDriver: await world.person({ isPro: true }),
-    freeDriver: await world.person(),
-    passenger: await world.person(),
+    proDriver: await world.createUser({ isPro: true }),
+    freeDriver: await world.createUser(),
+    passenger: await world.createUser(),
   };
   await transact(world.context, async (work) => {
     for (const plan of fc.sample(routePlan, 500)) routes.push(await insertRoute(work, plan, users));

@@ -1,21 +1,21 @@
 import { PAGE_SIZE } from '@tuleruta/contract/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { kmNorth, postRoute, storeEvent, subscribe, TRIP } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { offsetLatitude, postRoute, postStoreEvent, subscribe, TRIP } from '../support/carpool';
+import { setUpSharedWorld } from '../support/shared-world';
 import { clearSearchIndex, searchIds, searchPage } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let driver, rider;
 
 beforeEach(async () => {
   await clearSearchIndex(world);
-  [driver, rider] = await Promise.all([world.person(), world.person()]);
+  [driver, rider] = await Promise.all([world.createUser(), world.createUser()]);
 });
 
 const postRouteAt = (poster, originKm, destKm = 0) =>
   postRoute(poster, {
-    originLat: kmNorth(TRIP.originLat, originKm),
-    destLat: kmNorth(TRIP.destLat, destKm),
+    originLat: offsetLatitude(TRIP.originLat, originKm),
+    destLat: offsetLatitude(TRIP.destLat, destKm),
   });
 
 test('routes are ordered by the sum of both distances', async () => {
@@ -28,7 +28,7 @@ describe('a Pro route', () => {
   let freeRoute, proRoute, receipt;
 
   beforeEach(async () => {
-    freeRoute = await postRouteAt(await world.person(), 1);
+    freeRoute = await postRouteAt(await world.createUser(), 1);
     proRoute = await postRouteAt(driver, 4);
     receipt = await subscribe(driver);
   });
@@ -41,7 +41,7 @@ describe('a Pro route', () => {
   });
 
   test('stays first after a cancellation, until the subscription expires', async () => {
-    await storeEvent(driver, receipt, 'cancel');
+    await postStoreEvent(driver, receipt, 'cancel');
     const { proExpiresAt } = await driver.call('GET /api/me');
     await world.setClock(new Date(Date.parse(proExpiresAt) - 60_000));
     expect(await searchIds(rider)).toEqual([proRoute.id, freeRoute.id]);
@@ -50,7 +50,7 @@ describe('a Pro route', () => {
   });
 
   test('loses its rank at once on a refund', async () => {
-    await storeEvent(driver, receipt, 'refund');
+    await postStoreEvent(driver, receipt, 'refund');
     expect(await searchIds(rider)).toEqual([freeRoute.id, proRoute.id]);
   });
 });

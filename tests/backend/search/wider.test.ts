@@ -1,14 +1,14 @@
 import { beforeEach, expect, test } from 'vitest';
-import { kmNorth, postRoute, TRIP } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { offsetLatitude, postRoute, TRIP } from '../support/carpool';
+import { setUpSharedWorld } from '../support/shared-world';
 import { clearSearchIndex, widenSearch } from './support';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let driver, rider;
 
 beforeEach(async () => {
   await clearSearchIndex(world);
-  [driver, rider] = await Promise.all([world.person(), world.person()]);
+  [driver, rider] = await Promise.all([world.createUser(), world.createUser()]);
 });
 
 test.each([
@@ -39,7 +39,7 @@ test('widening back past midnight moves the window to the previous weekday', asy
 });
 
 test('the count is zero when no route is near enough', async () => {
-  await postRoute(driver, { originLat: kmNorth(TRIP.originLat, 6) });
+  await postRoute(driver, { originLat: offsetLatitude(TRIP.originLat, 6) });
   expect(await widenSearch(rider)).toMatchObject({ count: 0 });
 });
 

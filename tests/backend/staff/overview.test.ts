@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { postRoute, SEARCH, seatRider } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 
 test('the overview counts routes, seats, rides and searches that found nothing', async () => {
-  const staff = await world.person({ isStaff: true });
-  const [driver, rider] = [await world.person(), await world.person()];
+  const staff = await world.createUser({ isStaff: true });
+  const [driver, rider] = [await world.createUser(), await world.createUser()];
   const route = await postRoute(driver);
   await seatRider(driver, rider, route, { days: [1, 2, 3] });
   await driver.call('POST /api/routes/:id/completions', {
@@ -15,7 +15,7 @@ test('the overview counts routes, seats, rides and searches that found nothing',
   });
   await rider.call('POST /api/routes/search', { body: SEARCH });
   await rider.call('POST /api/routes/search', { body: { ...SEARCH, days: [0] } });
-  await world.settle();
+  await world.runDueWork();
 
   const { days } = await staff.call('GET /api/staff/overview');
   expect(days).toHaveLength(28);

@@ -1,13 +1,13 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { backendPath } from '@tuleruta/backend/infrastructure/paths';
+import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, test } from 'vitest';
 import { postRoute, seatRider } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 let staff;
-beforeAll(async () => void (staff = await world.person({ isStaff: true })));
+beforeAll(async () => void (staff = await world.createUser({ isStaff: true })));
 
 const on = ({ id }, body = {}) => ({ params: { id }, body });
 const actionsOn = async ({ id }) =>
@@ -16,7 +16,10 @@ const find = async (body) =>
   (await staff.call('POST /api/staff/people/search', { body })).items.map(({ id }) => id);
 
 test('a person is found by name or by whole contact, however typed', async () => {
-  const { id } = await world.person({ displayName: "José Ángel O'Núñez", contact: '+12095550188' });
+  const { id } = await world.createUser({
+    displayName: "José Ángel O'Núñez",
+    contact: '+12095550188',
+  });
   for (const q of ['jose', 'ANGEL jo', "o'nunez", '(209) 555-0188']) {
     expect(await find({ q }), q).toEqual([id]);
   }
@@ -25,7 +28,7 @@ test('a person is found by name or by whole contact, however typed', async () =>
 });
 
 test('suspension signs them out, takes their routes down and tells their riders', async () => {
-  const [driver, rider] = [await world.person(), await world.person()];
+  const [driver, rider] = [await world.createUser(), await world.createUser()];
   const route = await postRoute(driver);
   await seatRider(driver, rider, route);
 
@@ -49,20 +52,20 @@ test('suspension signs them out, takes their routes down and tells their riders'
 });
 
 test('a suspended person can delete their account on the web, but not start again', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   await staff.call('POST /api/staff/people/:id/suspend', on(person));
   const submit = (fields) =>
     fetch(`${world.url}/delete-account`, { method: 'POST', body: new URLSearchParams(fields) });
   const { contact } = person;
   await submit({ contact });
-  const page = await submit({ contact, code: world.outbox.latestCode(contact) });
+  const page = await submit({ contact, code: world.outbox.getLatestCode(contact) });
 
   expect(await page.text()).toContain('Your account has been deleted.');
   await expect(world.signIn(contact)).rejects.toMatchObject({ code: 'SUSPENDED' });
 });
 
 test('granted Pro lasts through its date, with no subscription', async () => {
-  const driver = await world.person();
+  const driver = await world.createUser();
   const grant = (until) => staff.call('PUT /api/staff/people/:id/pro', on(driver, { until }));
   await expect(grant('2027-02-28')).rejects.toMatchObject({ code: 'DATE_IN_PAST' });
   await grant('2027-03-20');
@@ -80,11 +83,11 @@ test('granted Pro lasts through its date, with no subscription', async () => {
 });
 
 test('the command on the server names a staff member', async () => {
-  const person = await world.person();
+  const person = await world.createUser();
   const run = (contact) =>
     promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', backendPath('src/commands/staff.ts'), 'add', contact],
+      ['--import', 'tsx', resolveBackendPath('src/commands/staff.ts'), 'add', contact],
       {
         env: { ...process.env, DATABASE_URL: world.databaseUrl },
       },

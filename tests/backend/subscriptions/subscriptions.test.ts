@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, test, vi } from 'vitest';
-import { postRoute, storeEvent, subscribe } from '../support/carpool';
-import { sharedWorld } from '../support/shared-world';
+import { postRoute, postStoreEvent, subscribe } from '../support/carpool';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld({ environment: { LOG_LEVEL: 'silent' } });
+const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'silent' } });
 
 const me = (person) => person.call('GET /api/me');
 const statusOf = async (person) => (await person.call('GET /api/subscription')).subscription.status;
@@ -12,13 +12,13 @@ const noticeKinds = async (person) =>
 const redeem = (person, receipt) => person.call('POST /api/subscription', { body: { receipt } });
 
 async function proDriver() {
-  const driver = await world.person();
+  const driver = await world.createUser();
   return { driver, receipt: await subscribe(driver) };
 }
 
 test('a subscription renews without the driver opening the app', async () => {
   const { driver } = await proDriver();
-  await world.advance(45 * DAY_MS);
+  await world.advanceClock(45 * DAY_MS);
   expect(await me(driver)).toMatchObject({
     isPro: true,
     proExpiresAt: expect.stringMatching(/^2027-05-01/),
@@ -28,30 +28,30 @@ test('a subscription renews without the driver opening the app', async () => {
 
 test('a cancelled one stays Pro to its end, which is announced once, seven days ahead', async () => {
   const { driver, receipt } = await proDriver();
-  await storeEvent(driver, receipt, 'cancel');
-  await world.advance(23 * DAY_MS);
+  await postStoreEvent(driver, receipt, 'cancel');
+  await world.advanceClock(23 * DAY_MS);
   expect(await noticeKinds(driver)).toEqual([]);
 
-  await world.advance(2 * DAY_MS);
-  await world.advance(DAY_MS);
+  await world.advanceClock(2 * DAY_MS);
+  await world.advanceClock(DAY_MS);
   expect(await noticeKinds(driver)).toEqual(['pro_ending']);
   expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'cancelled']);
 
-  await world.advance(6 * DAY_MS);
+  await world.advanceClock(6 * DAY_MS);
   expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([false, 'expired']);
 });
 
 test('grace stays Pro past the renewal date', async () => {
   const { driver, receipt } = await proDriver();
-  await storeEvent(driver, receipt, 'grace');
-  await world.advance(33 * DAY_MS);
+  await postStoreEvent(driver, receipt, 'grace');
+  await world.advanceClock(33 * DAY_MS);
   expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'grace']);
 });
 
 test('a refund ends Pro at once and pauses the newest routes', async () => {
   const { driver, receipt } = await proDriver();
   for (const notes of ['first', 'second', 'third', 'fourth']) await postRoute(driver, { notes });
-  await storeEvent(driver, receipt, 'refund');
+  await postStoreEvent(driver, receipt, 'refund');
 
   const { items } = await driver.call('GET /api/routes/mine');
   expect(items.map(({ notes, status }) => `${notes} ${status}`)).toEqual([
@@ -71,23 +71,23 @@ test('a refund ends Pro at once and pauses the newest routes', async () => {
 test('a refund that the store never announced is found within the hour', async () => {
   const { driver, receipt } = await proDriver();
   await world.store.apply(receipt, 'refund');
-  await world.advance(HOUR_MS);
+  await world.advanceClock(HOUR_MS);
   expect((await me(driver)).isPro).toBe(false);
 });
 
 test("nobody loses Pro because the store can't be asked", async () => {
   const { driver } = await proDriver();
   const outage = vi.spyOn(world.store, 'verify').mockRejectedValue(new Error('store down'));
-  await world.advance(32 * DAY_MS);
+  await world.advanceClock(32 * DAY_MS);
   outage.mockRestore();
   expect((await me(driver)).isPro).toBe(true);
-  await world.advance(2 * MINUTE_MS);
+  await world.advanceClock(2 * MINUTE_MS);
   expect((await me(driver)).proExpiresAt).toMatch(/^2027-05-01/);
 });
 
 test("restoring an old, expired receipt doesn't end a newer subscription", async () => {
   const { driver, receipt } = await proDriver();
-  await storeEvent(driver, receipt, 'expire');
+  await postStoreEvent(driver, receipt, 'expire');
   await subscribe(driver);
   await redeem(driver, receipt);
   expect([(await me(driver)).isPro, await statusOf(driver)]).toEqual([true, 'active']);
@@ -95,7 +95,7 @@ test("restoring an old, expired receipt doesn't end a newer subscription", async
 
 test('a receipt serves one account, and a made-up one none', async () => {
   const { receipt } = await proDriver();
-  const other = await world.person();
+  const other = await world.createUser();
   await expect(redeem(other, receipt)).rejects.toMatchObject({ code: 'RECEIPT_IN_USE' });
   await expect(redeem(other, 'made-up')).rejects.toMatchObject({ code: 'INVALID_RECEIPT' });
   expect((await me(other)).isPro).toBe(false);

@@ -23,7 +23,7 @@ export const ROUTE = {
 
 export const SEARCH = { ...TRIP, days: [1], earliest: '07:00', latest: '08:00' };
 
-export const kmNorth = (lat: number, km: number) => lat + km / KM_PER_DEGREE_LAT;
+export const offsetLatitude = (lat: number, km: number) => lat + km / KM_PER_DEGREE_LAT;
 
 export const postRoute = (driver: ApiClient, fields = {}) =>
   driver.call('POST /api/routes', { body: { ...ROUTE, ...fields } });
@@ -48,5 +48,5 @@ export async function subscribe(person: ApiClient, plan = 'monthly') {
   return receipt;
 }
 
-export const storeEvent = (client: ApiClient, receipt: string, event: string) =>
+export const postStoreEvent = (client: ApiClient, receipt: string, event: string) =>
   client.send('POST /dev/store/events', { body: { receipt, event } });

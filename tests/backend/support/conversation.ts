@@ -5,8 +5,8 @@ import type { World } from './world';
 
 /** Luis has requested a seat on Marta's route. */
 export async function createConversation(world: World) {
-  const driver = await world.person({ displayName: 'Marta' });
-  const rider = await world.person({ displayName: 'Luis' });
+  const driver = await world.createUser({ displayName: 'Marta' });
+  const rider = await world.createUser({ displayName: 'Luis' });
   const route = await postRoute(driver);
   const request = await requestSeat(rider, route);
   return { driver, rider, route, request, id: request.conversationId };

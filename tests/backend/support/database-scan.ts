@@ -1,5 +1,5 @@
 /** The tables, in any schema, that hold this text anywhere in a row. */
-export async function tablesHolding(world, text: string) {
+export async function findTablesContaining(world, text: string) {
   const { pool } = world.context;
   const { rows: tables } = await pool.query(`
     SELECT format('%I.%I', schemaname, tablename) AS name, tablename FROM pg_tables

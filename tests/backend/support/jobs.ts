@@ -9,5 +9,5 @@ export async function retryFailedJobs(world: World) {
   );
   // Rescheduling wakes no worker, but adding an empty job does.
   await enqueue(world.db, sendPushes, [{ pushes: [] }]);
-  await world.settle();
+  await world.runDueWork();
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export const blankImage = (width = 600, height = 400) =>
+export const createBlankImage = (width = 600, height = 400) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' }, limitInputPixels: false });
 
 export async function uploadPhoto(person, bytes) {

@@ -5,7 +5,7 @@ import { postRoute, requestSeat, SEARCH, seatRider } from './carpool';
 import type { World } from './world';
 
 export async function createPendingRequest(world: World, routeFields = {}, requestFields = {}) {
-  const [driver, rider] = [await world.person(), await world.person()];
+  const [driver, rider] = [await world.createUser(), await world.createUser()];
   const route = await postRoute(driver, routeFields);
   return { driver, rider, route, request: await requestSeat(rider, route, requestFields) };
 }
@@ -16,7 +16,7 @@ export async function createAcceptedRequest(world: World, routeFields = {}, requ
 }
 
 export async function addRider(world: World, { driver, route }, requestFields = {}) {
-  const rider = await world.person();
+  const rider = await world.createUser();
   await seatRider(driver, rider, route, requestFields);
   return rider;
 }

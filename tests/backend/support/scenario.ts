@@ -20,8 +20,8 @@ export const PRIVATE_TEXT = {
 
 export async function createScenario(world: World) {
   const car = { make: 'Honda', model: 'Civic', color: 'Blue', plate: PRIVATE_TEXT.plate };
-  const driver = await world.person({ car });
-  const rider = await world.person();
+  const driver = await world.createUser({ car });
+  const rider = await world.createUser();
   const route = await postRoute(driver, { seats: 6 });
   const request = await seatRider(driver, rider, route, { note: PRIVATE_TEXT.requestNote });
   await rider.call('PUT /api/me/push-token', { body: { token: PRIVATE_TEXT.pushToken } });

@@ -4,9 +4,9 @@ import assert from 'node:assert';
 import { endpoints } from '@tuleruta/contract/api';
 import { createAccount, type AccountFields } from '../../../dev/server/accounts';
 import { ApiClient } from '../../../dev/server/api-client';
-import { temporaryDatabase } from '../../../dev/server/databases';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer, type DevServerOptions } from '../../../dev/server/dev-server';
-import { settle } from '../../../dev/server/settle';
+import { runDueWork } from '../../../dev/server/due-work';
 
 /** Holds every answer to its schema exactly, so that a leaked field fails whichever test sees it. */
 export class CheckedClient extends ApiClient {
@@ -20,20 +20,20 @@ export class CheckedClient extends ApiClient {
 }
 
 /** Monday 2027-03-01, 06:00 in Stockton. */
-export const START = '2027-03-01T06:00:00-08:00';
+export const START_TIME = '2027-03-01T06:00:00-08:00';
 
-export const createTestDatabase = () => temporaryDatabase(process.env.TEMPLATE_DATABASE);
+export const createTestDatabase = () => createTemporaryDatabase(process.env.TEMPLATE_DATABASE);
 
 export async function startWorld(options: Partial<DevServerOptions> = {}) {
   const database = await createTestDatabase();
   const server = await startDevServer({ databaseUrl: database.url, ...options });
-  const nobody = new CheckedClient(server.url);
+  const anonymous = new CheckedClient(server.url);
   let people = 0;
-  server.clock.set(new Date(START));
+  server.clock.set(new Date(START_TIME));
 
   /** Moves the clock, and waits for the timed work that is then due. */
   async function setClock(now: string | Date) {
-    const { status } = await nobody.send('POST /dev/clock', { body: { now } });
+    const { status } = await anonymous.send('POST /dev/clock', { body: { now } });
     assert.equal(status, 200);
   }
 
@@ -41,12 +41,12 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
     ...server,
     databaseUrl: database.url,
     db: server.context.db,
-    nobody,
+    anonymous,
     setClock,
-    advance: (ms: number) => setClock(new Date(server.clock.now().getTime() + ms)),
-    settle: () => settle(server.context),
+    advanceClock: (ms: number) => setClock(new Date(server.clock.now().getTime() + ms)),
+    runDueWork: () => runDueWork(server.context),
 
-    async person({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
+    async createUser({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
       const number = ++people;
       const profile = { displayName: `Person ${number}`, ...fields };
       const address = contact ?? `person${number}@example.org`;
@@ -57,9 +57,9 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
 
     /** The long way in, by a delivered code. `contact` must be in its stored form. */
     async signIn(contact: string) {
-      await nobody.call('POST /api/auth/code', { body: { contact } });
-      const body = { contact, code: server.outbox.latestCode(contact) };
-      const { token, user } = await nobody.call('POST /api/auth/session', { body });
+      await anonymous.call('POST /api/auth/code', { body: { contact } });
+      const body = { contact, code: server.outbox.getLatestCode(contact) };
+      const { token, user } = await anonymous.call('POST /api/auth/session', { body });
       const identity = { id: user.id, contact, displayName: user.displayName };
       return Object.assign(new CheckedClient(server.url, token), identity);
     },
@@ -72,4 +72,4 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
 }
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
-export type TestPerson = Awaited<ReturnType<World['person']>>;
+export type TestUser = Awaited<ReturnType<World['createUser']>>;

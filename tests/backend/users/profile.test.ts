@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { postRoute } from '../support/carpool';
-import { blankImage, uploadPhoto } from '../support/photos';
-import { sharedWorld } from '../support/shared-world';
+import { createBlankImage, uploadPhoto } from '../support/photos';
+import { setUpSharedWorld } from '../support/shared-world';
 
-const world = sharedWorld();
+const world = setUpSharedWorld();
 const patch = (person, body) => person.call('PATCH /api/me', { body });
 
 describe('profile', () => {
@@ -23,7 +23,7 @@ describe('profile', () => {
     ['a\u0000b', 'BAD_CHARACTERS'],
     ['a\ud800b', 'BAD_CHARACTERS'],
   ])('the name %j is refused as %s, and nothing changes', async (displayName, problem) => {
-    const person = await world.person();
+    const person = await world.createUser();
     await expect(patch(person, { displayName, language: 'es' })).rejects.toMatchObject({
       status: 400,
       fields: { displayName: problem },
@@ -32,22 +32,22 @@ describe('profile', () => {
   });
 
   test('a direction override is dropped from a name', async () => {
-    const user = await patch(await world.person(), { displayName: 'Ana\u202e' });
+    const user = await patch(await world.createUser(), { displayName: 'Ana\u202e' });
     expect(user.displayName).toBe('Ana');
   });
 
   test('forty emoji are forty characters', async () => {
     const displayName = '🚗'.repeat(40);
-    expect(await patch(await world.person(), { displayName })).toMatchObject({ displayName });
+    expect(await patch(await world.createUser(), { displayName })).toMatchObject({ displayName });
   });
 
   test("a client can't give itself Pro, points or staff rights", async () => {
-    const user = await patch(await world.person(), { isPro: true, points: 900, isStaff: true });
+    const user = await patch(await world.createUser(), { isPro: true, points: 900, isStaff: true });
     expect(user).toMatchObject({ isPro: false, points: 0, isStaff: false });
   });
 
   test('changing one switch leaves the others', async () => {
-    const person = await world.person();
+    const person = await world.createUser();
     await patch(person, { notifications: { alerts: false } });
     const { notifications } = await patch(person, { notifications: { remindersByMail: true } });
     expect(notifications).toMatchObject({ alerts: false, remindersByMail: true, messages: true });
@@ -56,8 +56,8 @@ describe('profile', () => {
 
 describe('photo', () => {
   test('is stored without its EXIF data, and is gone once replaced', async () => {
-    const person = await world.person();
-    const taken = await blankImage()
+    const person = await world.createUser();
+    const taken = await createBlankImage()
       .withExif({ IFD0: { Artist: 'At home' } })
       .jpeg()
       .toBuffer();
@@ -79,12 +79,12 @@ describe('photo', () => {
     ],
     [
       'a small file of huge dimensions',
-      () => blankImage(9000, 9000).png().toBuffer(),
+      () => createBlankImage(9000, 9000).png().toBuffer(),
       'INVALID_PHOTO',
     ],
     ['over 5 MB', () => Buffer.alloc(5 * 1024 * 1024 + 1), 'TOO_LARGE'],
   ])('is refused when it is %s', async (_, makeFile, code) => {
-    const person = await world.person();
+    const person = await world.createUser();
     expect(await uploadPhoto(person, await makeFile())).toMatchObject({ code });
     expect(await person.call('GET /api/me')).toMatchObject({ photoUrl: null });
   });

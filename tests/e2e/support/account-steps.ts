@@ -9,7 +9,7 @@ export async function requestCode(page: Page, contact: string) {
 export async function signInThroughScreens(page: Page, outbox: Outbox, contact: string) {
   await requestCode(page, contact);
   await page.getByText('Enter your code').waitFor();
-  await page.getByLabel('6-digit code').fill(outbox.latestCode(outbox.items[0].to));
+  await page.getByLabel('6-digit code').fill(outbox.getLatestCode(outbox.items[0].to));
 }
 
 export async function completeProfile(page: Page, displayName: string, role = 'Rider') {

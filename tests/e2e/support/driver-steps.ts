@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { postRoute } from '../../backend/support/carpool';
-import type { TestPerson, World } from '../../backend/support/world';
+import type { TestUser, World } from '../../backend/support/world';
 import { choosePlace } from './place-steps';
 
 const EDITOR_VALUES = {
@@ -12,13 +12,13 @@ const EDITOR_VALUES = {
 };
 
 export async function createConfirmedDriver(world: World, profile = {}) {
-  const driver = await world.person({ displayName: 'Rosa', defaultRole: 'driver', ...profile });
+  const driver = await world.createUser({ displayName: 'Rosa', defaultRole: 'driver', ...profile });
   await driver.call('PATCH /api/me', { body: { confirmDriver: true } });
   return driver;
 }
 
 /** Posts routes to "Stop 1", "Stop 2" and so on, oldest first. */
-export async function postNumberedRoutes(driver: TestPerson, routeCount: number) {
+export async function postNumberedRoutes(driver: TestUser, routeCount: number) {
   const routes = [];
   for (let number = 1; number <= routeCount; number++) {
     routes.push(await postRoute(driver, { destLabel: `Stop ${number}` }));
@@ -26,7 +26,7 @@ export async function postNumberedRoutes(driver: TestPerson, routeCount: number)
   return routes;
 }
 
-export const listOwnRoutes = async (driver: TestPerson) =>
+export const listOwnRoutes = async (driver: TestUser) =>
   (await driver.call('GET /api/routes/mine')).items;
 
 export const getRouteCard = (page: Page, destination = '') =>

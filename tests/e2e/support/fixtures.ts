@@ -1,10 +1,10 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getSignedInStorage } from '../../../dev/server/signed-in-storage';
-import { startWorld, type TestPerson, type World } from '../../backend/support/world';
+import { startWorld, type TestUser, type World } from '../../backend/support/world';
 import { DEV_APP } from './export-apps';
 
 type OpenApp = (
-  person: TestPerson | null,
+  person: TestUser | null,
   path?: string,
   device?: BrowserContextOptions,
 ) => Promise<Page>;

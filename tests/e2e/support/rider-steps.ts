@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { TestPerson } from '../../backend/support/world';
+import type { TestUser } from '../../backend/support/world';
 import { choosePlace } from './place-steps';
 
 const WEEKDAY_NAMES = [
@@ -22,7 +22,7 @@ export const DEFAULT_SEARCH = {
 };
 
 /** The coordinates that the default search sends. */
-export async function getSearchedTrip(person: TestPerson) {
+export async function getSearchedTrip(person: TestUser) {
   const findPlace = async (q: string) =>
     (await person.call('GET /api/places', { query: { q } })).items[0];
   const origin = await findPlace(DEFAULT_SEARCH.origin);

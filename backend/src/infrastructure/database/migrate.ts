@@ -2,10 +2,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
-import { backendPath } from '../paths';
+import { resolveBackendPath } from '../paths';
 import { openPool } from './connection';
 
-const FOLDER = backendPath('db', 'migrations');
+const FOLDER = resolveBackendPath('db', 'migrations');
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const fromFile = (file: string): Migration => ({

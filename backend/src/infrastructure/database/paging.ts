@@ -31,7 +31,7 @@ export function toPage<Row>(
 }
 
 /** For lists that a rule keeps short. */
-export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+export const toSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export const timeAndId = z.tuple([instant.regex(/^[12]/), id]);
 

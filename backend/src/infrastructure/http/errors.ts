@@ -1,4 +1,4 @@
-import { asFieldProblem, ERROR_STATUS, type ErrorBody } from '@tuleruta/contract/errors';
+import { toFieldProblem, ERROR_STATUS, type ErrorBody } from '@tuleruta/contract/errors';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isOutage } from '../database/connection';
@@ -10,7 +10,7 @@ export function toErrorBody(error: unknown, log: FastifyBaseLogger): ErrorBody {
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map(({ instancePath, message }) => [
       instancePath.slice(1).replace(/\/\d+/g, '').replaceAll('/', '.'),
-      asFieldProblem(message),
+      toFieldProblem(message),
     ]);
     return { code: 'INVALID_INPUT', fields: Object.fromEntries(problems.reverse()) };
   }

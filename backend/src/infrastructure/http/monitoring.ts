@@ -2,7 +2,7 @@
 
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
-import { tokenHash } from '../hashing';
+import { hashToken } from '../hashing';
 import { countQueuedJobs } from '../job-queue';
 import { refuse } from '../refusal';
 import { bearerToken, type Api } from './api';
@@ -29,7 +29,7 @@ function serveMetrics({ app }: Api, { db, pool }: Context, token: string): Histo
     },
   });
   app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
-    if (tokenHash(bearerToken(request) ?? '') !== tokenHash(token)) refuse('NOT_FOUND');
+    if (hashToken(bearerToken(request) ?? '') !== hashToken(token)) refuse('NOT_FOUND');
     return reply.type(registry.contentType).send(await registry.metrics());
   });
   return new Histogram({

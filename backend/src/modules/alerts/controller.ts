@@ -1,5 +1,5 @@
 import type { Context } from '../../infrastructure/context';
-import { onlyPage } from '../../infrastructure/database/paging';
+import { toSinglePage } from '../../infrastructure/database/paging';
 import type { Api } from '../../infrastructure/http/api';
 import { matchAlerts } from './match-service';
 import { createAlert, listAlerts, removeAlert } from './service';
@@ -8,7 +8,9 @@ export function registerAlerts(api: Api, context: Context): void {
   context.scheduler.repeat(matchAlerts);
 
   api.route('POST /api/alerts', ({ userId, body }) => createAlert(context, userId, body));
-  api.route('GET /api/alerts', async ({ userId }) => onlyPage(await listAlerts(context, userId)));
+  api.route('GET /api/alerts', async ({ userId }) =>
+    toSinglePage(await listAlerts(context, userId)),
+  );
   api.route('DELETE /api/alerts/:id', ({ userId, params }) =>
     removeAlert(context, userId, params.id),
   );

@@ -1,7 +1,7 @@
 // Proves that someone can read a phone or a mailbox.
 
 import { randomInt } from 'node:crypto';
-import { MINUTES_PER_DAY, shifted } from '@tuleruta/contract/calendar';
+import { MINUTES_PER_DAY, addMilliseconds } from '@tuleruta/contract/calendar';
 import type { Language } from '@tuleruta/contract/language';
 import { CODE_LENGTH } from '@tuleruta/contract/limits';
 import type { CodeSent } from '@tuleruta/contract/schemas/auth';
@@ -31,7 +31,7 @@ const hashesOf = ({ settings }: Context, challenge: Challenge, code: string): Ha
   codeHash: keyedHash(settings, `${challenge.contact.value} ${code}`),
 });
 
-const historyStart = (work: Work): Date => shifted(work.now, -rules.HISTORY_MS);
+const historyStart = (work: Work): Date => addMilliseconds(work.now, -rules.HISTORY_MS);
 
 async function deliver(
   context: Context,
@@ -40,7 +40,7 @@ async function deliver(
 ): Promise<void> {
   const sms = channel === 'sms' ? (context.sms ?? refuse('SMS_UNAVAILABLE')) : undefined;
   const cap = { calls: context.settings.SMS_CODES_PER_DAY, minutes: MINUTES_PER_DAY };
-  if (sms && !(await context.rateLimiter.allows('code texts', cap))) refuse('TOO_MANY_CODES');
+  if (sms && !(await context.rateLimiter.tryConsume('code texts', cap))) refuse('TOO_MANY_CODES');
   try {
     await (sms ? sms.send(value, text) : context.mail.send({ to: value, subject, text }));
   } catch (err) {

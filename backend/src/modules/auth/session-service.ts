@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, shifted } from '@tuleruta/contract/calendar';
+import { DAY_MS, HOUR_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import type { Context } from '../../infrastructure/context';
-import { randomToken, tokenHash } from '../../infrastructure/hashing';
+import { generateToken, hashToken } from '../../infrastructure/hashing';
 import type { Caller } from '../../infrastructure/http/api';
 import { refuse } from '../../infrastructure/refusal';
 import type { Sweep } from '../../infrastructure/scheduler';
@@ -15,7 +15,7 @@ const LAPSES_AFTER_MS = 90 * DAY_MS;
 const TOUCH_AFTER_MS = HOUR_MS;
 
 export async function authenticate(context: Context, token: string): Promise<Caller> {
-  const session = await repository.findSession(context.pool, tokenHash(token));
+  const session = await repository.findSession(context.pool, hashToken(token));
   if (!session || session.suspendedAt) refuse('UNAUTHENTICATED');
   const { userId, sessionId, isStaff, lastUsedAt } = session;
   const now = context.clock.now();
@@ -27,10 +27,10 @@ export async function authenticate(context: Context, token: string): Promise<Cal
 }
 
 export async function startSession({ db, now }: Work, userId: string): Promise<string> {
-  const token = randomToken();
+  const token = generateToken();
   await repository.insertSession(db, {
     userId,
-    tokenHash: tokenHash(token),
+    tokenHash: hashToken(token),
     createdAt: now,
     lastUsedAt: now,
   });
@@ -47,7 +47,7 @@ export const dropLapsedCredentials: Sweep = {
   name: 'drop lapsed sessions and codes',
   everySeconds: 3600,
   async run({ db, clock }) {
-    await repository.deleteSessionsUnusedSince(db, shifted(clock.now(), -LAPSES_AFTER_MS));
-    await deleteAttemptsBefore(db, shifted(clock.now(), -HISTORY_MS));
+    await repository.deleteSessionsUnusedSince(db, addMilliseconds(clock.now(), -LAPSES_AFTER_MS));
+    await deleteAttemptsBefore(db, addMilliseconds(clock.now(), -HISTORY_MS));
   },
 };

@@ -1,7 +1,7 @@
 // Reaches people whom no push has reached: by e-mail, or by text when they have no address.
 
-import { MINUTES_PER_DAY, shifted } from '@tuleruta/contract/calendar';
-import { noticeLink, toHref } from '@tuleruta/contract/notice-links';
+import { MINUTES_PER_DAY, addMilliseconds } from '@tuleruta/contract/calendar';
+import { getNoticeLink, toHref } from '@tuleruta/contract/notice-links';
 import type { PushPayload } from '@tuleruta/contract/schemas/notices';
 import type { Context } from '../../infrastructure/context';
 import { enqueue, type Job } from '../../infrastructure/job-queue';
@@ -31,7 +31,7 @@ async function deliver(
   if (user.suspendedAt || !wantsByMail(toNotificationSettings(user.notifications), data.kind))
     return;
   const opening = data.noticeId ? { as: data.role, notice: data.noticeId } : undefined;
-  const link = settings.PUBLIC_URL + toHref(noticeLink(data), opening);
+  const link = settings.PUBLIC_URL + toHref(getNoticeLink(data), opening);
 
   if (user.email) {
     const { open, why } = PHRASEBOOKS[user.language].mail;
@@ -40,7 +40,7 @@ async function deliver(
     await mail.send({ to: user.email, subject: title, text });
   } else if (user.phone && sms) {
     const cap = { calls: settings.SMS_NOTICES_PER_DAY, minutes: MINUTES_PER_DAY };
-    if (await rateLimiter.allows('notice texts', cap)) {
+    if (await rateLimiter.tryConsume('notice texts', cap)) {
       await sms.send(user.phone, [`TuleRuta: ${title}`, body, link].join('\n'));
     } else {
       log.warn('a notice was not texted: SMS_NOTICES_PER_DAY is used up');
@@ -100,10 +100,10 @@ async function queueUnreadMail({ db, now }: Work): Promise<number> {
   if (due.length === 0) return 0;
   const plans = due.map(({ userId, unreadSince }): UnreadMailPlan => {
     if (!unreadSince) return { userId };
-    const dueAt = shifted(unreadSince, MAIL_AFTER_MS);
+    const dueAt = addMilliseconds(unreadSince, MAIL_AFTER_MS);
     return dueAt > now
       ? { userId, dueAt }
-      : { userId, quietUntil: shifted(now, UNREAD_MAIL_GAP_MS) };
+      : { userId, quietUntil: addMilliseconds(now, UNREAD_MAIL_GAP_MS) };
   });
   await replaceUnreadMailPlans(db, plans);
   const going = plans.filter(({ quietUntil }) => quietUntil);

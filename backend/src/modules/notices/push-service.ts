@@ -1,6 +1,6 @@
 // The one place where a stored notice or message becomes a push.
 
-import { shifted } from '@tuleruta/contract/calendar';
+import { addMilliseconds } from '@tuleruta/contract/calendar';
 import type { NoticeTarget, PushPayload } from '@tuleruta/contract/schemas/notices';
 import type { Context } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connection';
@@ -74,7 +74,7 @@ export const sendPushes: Job<{ pushes: QueuedPush[] }> = {
         ),
       ),
     );
-    const mailAt = shifted(context.clock.now(), PUSHED_CANCELLATION_MAIL_AFTER_MS);
+    const mailAt = addMilliseconds(context.clock.now(), PUSHED_CANCELLATION_MAIL_AFTER_MS);
     await deferPushedMail(db, noticeIds(sent), mailAt);
     await cancelUnreadMail(db, messageReaders(sent));
 

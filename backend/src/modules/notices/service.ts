@@ -1,4 +1,4 @@
-import { shifted } from '@tuleruta/contract/calendar';
+import { addMilliseconds } from '@tuleruta/contract/calendar';
 import type { Language } from '@tuleruta/contract/language';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Notice } from '@tuleruta/contract/schemas/notices';
@@ -32,7 +32,7 @@ export interface NewMessage {
 /** Stores notices with their cause. Each is then pushed, or mailed if no push gets through. */
 export async function notify(work: Work, notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
-  const times = { createdAt: work.now, mailAt: shifted(work.now, MAIL_AFTER_MS) };
+  const times = { createdAt: work.now, mailAt: addMilliseconds(work.now, MAIL_AFTER_MS) };
   await queuePushes(work.db, await insertNotices(work.db, notices, times));
   work.changed(
     notices.map(({ userId }) => userId),
@@ -48,7 +48,7 @@ export async function announceMessages(work: Work, messages: NewMessage[]): Prom
     threads.set(id + userId, { kind: 'message', id, userId });
   }
   const recipients = messages.map(({ recipientId }) => recipientId);
-  await planUnreadMail(work.db, recipients, shifted(work.now, MAIL_AFTER_MS));
+  await planUnreadMail(work.db, recipients, addMilliseconds(work.now, MAIL_AFTER_MS));
   await queuePushes(work.db, [...threads.values()]);
 }
 
@@ -91,5 +91,5 @@ export const dropOldNotices: Sweep = {
   name: 'drop old notices',
   everySeconds: 3600,
   run: (context) =>
-    transact(context, ({ db, now }) => deleteNoticesBefore(db, shifted(now, -KEPT_MS))),
+    transact(context, ({ db, now }) => deleteNoticesBefore(db, addMilliseconds(now, -KEPT_MS))),
 };

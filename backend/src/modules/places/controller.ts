@@ -1,5 +1,5 @@
 import type { Context } from '../../infrastructure/context';
-import { onlyPage } from '../../infrastructure/database/paging';
+import { toSinglePage } from '../../infrastructure/database/paging';
 import type { Api } from '../../infrastructure/http/api';
 import { createCachedSuggester } from './autocomplete/cache';
 import { loadPlaces } from './loader';
@@ -10,7 +10,9 @@ export async function registerPlaces(api: Api, context: Context): Promise<void> 
   const suggestPlaces = createCachedSuggester(gazetteer);
 
   api.route('GET /api/places', ({ query }) => suggestPlaces(query.q));
-  api.route('POST /api/places/nearby', ({ body }) => onlyPage(listNearbySpots(gazetteer, body)));
+  api.route('POST /api/places/nearby', ({ body }) =>
+    toSinglePage(listNearbySpots(gazetteer, body)),
+  );
   api.route('GET /api/map', ({ query, request, reply }) => {
     const { body, etag } = basemaps[query.detail];
     reply.headers({ etag, 'cache-control': 'public, max-age=86400' });

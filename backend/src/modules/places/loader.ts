@@ -1,9 +1,9 @@
-import { backendPath } from '../../infrastructure/paths';
+import { resolveBackendPath } from '../../infrastructure/paths';
 import { loadBasemaps, type Basemaps } from './basemap/service';
 import { buildGazetteer, type Gazetteer } from './gazetteer';
 import { readPlaceList } from './list/repository';
 
-export const BUNDLED_DIRECTORY = backendPath('data');
+export const BUNDLED_DIRECTORY = resolveBackendPath('data');
 
 /** Loads the bundled data and, on top of it, the data in `placesDirectory`. */
 export async function loadPlaces(

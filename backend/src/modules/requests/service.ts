@@ -1,4 +1,4 @@
-import { DAY_MS, shifted } from '@tuleruta/contract/calendar';
+import { DAY_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import { REQUESTS_PER_ROUTE_PER_WEEK } from '@tuleruta/contract/limits';
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { NewSeatRequest, Pickup, SeatRequest } from '@tuleruta/contract/schemas/requests';
@@ -41,7 +41,7 @@ function requireOfferedDays(days: number[], offeredDays: number[]): void {
 async function requireRequestQuota(work: Work, routeId: string, riderId: string): Promise<void> {
   const history = await requests.findRequestHistory(work.db, routeId, riderId);
   if (history.some(({ status }) => isOpen(status))) refuse('DUPLICATE_REQUEST');
-  const windowStart = shifted(work.now, -7 * DAY_MS);
+  const windowStart = addMilliseconds(work.now, -7 * DAY_MS);
   const recentCount = history.filter(({ createdAt }) => createdAt > windowStart).length;
   if (recentCount >= REQUESTS_PER_ROUTE_PER_WEEK) refuse('TOO_MANY_REQUESTS');
 }

@@ -1,6 +1,6 @@
 // The public history by which riders choose a driver, and drivers a rider.
 
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import type { TrackRecord } from '@tuleruta/contract/schemas/users';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -10,7 +10,7 @@ export type TrackRecordRow = Omit<TrackRecord, 'memberSince'> & { createdAt: str
 
 /** A column for a query that joins `users`. */
 export function selectTrackRecord(now: Date): RawBuilder<TrackRecordRow> {
-  const windowStart = addDays(stocktonDate(now), -LATE_CANCELLATION_WINDOW_DAYS);
+  const windowStart = addDays(toStocktonDate(now), -LATE_CANCELLATION_WINDOW_DAYS);
   return sql`json_build_object(
     'createdAt', users.created_at,
     'ridesCompleted', users.rides_completed,
@@ -20,6 +20,6 @@ export function selectTrackRecord(now: Date): RawBuilder<TrackRecordRow> {
 }
 
 export const toTrackRecord = ({ createdAt, ...counts }: TrackRecordRow): TrackRecord => ({
-  memberSince: stocktonDate(new Date(createdAt)),
+  memberSince: toStocktonDate(new Date(createdAt)),
   ...counts,
 });

@@ -2,9 +2,9 @@
 // once a day would ring for a ride that was cancelled an hour ago.
 
 import { getVtimezoneComponent } from '@touch4it/ical-timezones';
-import { addDays, TIME_ZONE, weekdayOf } from '@tuleruta/contract/calendar';
+import { addDays, TIME_ZONE, getWeekday } from '@tuleruta/contract/calendar';
 import type { Language } from '@tuleruta/contract/language';
-import { meetingOf } from '@tuleruta/contract/rides';
+import { getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import {
   ICalCalendar,
@@ -28,9 +28,9 @@ interface Reader {
 }
 
 function weeklyEvent(first: Ride, rides: Ride[], reader: Reader): ICalEventData {
-  const { date, time, place } = meetingOf(first);
-  const weekdays = new Set(rides.map((ride) => weekdayOf(meetingOf(ride).date)));
-  const leftOut = rides.filter((ride) => ride.skipped).map((ride) => meetingOf(ride).date);
+  const { date, time, place } = getMeeting(first);
+  const weekdays = new Set(rides.map((ride) => getWeekday(getMeeting(ride).date)));
+  const leftOut = rides.filter((ride) => ride.skipped).map((ride) => getMeeting(ride).date);
   // A series that began in the hour that spring's clock change drops would run an hour late for good.
   const startDate =
     toStocktonDateTime(date, time).toFormat('HH:mm') === time ? date : addDays(date, -7);

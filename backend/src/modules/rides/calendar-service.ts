@@ -1,7 +1,7 @@
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS, UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import type { Context } from '../../infrastructure/context';
-import { keyedHash, randomToken, tokenHash } from '../../infrastructure/hashing';
+import { keyedHash, generateToken, hashToken } from '../../infrastructure/hashing';
 import { refuse } from '../../infrastructure/refusal';
 import { transact } from '../../infrastructure/transaction';
 import { lockCaller } from '../users/repository';
@@ -26,8 +26,8 @@ export async function findFeedUrl(context: Context, userId: string): Promise<str
 export function openFeed(context: Context, userId: string): Promise<string> {
   return transact(context, async (work) => {
     await lockCaller(work.db, userId);
-    const seed = (await findSeed(work.db, userId)) ?? randomToken();
-    await saveFeed(work.db, { userId, seed, tokenHash: tokenHash(tokenOf(context, seed)) });
+    const seed = (await findSeed(work.db, userId)) ?? generateToken();
+    await saveFeed(work.db, { userId, seed, tokenHash: hashToken(tokenOf(context, seed)) });
     work.changed([userId], 'rides');
     return urlOf(context, seed);
   });
@@ -42,9 +42,9 @@ export function revokeFeed(context: Context, userId: string): Promise<void> {
 }
 
 export async function readFeed(context: Context, token: string): Promise<string> {
-  const owner = (await findFeedOwner(context.db, tokenHash(token))) ?? refuse('NOT_FOUND');
+  const owner = (await findFeedOwner(context.db, hashToken(token))) ?? refuse('NOT_FOUND');
   const now = context.clock.now();
-  const today = stocktonDate(now);
+  const today = toStocktonDate(now);
   const span = { from: addDays(today, -UPCOMING_DAYS), to: addDays(today, SKIP_AHEAD_DAYS) };
   const schedules = await schedulesOfPerson(context.db, owner.id, span);
   return writeFeed(

@@ -1,5 +1,5 @@
 import type { Output, ParsedInput } from '@tuleruta/contract/api';
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import { POINTS_PER_RIDE } from '@tuleruta/contract/limits';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Context } from '../../infrastructure/context';
@@ -39,7 +39,7 @@ export function completeRide(
     if (repeated !== null) return { pointsAwarded: repeated, points: driver.points };
 
     requireDriver(await findRoute(work.db, routeId, { lock: true }), driverId);
-    if (date > stocktonDate(work.now)) refuse('DATE_IN_FUTURE');
+    if (date > toStocktonDate(work.now)) refuse('DATE_IN_FUTURE');
     const [schedule] = await schedulesOfRoutes(work.db, [routeId], { from: date, to: date });
     const ride =
       ridesOf(schedule ?? refuse('ROUTE_PAUSED'), driverId)[0] ?? refuse('NO_RIDE_ON_DATE');

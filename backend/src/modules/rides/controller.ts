@@ -1,5 +1,5 @@
 import type { Context } from '../../infrastructure/context';
-import { onlyPage } from '../../infrastructure/database/paging';
+import { toSinglePage } from '../../infrastructure/database/paging';
 import type { Api } from '../../infrastructure/http/api';
 import { findFeedUrl, openFeed, readFeed, revokeFeed } from './calendar-service';
 import { listCompletions } from './completion-repository';
@@ -20,7 +20,7 @@ export function registerRides(api: Api, context: Context): void {
 
   api.route('GET /api/rides', ({ userId, query }) => listUpcomingRides(context, userId, query));
   api.route('GET /api/routes/:id/recent-rides', async ({ userId, params }) =>
-    onlyPage(await listRecent(context, userId, params.id)),
+    toSinglePage(await listRecent(context, userId, params.id)),
   );
 
   api.route('POST /api/routes/:id/completions', ({ userId, params, body }) =>

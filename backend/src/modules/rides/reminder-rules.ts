@@ -1,5 +1,5 @@
-import { addDays, HOUR_MS, MINUTE_MS, stocktonDate } from '@tuleruta/contract/calendar';
-import { goingSeats, meetingOf } from '@tuleruta/contract/rides';
+import { addDays, HOUR_MS, MINUTE_MS, toStocktonDate } from '@tuleruta/contract/calendar';
+import { getAttendingSeats, getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { fromSeat, toStocktonDateTime, ridesOf, type Schedule, type Span } from './ride-rules';
 
@@ -24,19 +24,19 @@ export interface ReminderPlan {
 
 /** No reminder for a ride after this span is due before the span's last day begins. */
 export function reminderSpan(now: Date): Span {
-  const from = stocktonDate(now);
+  const from = toStocktonDate(now);
   return { from, to: addDays(from, 2) };
 }
 
 function usualMoment(ride: Ride): number {
-  const { date, time } = meetingOf(ride);
+  const { date, time } = getMeeting(ride);
   return time < NOON
     ? toStocktonDateTime(addDays(date, -1), EVENING).toMillis()
     : toStocktonDateTime(date, time).toMillis() - LEAD_MS;
 }
 
 function isAhead(ride: Ride, now: number): boolean {
-  const meeting = meetingOf(ride);
+  const meeting = getMeeting(ride);
   const meetsFirst = meeting.date + meeting.time < ride.date + ride.departTime;
   const start = meetsFirst
     ? toStocktonDateTime(meeting.date, meeting.time)
@@ -45,11 +45,11 @@ function isAhead(ride: Ride, now: number): boolean {
 }
 
 function remindersOf(ride: Ride, acceptedAt: Map<string, number>): Reminder[] {
-  const seats = goingSeats(ride);
+  const seats = getAttendingSeats(ride);
   if (ride.skipped || seats.length === 0) return [];
   const remind = (userId: string, view: Ride): Reminder => {
     const firstAccepted = Math.min(
-      ...goingSeats(view).map((seat) => acceptedAt.get(seat.requestId) ?? 0),
+      ...getAttendingSeats(view).map((seat) => acceptedAt.get(seat.requestId) ?? 0),
     );
     return {
       userId,

@@ -1,5 +1,5 @@
-import { addDays, DAY_MS, shifted, stocktonDate } from '@tuleruta/contract/calendar';
-import { meetingOf, ownSeat } from '@tuleruta/contract/rides';
+import { addDays, DAY_MS, addMilliseconds, toStocktonDate } from '@tuleruta/contract/calendar';
+import { getMeeting, getOwnSeat } from '@tuleruta/contract/rides';
 import type { Sweep } from '../../infrastructure/scheduler';
 import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
@@ -18,7 +18,7 @@ const KEEP_SENT_DAYS = 7;
 
 function toNotice({ userId, ride }: Reminder): NewNotice {
   const { role, routeId } = ride;
-  const seat = ownSeat(ride);
+  const seat = getOwnSeat(ride);
   const withDriver = seat && { actorId: ride.driver.id, requestId: seat.requestId };
   return {
     kind: 'ride_reminder',
@@ -26,7 +26,7 @@ function toNotice({ userId, ride }: Reminder): NewNotice {
     role,
     routeId,
     ...withDriver,
-    details: { ...meetingOf(ride), rideDate: ride.date },
+    details: { ...getMeeting(ride), rideDate: ride.date },
   };
 }
 
@@ -51,7 +51,7 @@ async function remind(work: Work): Promise<number> {
 }
 
 async function nudge(work: Work): Promise<number> {
-  const requests = await claimRequestsMadeBy(work.db, shifted(work.now, -DAY_MS));
+  const requests = await claimRequestsMadeBy(work.db, addMilliseconds(work.now, -DAY_MS));
   await notify(
     work,
     requests
@@ -83,5 +83,6 @@ export const nudgeDrivers: Sweep = {
 export const forgetOldReminders: Sweep = {
   name: 'forget old reminders',
   everySeconds: 3600,
-  run: ({ db, clock }) => forgetSentBefore(db, addDays(stocktonDate(clock.now()), -KEEP_SENT_DAYS)),
+  run: ({ db, clock }) =>
+    forgetSentBefore(db, addDays(toStocktonDate(clock.now()), -KEEP_SENT_DAYS)),
 };

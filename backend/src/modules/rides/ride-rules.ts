@@ -1,7 +1,12 @@
 // Expands a weekly route and its standing seats into dated rides. Everything that lists, completes,
 // skips, reminds of or exports a ride goes through here.
 
-import { datesBetween, stocktonDate, TIME_ZONE, weekdayOf } from '@tuleruta/contract/calendar';
+import {
+  listDatesBetween,
+  toStocktonDate,
+  TIME_ZONE,
+  getWeekday,
+} from '@tuleruta/contract/calendar';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import { DateTime } from 'luxon';
 import { LruMap } from 'toad-cache';
@@ -40,8 +45,8 @@ export function toStocktonDateTime(date: string, time: string = '00:00'): DateTi
 }
 
 function runsOn(days: number[], since: Date): (date: string) => boolean {
-  const firstDate = stocktonDate(since);
-  return (date) => date >= firstDate && days.includes(weekdayOf(date));
+  const firstDate = toStocktonDate(since);
+  return (date) => date >= firstDate && days.includes(getWeekday(date));
 }
 
 /** A route that resumes has that day's ride, whatever the hour. */
@@ -49,7 +54,7 @@ function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: str
   return pauses.some(
     ({ pausedAt, resumedAt }) =>
       Date.parse(pausedAt) <= toStocktonDateTime(date, departTime).toMillis() &&
-      date < stocktonDate(new Date(resumedAt)),
+      date < toStocktonDate(new Date(resumedAt)),
   );
 }
 
@@ -61,7 +66,7 @@ function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ri
     isHeldOn: runsOn(days, acceptedAt),
   }));
 
-  return datesBetween(span.from, span.to)
+  return listDatesBetween(span.from, span.to)
     .filter(runsOn(route.days, route.createdAt))
     .filter((date) => !isDuringPause(route.pauses, date, trip.departTime))
     .map((date) => {

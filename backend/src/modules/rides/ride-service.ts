@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@tuleruta/contract/api';
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import { isUpcomingRide } from '@tuleruta/contract/rides';
 import { SKIP_AHEAD_DAYS, UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import type { Page } from '@tuleruta/contract/schemas/fields';
@@ -37,7 +37,7 @@ export async function listUpcomingRides(
   { cursor, include }: ParsedInput<'GET /api/rides'>['query'],
 ): Promise<Page<Ride>> {
   const now = context.clock.now();
-  const today = stocktonDate(now);
+  const today = toStocktonDate(now);
   const ridesByRoute = await listRidesByRoute(context, userId, {
     from: include === 'ongoing' ? addDays(today, -1) : today,
     to: addDays(today, UPCOMING_DAYS - 1),
@@ -52,7 +52,7 @@ export async function listSkips(
   userId: string,
   cursor: Cursor,
 ): Promise<Page<Skip>> {
-  const from = stocktonDate(context.clock.now());
+  const from = toStocktonDate(context.clock.now());
   const span = { from, to: addDays(from, SKIP_AHEAD_DAYS) };
   const skips = (await listRidesByRoute(context, userId, span)).flatMap(groupSkips);
   return paginateByKey(skips, (skip) => `${skip.date} ${skip.routeId}`, cursor);
@@ -68,7 +68,7 @@ export async function listRecent(
   routeId: string,
 ): Promise<Ride[]> {
   requireDriver(await findRoute(context.db, routeId, { lock: false }), driverId);
-  const to = stocktonDate(context.clock.now());
+  const to = toStocktonDate(context.clock.now());
   const [schedule] = await schedulesOfRoutes(context.db, [routeId], {
     from: addDays(to, 1 - UPCOMING_DAYS),
     to,

@@ -1,6 +1,6 @@
-import { daysBetween } from '@tuleruta/contract/calendar';
+import { countDaysBetween } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
-import { goingSeats, isCompleted, isOwnSkip } from '@tuleruta/contract/rides';
+import { getAttendingSeats, isCompleted, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
 import { refuse, refuseField } from '../../infrastructure/refusal';
@@ -17,7 +17,7 @@ export interface Affected {
 export function requireSkippable({ from, to }: Span, today: string): void {
   if (to < from) refuseField('until', 'OUT_OF_RANGE');
   if (from < today) refuse('DATE_IN_PAST');
-  if (daysBetween(today, to) > SKIP_AHEAD_DAYS) refuse('DATE_TOO_FAR');
+  if (countDaysBetween(today, to) > SKIP_AHEAD_DAYS) refuse('DATE_TOO_FAR');
 }
 
 /** A holiday may start on a day whose ride is already behind the person. */
@@ -30,7 +30,7 @@ export function newlySkipped(rides: Ride[]): Ride[] {
 /** The part of `ownSkips` that an undo puts back on: the other side's own skips still hold. */
 export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
   ownSkips.flatMap((ride) => {
-    if (ride.role === 'driver') return { ...ride, seats: goingSeats(ride) };
+    if (ride.role === 'driver') return { ...ride, seats: getAttendingSeats(ride) };
     return ride.skippedBy === 'driver' ? [] : ride;
   });
 

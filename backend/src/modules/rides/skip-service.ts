@@ -1,4 +1,4 @@
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
 import { isLateSkip, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
@@ -27,7 +27,7 @@ export interface SkipTarget extends Span {
 async function lockOwnRides(work: Work, { userId, routeId, ...span }: SkipTarget): Promise<Ride[]> {
   const route = (await findRoute(work.db, routeId, { lock: true })) ?? refuse('NOT_FOUND');
   if (route.driverId !== userId && !(await hasSeat(work.db, routeId, userId))) refuse('FORBIDDEN');
-  requireSkippable(span, stocktonDate(work.now));
+  requireSkippable(span, toStocktonDate(work.now));
   const schedule = (await schedulesOfRoutes(work.db, [routeId], span))[0] ?? refuse('ROUTE_PAUSED');
   return ridesOf(schedule, userId);
 }
@@ -97,7 +97,7 @@ export function acknowledgeSkips(context: Context, target: SkipTarget): Promise<
 
 /** Tells a rider who has just been accepted of the dates that the driver had already cancelled. */
 export async function announceSkips(work: Work, routeId: string, riderId: string): Promise<void> {
-  const from = stocktonDate(work.now);
+  const from = toStocktonDate(work.now);
   const [schedule] = await schedulesOfRoutes(work.db, [routeId], {
     from,
     to: addDays(from, SKIP_AHEAD_DAYS),

@@ -1,6 +1,6 @@
 // What outlives a deleted account, so that signing up again sheds no suspension and no block.
 
-import { DAY_MS, shifted } from '@tuleruta/contract/calendar';
+import { DAY_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import { keyedHash } from '../../infrastructure/hashing';
 import { refuse } from '../../infrastructure/refusal';
 import type { Sweep } from '../../infrastructure/scheduler';
@@ -19,7 +19,7 @@ export async function retainSafetyRecord(
   settings: Settings,
   user: UserRow,
 ): Promise<void> {
-  const expiresAt = shifted(now, KEPT_MS);
+  const expiresAt = addMilliseconds(now, KEPT_MS);
   await retention.expireReportsAbout(db, user.id, expiresAt);
   const suspended = user.suspendedAt !== null;
   if (!suspended && (await listBlocksAgainst(db, user.id)).length === 0) return;

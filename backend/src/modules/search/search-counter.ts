@@ -1,6 +1,6 @@
 // Daily search totals for the staff overview.
 
-import { stocktonDate } from '@tuleruta/contract/calendar';
+import { toStocktonDate } from '@tuleruta/contract/calendar';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 
@@ -14,7 +14,7 @@ export class SearchCounter {
   private readonly pendingByDate = new Map<string, Counts>();
 
   countSearch(now: Date, { isEmpty }: { isEmpty: boolean }): void {
-    this.addCounts(stocktonDate(now), { searches: 1, empty: Number(isEmpty) });
+    this.addCounts(toStocktonDate(now), { searches: 1, empty: Number(isEmpty) });
   }
 
   /** Adds to the stored totals, so each server process flushes on its own. */

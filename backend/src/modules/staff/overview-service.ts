@@ -1,4 +1,4 @@
-import { addDays, stocktonDate } from '@tuleruta/contract/calendar';
+import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
 import type { Overview } from '@tuleruta/contract/schemas/staff';
 import type { Context } from '../../infrastructure/context';
 import type { Sweep } from '../../infrastructure/scheduler';
@@ -8,7 +8,7 @@ const DAYS_SHOWN = 28;
 const FRESH_MS = 30_000;
 
 function periodAt(now: Date): figures.Period {
-  const today = stocktonDate(now);
+  const today = toStocktonDate(now);
   return { from: addDays(today, 1 - DAYS_SHOWN), today };
 }
 

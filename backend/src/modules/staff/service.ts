@@ -7,7 +7,7 @@ import type { Member } from '@tuleruta/contract/schemas/staff';
 import { DateTime } from 'luxon';
 import type { Context } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connection';
-import { onlyPage } from '../../infrastructure/database/paging';
+import { toSinglePage } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
 import { transact, transactAlone, type Work } from '../../infrastructure/transaction';
 import { endSessions } from '../auth/session-service';
@@ -46,7 +46,7 @@ export async function findMembers(
 ): Promise<Page<Member>> {
   if (!LOOKS_LIKE_CONTACT.test(q)) return listMembers(db, { ...page, name: q });
   const user = await findUserByContact(db, readContact(q));
-  return user ? listMembers(db, { ...page, id: user.id }) : onlyPage([]);
+  return user ? listMembers(db, { ...page, id: user.id }) : toSinglePage([]);
 }
 
 export const suspend = (context: Context, action: Action): Promise<Member> =>

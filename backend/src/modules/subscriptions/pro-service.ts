@@ -1,6 +1,6 @@
 // Being Pro: the periods that it lasts, whoever gave them, and what follows when it starts or ends.
 
-import { DAY_MS, shifted, stocktonDate } from '@tuleruta/contract/calendar';
+import { DAY_MS, addMilliseconds, toStocktonDate } from '@tuleruta/contract/calendar';
 import type { Context } from '../../infrastructure/context';
 import type { Sweep } from '../../infrastructure/scheduler';
 import { transact, type Work } from '../../infrastructure/transaction';
@@ -66,7 +66,7 @@ async function warnOfEnd(work: Work, { id: userId }: UserRow): Promise<void> {
   const [last] = await periods.listPeriods(work.db, userId);
   if (!last || last.announcedEnd?.getTime() === last.endsAt.getTime()) return;
   await periods.updatePeriod(work.db, last.id, { announcedEnd: last.endsAt });
-  const details = { date: stocktonDate(last.endsAt) };
+  const details = { date: toStocktonDate(last.endsAt) };
   await notify(work, [{ userId, role: 'driver', kind: 'pro_ending', details }]);
 }
 
@@ -88,7 +88,10 @@ export const followProEnds: Sweep = {
     for (const { id } of await periods.listLapsed(context.db, now)) {
       await withLockedUser(context, id, syncPro);
     }
-    for (const { id } of await periods.listUnwarned(context.db, shifted(now, WARN_AHEAD_MS))) {
+    for (const { id } of await periods.listUnwarned(
+      context.db,
+      addMilliseconds(now, WARN_AHEAD_MS),
+    )) {
       await withLockedUser(context, id, warnOfEnd);
     }
   },

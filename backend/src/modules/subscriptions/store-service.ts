@@ -1,6 +1,6 @@
 // Store subscriptions. Plan, status and expiry come from the verifier, never from the app.
 
-import { HOUR_MS, MINUTE_MS, shifted } from '@tuleruta/contract/calendar';
+import { HOUR_MS, MINUTE_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import type { ProStatus, Subscription } from '@tuleruta/contract/schemas/subscriptions';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
@@ -44,7 +44,7 @@ async function record(
     plan,
     status: hasEnded ? 'expired' : status,
     expiresAt: endsAt,
-    checkAt: hasEnded ? null : earlier(expiresAt, shifted(now, CHECK_EVERY_MS)),
+    checkAt: hasEnded ? null : earlier(expiresAt, addMilliseconds(now, CHECK_EVERY_MS)),
   });
   if (!saved) refuse('RECEIPT_IN_USE');
 
@@ -101,7 +101,11 @@ export const checkSubscriptions: Sweep = {
   async run(context) {
     const now = context.clock.now();
     for (;;) {
-      const due = await subscriptions.claimDueCheck(context.db, now, shifted(now, RETRY_MS));
+      const due = await subscriptions.claimDueCheck(
+        context.db,
+        now,
+        addMilliseconds(now, RETRY_MS),
+      );
       if (!due) return;
       await checkAgain(context, due);
     }

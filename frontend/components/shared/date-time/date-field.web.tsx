@@ -1,4 +1,4 @@
-import { datesBetween } from '@tuleruta/contract/calendar';
+import { listDatesBetween } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useFormatters } from '@/hooks/use-formatters';
 import { BrowserSelect } from './browser-select';
@@ -10,7 +10,7 @@ export function DateField({ minDate, maxDate, ...fieldProps }: DateFieldProps): 
     <BrowserSelect
       {...fieldProps}
       icon="calendar-outline"
-      options={datesBetween(minDate, maxDate)}
+      options={listDatesBetween(minDate, maxDate)}
       formatOption={(date) => formatDate(date, 'withYear')}
     />
   );

@@ -8,7 +8,7 @@ import {
   postRoute,
   requestSeat,
   seatRider,
-  storeEvent,
+  postStoreEvent,
   subscribe,
 } from '../../../backend/support/carpool';
 import type { World } from '../../../backend/support/world';
@@ -22,15 +22,15 @@ async function createFormerProDriver(world: World, language: Language) {
   const driver = await createConfirmedDriver(world, { displayName: 'Lupe Ramírez', language });
   const receipt = await subscribe(driver);
   for (const departTime of ['07:00', '07:15', '07:45']) await postRoute(driver, { departTime });
-  await storeEvent(driver, receipt, 'expire');
+  await postStoreEvent(driver, receipt, 'expire');
   return driver;
 }
 
 export async function createTourAccounts(world: World, language: Language) {
-  const rider = await world.person({ displayName: 'Ana Cortez', language });
-  const applicant = await world.person({ displayName: 'Mateo Cruz' });
-  const blockedUser = await world.person({ displayName: 'Raúl Montes' });
-  const staff = await world.person({ displayName: 'Sara Vega', language, isStaff: true });
+  const rider = await world.createUser({ displayName: 'Ana Cortez', language });
+  const applicant = await world.createUser({ displayName: 'Mateo Cruz' });
+  const blockedUser = await world.createUser({ displayName: 'Raúl Montes' });
+  const staff = await world.createUser({ displayName: 'Sara Vega', language, isStaff: true });
   const formerProDriver = await createFormerProDriver(world, language);
   const driver = await createConfirmedDriver(world, {
     displayName: 'Rosa Medina',
@@ -57,7 +57,7 @@ export async function createTourAccounts(world: World, language: Language) {
       details: 'Esperé media hora.',
     },
   });
-  await world.settle();
+  await world.runDueWork();
   return { newcomer: null, rider, driver, formerProDriver, staff };
 }
 

@@ -49,7 +49,8 @@ export function enterText(label: Label, text: string): Step {
 }
 
 export function enterSentCode(contact: string): Step {
-  return (context) => enterText('signIn.code', context.world.outbox.latestCode(contact))(context);
+  return (context) =>
+    enterText('signIn.code', context.world.outbox.getLatestCode(contact))(context);
 }
 
 export function selectTime(label: Label, time: string): Step {

@@ -7,7 +7,7 @@ const DUE_JOBS = `
   WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts) LIMIT 1`;
 
 /** Resolves once the timed work that is due, and the jobs that it queued, have run. */
-export async function settle({ scheduler, pool }: Context): Promise<void> {
+export async function runDueWork({ scheduler, pool }: Context): Promise<void> {
   // Twice, because a job can leave something for a sweep.
   for (let round = 0; round < 2; round++) {
     await scheduler.wakeAll();
