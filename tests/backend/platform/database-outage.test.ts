@@ -122,7 +122,7 @@ test('an outage during the job worker’s LISTEN causes no unhandled rejection',
   await expect.poll(() => proxy.stalledSockets).toHaveLength(1);
 
   await disconnectDuringJobPoll(world, proxy);
-  expect((await world.nobody.send('GET /api/health')).status).toBe(503);
+  expect((await world.anonymous.send('GET /api/health')).status).toBe(503);
   proxy.stalledSockets[0].destroy();
 
   await expect.poll(() => warn).toHaveBeenCalledWith(expect.anything(), 'job worker stopped');
