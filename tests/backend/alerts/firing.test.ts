@@ -115,7 +115,7 @@ describe('a route is announced once', () => {
     await subscribe(driver);
     await saveAlert(rider);
     const routes = await Promise.all(Array.from({ length: 15 }, () => postRoute(driver)));
-    await Promise.all([world.runDueWork(), settle(secondServer.context)]);
+    await Promise.all([world.runDueWork(), runDueWork(secondServer.context)]);
     expect((await getAlertedRouteIds(rider)).sort()).toEqual(routes.map(({ id }) => id).sort());
   });
 });
