@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { subscribe } from '../support/carpool';
 import { createBlankImage, uploadPhoto } from '../support/photos';
+import { decideRequest } from '../support/route-api';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
 import { setUpSharedWorld } from '../support/shared-world';
 
@@ -62,4 +63,14 @@ test('an export does not reveal who blocked or reported the user', async () => {
   await reporter.call('POST /api/reports', { body: { userId: user.id, reason: 'scam' } });
   await reporter.call('PUT /api/blocks/:userId', { params: { userId: user.id } });
   expect(JSON.stringify(await user.call('GET /api/me/export'))).not.toContain(reporter.id);
+});
+
+test("a blocked rider's export shows their request as an ordinary removal", async () => {
+  const { driver, rider, request } = await createScenario(world);
+  await decideRequest(driver, 'remove', request);
+  const { requestsSent } = await rider.call('GET /api/me/export');
+
+  await driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } });
+
+  expect((await rider.call('GET /api/me/export')).requestsSent).toEqual(requestsSent);
 });

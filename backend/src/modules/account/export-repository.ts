@@ -2,6 +2,19 @@ import type { Database } from '../../infrastructure/database/connection';
 
 type SectionQuery = (db: Database, userId: string) => { execute(): Promise<object[]> };
 
+// Omits `routeSnapshot`, which would reveal a block.
+const REQUEST_COLUMNS = [
+  'id',
+  'routeId',
+  'days',
+  'status',
+  'declineReason',
+  'pickupPlace',
+  'pickupTime',
+  'createdAt',
+  'decidedAt',
+] as const;
+
 // Columns are listed wherever a table also holds a credential or another user's data.
 const SECTION_QUERIES: Record<string, SectionQuery> = {
   sessions: (db, userId) =>
@@ -13,12 +26,15 @@ const SECTION_QUERIES: Record<string, SectionQuery> = {
   routes: (db, userId) =>
     db.selectFrom('routes').selectAll().where('driverId', '=', userId).orderBy('createdAt'),
   requestsSent: (db, userId) =>
-    db.selectFrom('seatRequests').selectAll().where('riderId', '=', userId).orderBy('createdAt'),
+    db
+      .selectFrom('seatRequests')
+      .select([...REQUEST_COLUMNS, 'note'])
+      .where('riderId', '=', userId)
+      .orderBy('createdAt'),
   requestsReceived: (db, userId) =>
     db
       .selectFrom('seatRequests')
-      .select(['id', 'routeId', 'days', 'status', 'declineReason', 'pickupPlace', 'pickupTime'])
-      .select(['createdAt', 'decidedAt'])
+      .select(REQUEST_COLUMNS)
       .where('routeId', 'in', db.selectFrom('routes').select('id').where('driverId', '=', userId))
       .orderBy('createdAt'),
   conversations: (db, userId) =>
