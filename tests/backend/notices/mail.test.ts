@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
+import { createPendingRequest, decideRequest } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 import { allowPush, carpool, mailTo, PAUSE, REMINDER, setSwitches } from './support';
 
@@ -41,6 +42,24 @@ describe('a notice that no push delivered', () => {
     await rider.call('POST /api/notices/seen', { body: { ids: [id] } });
     await world.advanceClock(3 * MINUTE_MS);
     expect(mailTo(world, rider)).toEqual([]);
+  });
+
+  test.each([
+    ['is still pending', 1, async () => undefined],
+    ['was accepted', 0, ({ driver, request }) => decideRequest(driver, 'accept', request)],
+    [
+      'was closed by a block',
+      0,
+      ({ driver, rider }) =>
+        driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } }),
+    ],
+  ])('about a request that %s is mailed %i times', async (_name, expectedCount, changeRequest) => {
+    const fixture = await createPendingRequest(world);
+    await changeRequest(fixture);
+
+    await world.advanceClock(3 * MINUTE_MS);
+
+    expect(mailTo(world, fixture.driver)).toHaveLength(expectedCount);
   });
 
   test('is mailed while the push service keeps failing', async () => {

@@ -9,7 +9,7 @@ import type { Sweep } from '../../infrastructure/scheduler';
 import { transactInBatches, type Work } from '../../infrastructure/transaction';
 import { findUser, type UserRow } from '../users/repository';
 import { toNotificationSettings } from '../users/views';
-import { cancelMail, findDeliverableNotices, isNoticeReversed, lockDueForMail } from './repository';
+import { cancelMail, findDeliverableNotices, isNoticeOutdated, lockDueForMail } from './repository';
 import { isTooLate, MAIL_AFTER_MS, UNREAD_MAIL_GAP_MS, wantsByMail } from './rules';
 import {
   findUnreadThreads,
@@ -53,7 +53,7 @@ export const mailNotice: Job<{ noticeId: string }> = {
   async run(context, { noticeId }) {
     const [notice] = await findDeliverableNotices(context.db, [noticeId]);
     if (!notice || notice.seenAt || isTooLate(notice, context.clock.now())) return;
-    if (await isNoticeReversed(context.db, noticeId)) return;
+    if (await isNoticeOutdated(context.db, noticeId)) return;
     const user = await findUser(context.db, notice.userId);
     if (user) await deliver(context, user, toNoticePush(notice, user.language));
   },

@@ -68,18 +68,23 @@ export const findDeliverableNotices = (db: Database, ids: string[]): Promise<Not
     .where((eb) => eb.not(IS_SUPERSEDED))
     .execute();
 
-/** Whether notice `id` is an acceptance, a pause or a skip that a later notice has reversed in full. */
-export async function isNoticeReversed(db: Database, id: string): Promise<boolean> {
+/** Whether notice `id` announces a request status, a pause or a skip that no longer holds. */
+export async function isNoticeOutdated(db: Database, id: string): Promise<boolean> {
   const { rows } = await sql`
-    SELECT later.id FROM notices JOIN notices AS later USING (user_id, route_id, actor_id)
-    WHERE notices.id = ${id} AND later.created_at > notices.created_at AND (
-      (notices.kind, later.kind) IN (
-        ('request_accepted', 'request_removed'),
-        ('request_accepted', 'route_deleted'),
-        ('route_paused', 'route_resumed')
+    SELECT notices.id FROM notices LEFT JOIN seat_requests AS request ON request.id = request_id
+    WHERE notices.id = ${id} AND (
+      kind IN ('request_created', 'request_unanswered') AND request.status <> 'pending'
+      OR kind = 'request_accepted' AND request.status <> 'accepted'
+      OR EXISTS (
+        SELECT FROM notices AS later
+        WHERE (later.user_id, later.route_id, later.actor_id)
+            = (notices.user_id, notices.route_id, notices.actor_id)
+          AND later.created_at > notices.created_at AND (
+            (notices.kind, later.kind) = ('route_paused', 'route_resumed')
+            OR (notices.kind, later.kind) = ('ride_skipped', 'ride_restored')
+              AND (later.details -> 'dates') @> (notices.details -> 'dates')
+          )
       )
-      OR (notices.kind, later.kind) = ('ride_skipped', 'ride_restored')
-        AND (later.details -> 'dates') @> (notices.details -> 'dates')
     )`.execute(db);
   return rows.length > 0;
 }
