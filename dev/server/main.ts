@@ -46,7 +46,7 @@ await runProgram(async () => {
   const database = await (databaseName === 'temporary'
     ? createTemporaryDatabase()
     : ensureDatabase(databaseName));
-  if (env.DEMO_DATA !== 'off') await installDemoCity(database.url);
+  if (env.DEMO_DATA !== 'off') await installDemoCity(database.url, new Date());
 
   const server = await startDevServer({
     databaseUrl: database.url,

@@ -34,6 +34,7 @@ export async function replayHistory(
   const commutes = await readCommutes();
   const commutesPerDay = Math.ceil(commutes.length / HISTORY_DAYS);
   const carpools = [...initialCarpools];
+  let previousDate = '';
 
   for (let ageDays = HISTORY_DAYS; ageDays > 0; ageDays--) {
     rewindClock(ageDays * DAY_MS);
@@ -42,6 +43,10 @@ export async function replayHistory(
       if (carpool) carpools.push(carpool);
     }
     const date = toStocktonDate(server.clock.now());
+    // Two steps can land on the 25-hour day on which daylight time ends.
+    if (date === previousDate) continue;
+    previousDate = date;
+
     const scheduled = carpools.filter(({ request }) => request.days.includes(getWeekday(date)));
     const searching = scheduled.filter((_, index) => (index + ageDays) % CARPOOLS_PER_SEARCH === 0);
     await Promise.all([

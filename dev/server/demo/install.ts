@@ -18,10 +18,10 @@ async function deleteDemoAccounts(context: Context): Promise<void> {
 }
 
 /**
- * Seeds the demo city unless `databaseUrl` already has it. Seeding moves the clock, so it uses a
- * temporary server that no app is connected to.
+ * Seeds the demo city up to `now`, unless `databaseUrl` already has it. Seeding moves the clock, so
+ * it uses a temporary server that no app is connected to.
  */
-export async function installDemoCity(databaseUrl: string): Promise<void> {
+export async function installDemoCity(databaseUrl: string, now: Date): Promise<void> {
   const pool = openPool(databaseUrl);
   const { rowCount } = await pool.query(FIND_MARKER).finally(() => pool.end());
   if (rowCount === 1) return;
@@ -29,6 +29,7 @@ export async function installDemoCity(databaseUrl: string): Promise<void> {
   console.log('Adding the demo city. This happens once.');
   const server = await startDevServer({ databaseUrl });
   try {
+    server.clock.set(now);
     await deleteDemoAccounts(server.context);
     await seedDemoCity(server);
     await server.context.pool.query(CREATE_MARKER);

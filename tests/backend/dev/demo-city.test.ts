@@ -5,14 +5,17 @@ import { DEMO_CONTACTS } from '../../../dev/server/demo/logins';
 import { SEARCH, postStoreEvent } from '../support/carpool';
 import { startWorld } from '../support/world';
 
+// Stepping back by 24 hours from here lands twice on November 7, which has 25 hours.
+const NOW = new Date('2027-11-10T23:30:00-08:00');
+
 let world;
 
 beforeAll(async () => {
   world = await startWorld();
-  world.clock.set(new Date());
+  world.clock.set(NOW);
   // Left over from an interrupted run.
   await world.createUser({ contact: DEMO_CONTACTS.rider });
-  await installDemoCity(world.databaseUrl);
+  await installDemoCity(world.databaseUrl, NOW);
   return world.stop;
 });
 
@@ -54,6 +57,6 @@ test("the demo Pro driver's subscription can be expired", async () => {
 
 test('the city is installed only once', async () => {
   const routeIds = await listRouteIds();
-  await installDemoCity(world.databaseUrl);
+  await installDemoCity(world.databaseUrl, NOW);
   expect(await listRouteIds()).toEqual(routeIds);
 });
