@@ -4,7 +4,6 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { ApiClient } from './api-client';
-import { findFreePort } from './ports';
 
 export interface ProductionProcess extends AsyncDisposable {
   child: ChildProcess;
@@ -15,6 +14,8 @@ export interface ProductionProcess extends AsyncDisposable {
 }
 
 const SETTINGS = {
+  PORT: '0',
+  PUBLIC_URL: 'http://localhost',
   MAIL_FROM: 'rides@example.org',
   SUPPORT_EMAIL: 'help@example.org',
   SECRET_KEY: 'k'.repeat(32),
@@ -25,18 +26,17 @@ export async function startProductionProcess(
   nodeArguments: string[],
   environment: { DATABASE_URL: string; SMTP_URL: string; PLACES_DIR?: string },
 ): Promise<ProductionProcess> {
-  const port = String(await findFreePort());
-  const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, nodeArguments, {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { ...SETTINGS, ...environment, PORT: port, PUBLIC_URL: url },
+    env: { ...SETTINGS, ...environment },
   });
   const exit = once(child, 'close');
   const logLines: string[] = [];
-  await new Promise<void>((resolve, reject) => {
+  const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
-      if (line.includes('Server listening')) resolve();
+      const address = /Server listening at ([^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
     });
     child.on('exit', (code) =>
       reject(new Error(`The server exited at start-up with code ${code}`)),

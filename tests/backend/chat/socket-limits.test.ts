@@ -58,10 +58,12 @@ describe('with the production rate limiter', () => {
   });
 
   test('a socket that never authenticates is closed without a sign-out', async () => {
-    vi.useFakeTimers({ toFake: ['setTimeout'] });
-    onTestFinished(() => void vi.useRealTimers());
+    // Fake timers would also fire the timeouts of the database pool and the job worker.
+    const setTimeoutSpy = vi.spyOn(globalThis, 'setTimeout');
+    onTestFinished(() => setTimeoutSpy.mockRestore());
     const client = await SocketClient.openUnauthenticated(world.url);
-    vi.advanceTimersByTime(15_000);
+    const [onAuthTimeout] = setTimeoutSpy.mock.calls.find(([, delayMs]) => delayMs === 15_000);
+    onAuthTimeout();
     await client.closed;
     expect(client.frames).toEqual([]);
   });

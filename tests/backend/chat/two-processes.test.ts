@@ -1,7 +1,8 @@
-// Two real server processes on one database. The in-process world only sets the scene and reads results.
+// Two real server processes on one database. The in-process world only creates fixtures and reads results.
 
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { ApiClient } from '../../../dev/server/api-client';
 import { startServerProcess } from '../../../dev/server/server-process';
 import {
   createBodies,
@@ -19,11 +20,15 @@ const world = setUpSharedWorld();
 let firstServer;
 let secondServer;
 
+/** On the world's clock: by the real date, the world's sessions may have expired. */
+async function startServer() {
+  const server = await startServerProcess(world.databaseUrl);
+  await new ApiClient(server.url).send('POST /dev/clock', { body: { now: world.clock.now() } });
+  return server;
+}
+
 beforeAll(async () => {
-  [firstServer, secondServer] = await Promise.all([
-    startServerProcess(world.databaseUrl),
-    startServerProcess(world.databaseUrl),
-  ]);
+  [firstServer, secondServer] = await Promise.all([startServer(), startServer()]);
 });
 afterAll(() => Promise.all([firstServer?.kill(), secondServer?.kill()]));
 
@@ -80,7 +85,7 @@ test('simultaneous messages from both parties are numbered without gaps, in each
 });
 
 test('killing a process in mid-conversation loses and duplicates nothing', async () => {
-  const crashingServer = await startServerProcess(world.databaseUrl);
+  const crashingServer = await startServer();
   onTestFinished(() => crashingServer.kill());
   const chat = await createSplitConversation(crashingServer);
   const outbox = createOutbox(300);

@@ -4,6 +4,8 @@ import type { World } from './world';
 
 /** Runs the failed jobs again without their backoff. */
 export async function retryFailedJobs(world: World) {
+  // A job that is running cannot be rescheduled, and may be about to fail again.
+  await world.runDueWork();
   await world.context.pool.query(
     'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())',
   );
