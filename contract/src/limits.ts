@@ -26,6 +26,8 @@ export const UPCOMING_DAYS = 14;
 export const SKIP_AHEAD_DAYS = 90;
 export const PAGE_SIZE = 20;
 export const MESSAGE_PAGE_SIZE = 50;
+/** A report copies this many earlier messages of the same sender with the reported one. */
+export const REPORT_CONTEXT_MESSAGES = 4;
 
 export interface Range {
   readonly min: number;

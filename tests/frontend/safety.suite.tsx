@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { API_URL } from '@/constants/config';
 import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
+import { getBodies } from '../backend/support/conversation';
 import { createPerson, pressControl, renderApp, staff } from './support/app';
 
 const THREAT = 'I know where you work';
+const FOLLOW_UP = 'Answer me';
 
 async function createChatWithThreat() {
   const driver = await createPerson({ displayName: 'Rex' });
@@ -12,23 +14,43 @@ async function createChatWithThreat() {
   const { conversationId } = await requestSeat(rider, await postRoute(driver));
   const socket = await SocketClient.connect({ url: API_URL, token: driver.token });
   await socket.sendMessage(conversationId, THREAT);
+  await socket.sendMessage(conversationId, FOLLOW_UP);
   socket.close();
   return { userId: driver.id, rider, path: `/chat/${conversationId}` };
 }
 
-test('a report from a chat gives staff the latest received message', async () => {
+async function sendReport() {
+  await pressControl('Harassment or threats', 'radio');
+  await pressControl('Send report');
+  await screen.findByText('Report sent');
+}
+
+async function getReportedBodies(userId) {
+  const { items } = await staff.call('GET /api/staff/reports', { query: { userId } });
+  return getBodies(items[0].evidence.messages);
+}
+
+test('a report from a chat gives staff the latest received messages', async () => {
   const { userId, rider, path } = await createChatWithThreat();
   await renderApp(rider, path);
   await screen.findByText(THREAT);
 
   await pressControl('Block or report');
   await pressControl(/^Report Rex/);
-  await pressControl('Harassment or threats', 'radio');
-  await pressControl('Send report');
-  await screen.findByText('Report sent');
+  await sendReport();
 
-  const { items } = await staff.call('GET /api/staff/reports', { query: { userId } });
-  expect(items).toMatchObject([{ evidence: { message: { body: THREAT } } }]);
+  expect(await getReportedBodies(userId)).toEqual([THREAT, FOLLOW_UP]);
+});
+
+test('a report of one message gives staff no later message', async () => {
+  const { userId, rider, path } = await createChatWithThreat();
+  await renderApp(rider, path);
+
+  await pressControl(new RegExp(`^Rex: ${THREAT}`));
+  await pressControl('Report this message');
+  await sendReport();
+
+  expect(await getReportedBodies(userId)).toEqual([THREAT]);
 });
 
 test('a person who is already blocked cannot be blocked again', async () => {

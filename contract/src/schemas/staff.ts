@@ -10,7 +10,8 @@ export const evidence = z.object({
   /** A `data:` URL, since the photo itself may have been replaced. */
   photoUrl: z.string().nullable(),
   route: z.object({ originLabel: z.string(), destLabel: z.string(), notes: z.string() }).optional(),
-  message: z.object({ body: z.string(), sentAt: instant }).optional(),
+  /** Oldest first, ending with the reported message. */
+  messages: z.array(z.object({ body: z.string(), sentAt: instant })).optional(),
   /** Their latest note or reason on a request between the two. */
   requestNote: z.string().optional(),
 });

@@ -31,7 +31,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
       {isSafetyOpen && other && (
         <SafetySheet
           person={other}
-          latestMessage={latestMessage}
+          message={latestMessage}
           onClose={() => setIsSafetyOpen(false)}
         />
       )}

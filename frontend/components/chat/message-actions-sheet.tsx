@@ -58,7 +58,9 @@ export function MessageActionsSheet({ item, other, onClose }: MessageActionsShee
           />
         )}
       </MenuGroup>
-      {isReporting && other && <SafetySheet person={other} messageId={item.id} onClose={onClose} />}
+      {isReporting && other && (
+        <SafetySheet person={other} message={item} initialStep="report" onClose={onClose} />
+      )}
     </BottomSheet>
   );
 }

@@ -1,27 +1,31 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { Message } from '@tuleruta/contract/schemas/chat';
 import type { Person } from '@tuleruta/contract/schemas/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { AppText } from '@/components/shared/app-text';
 import { Banner } from '@/components/shared/banner';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { Button } from '@/components/shared/button';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
+import { useMessageText } from '@/hooks/chat/use-message-text';
 import { useReportForm } from '@/hooks/safety/use-report-form';
 import { blocksQuery } from '@/services/api/safety';
-import { BlockConfirmation } from './block-confirmation';
+import type { ChatItem } from '@/services/chat/chat-items';
+import { BlockFooter } from './block-footer';
 import { ReportFields } from './report-fields';
+import { ReportFooter } from './report-footer';
+
+type Step = 'menu' | 'report' | 'reported' | 'block';
 
 interface SafetySheetProps {
   person: Person;
   /** A route that `person` drives. */
   routeId?: string;
-  /** A message that `person` sent. */
-  messageId?: string;
-  /** The latest message that `person` sent. A report about them includes it. */
-  latestMessage?: Message;
+  /** A message that `person` sent. A report includes it. */
+  message?: Pick<ChatItem, 'id' | 'body' | 'quickReply'>;
+  initialStep?: Step;
   onBlocked?: () => void;
   onClose: () => void;
 }
@@ -29,21 +33,21 @@ interface SafetySheetProps {
 export function SafetySheet({
   person,
   routeId,
-  messageId,
-  latestMessage,
+  message,
+  initialStep = 'menu',
   onBlocked,
   onClose,
 }: SafetySheetProps): ReactNode {
   const { t } = useTranslation();
-  const [step, setStep] = useState<'menu' | 'report' | 'reported' | 'block'>('menu');
-  const form = useReportForm(
-    { userId: person.id, routeId, messageId: messageId ?? latestMessage?.id },
-    () => setStep('reported'),
+  const [step, setStep] = useState(initialStep);
+  const form = useReportForm({ userId: person.id, routeId, messageId: message?.id }, () =>
+    setStep('reported'),
   );
   const { data: blocks } = useInfiniteQuery(blocksQuery);
   const isBlocked = blocks?.some(({ userId }) => userId === person.id) ?? false;
   const name = person.displayName;
-  const subjectKind = messageId ? 'message' : routeId ? 'route' : 'person';
+  const messageText = useMessageText(message);
+  const offersBlock = step === 'block' || (step === 'reported' && !isBlocked);
   const titles = {
     menu: t('safety.open'),
     report: t('safety.report.title'),
@@ -56,9 +60,14 @@ export function SafetySheet({
     onBlocked?.();
   }
 
+  const blockFooter = offersBlock && (
+    <BlockFooter person={person} onBlocked={finishBlock} onCancel={onClose} />
+  );
+
   return (
     <BottomSheet
       title={titles[step]}
+      footer={step === 'report' ? <ReportFooter form={form} /> : blockFooter}
       hasUnsavedChanges={step === 'report' && form.details.value !== ''}
       onClose={onClose}
     >
@@ -74,7 +83,7 @@ export function SafetySheet({
         <MenuGroup>
           <MenuRow
             icon="flag-outline"
-            label={t(`safety.report.${subjectKind}`, { name })}
+            label={t(routeId ? 'safety.report.route' : 'safety.report.person', { name })}
             description={t('safety.report.summary')}
             onPress={() => setStep('report')}
           />
@@ -92,19 +101,14 @@ export function SafetySheet({
       {step === 'menu' && isBlocked && (
         <Banner tone="neutral" icon="ban" message={t('safety.block.alreadyBlocked', { name })} />
       )}
-      {step === 'report' && <ReportFields form={form} name={name} latestMessage={latestMessage} />}
+      {step === 'report' && <ReportFields form={form} name={name} messageText={messageText} />}
       {step === 'reported' && (
         <Banner
           icon="checkmark-circle"
           message={t(isBlocked ? 'safety.report.thanks' : 'safety.report.sent', { name })}
         />
       )}
-      {((step === 'reported' && !isBlocked) || step === 'block') && (
-        <>
-          <BlockConfirmation person={person} onBlocked={finishBlock} />
-          <Button variant="text" label={t('safety.report.skipBlock')} onPress={onClose} />
-        </>
-      )}
+      {offersBlock && <AppText color="muted">{t('safety.block.effects')}</AppText>}
     </BottomSheet>
   );
 }

@@ -46,6 +46,9 @@ export function MetricChart({ days, metric, headline, caption }: MetricChartProp
       </Column>
       {/* A tab stop, so that a keyboard can scroll a page of charts. */}
       <Column accessible tabIndex={0} role="img" aria-label={description} gap="xs">
+        <AppText variant="caption" color="muted">
+          {t('staff.overview.peak', { max })}
+        </AppText>
         <View style={styles.plot}>
           {days.map((day) => (
             <View
@@ -57,9 +60,6 @@ export function MetricChart({ days, metric, headline, caption }: MetricChartProp
         <Row spaceBetween>
           <AppText variant="caption" color="muted">
             {firstDate}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {t('staff.overview.peak', { max })}
           </AppText>
           <AppText variant="caption" color="muted">
             {formatDate(lastDay.date, 'dayMonth')}

@@ -1,3 +1,4 @@
+import { getWallClock } from '@tuleruta/contract/calendar';
 import type { Report } from '@tuleruta/contract/schemas/staff';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -20,10 +21,18 @@ interface ReportCardProps {
 
 export function ReportCard({ report, linksToSubject, onCloseReport }: ReportCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstantDate } = useFormatters();
+  const { formatDate, formatInstantDate, formatTime } = useFormatters();
   const { evidence, subject } = report;
   const reporterName = report.reporter?.displayName ?? t('common.deletedUser');
-  const date = formatInstantDate(report.createdAt, 'withYear');
+  const reportDate = formatInstantDate(report.createdAt, 'withYear');
+
+  function getMessageLabel(sentAt: string): string {
+    const { date, time } = getWallClock(new Date(sentAt));
+    return t('staff.reports.message', {
+      date: formatDate(date, 'dayMonth'),
+      time: formatTime(time),
+    });
+  }
 
   return (
     <Card>
@@ -36,11 +45,13 @@ export function ReportCard({ report, linksToSubject, onCloseReport }: ReportCard
       <PersonRow person={evidence} description={t('staff.reports.copy')} />
       {evidence.route && <TripLine trip={evidence.route} />}
       <QuotedText label={t('staff.reports.routeNotes')} text={evidence.route?.notes} />
-      <QuotedText label={t('staff.reports.message')} text={evidence.message?.body} />
+      {evidence.messages?.map(({ body, sentAt }, index) => (
+        <QuotedText key={index} label={getMessageLabel(sentAt)} text={body} />
+      ))}
       <QuotedText label={t('staff.reports.requestNote')} text={evidence.requestNote} />
       <Divider />
       <AppText variant="caption" color="muted">
-        {t('staff.reports.from', { name: reporterName, date })}
+        {t('staff.reports.from', { name: reporterName, date: reportDate })}
       </AppText>
       <QuotedText label={t('staff.reports.details')} text={report.details} />
       <QuotedText label={t('staff.reports.outcome')} text={report.outcome} />

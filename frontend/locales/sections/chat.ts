@@ -35,7 +35,7 @@ export const chat = defineStrings({
       delete: 'Delete',
       copy: 'Copy text',
       copied: 'Text copied',
-      report: 'Report or block',
+      report: 'Report this message',
     },
     quickRepliesLabel: 'Quick replies',
     quickReplies: {
@@ -83,7 +83,7 @@ export const chat = defineStrings({
       delete: 'Eliminar',
       copy: 'Copiar texto',
       copied: 'Texto copiado',
-      report: 'Reportar o bloquear',
+      report: 'Reportar este mensaje',
     },
     quickRepliesLabel: 'Respuestas rápidas',
     quickReplies: {

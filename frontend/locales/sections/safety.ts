@@ -11,13 +11,13 @@ export const safety = defineStrings({
       effects:
         'Any seat or request between you ends. You won’t see each other’s routes, and neither can send messages. We don’t tell them why. You can undo this in Settings.',
       confirm: 'Block',
+      cancel: 'Not now',
       alreadyBlocked: 'You blocked {{name}}. You can undo this in Settings.',
       done: '{{name}} is blocked',
     },
     report: {
       person: 'Report {{name}}',
       route: 'Report this route or its driver',
-      message: 'Report this message',
       summary: 'Our staff will look at it',
       title: 'What happened?',
       privacy: 'Staff get a copy of what you report. {{name}} isn’t told who sent it.',
@@ -32,12 +32,10 @@ export const safety = defineStrings({
       reasonRequired: 'Choose what happened.',
       details: 'Details (optional)',
       send: 'Send report',
-      latestMessage:
-        'Includes their latest message. To report a different one, tap it in the chat.',
+      includedMessages: 'Includes this message and up to {{count}} that they sent before it',
       sentTitle: 'Report sent',
       thanks: 'Thank you. Our staff will look at it.',
       sent: 'Thank you. Our staff will look at it. Do you also want to block {{name}}?',
-      skipBlock: 'Not now',
     },
     blocks: {
       title: 'Blocked people',
@@ -61,13 +59,13 @@ export const safety = defineStrings({
       effects:
         'Termina cualquier lugar o solicitud entre ustedes. No verás sus rutas, no verá las tuyas y no podrán escribirse. No le diremos por qué. Puedes deshacerlo en Configuración.',
       confirm: 'Bloquear',
+      cancel: 'Ahora no',
       alreadyBlocked: 'Ya bloqueaste a {{name}}. Puedes deshacerlo en Configuración.',
       done: 'Bloqueaste a {{name}}',
     },
     report: {
       person: 'Reportar a {{name}}',
       route: 'Reportar esta ruta o a quien maneja',
-      message: 'Reportar este mensaje',
       summary: 'Nuestro equipo lo revisará',
       title: '¿Qué pasó?',
       privacy:
@@ -83,11 +81,10 @@ export const safety = defineStrings({
       reasonRequired: 'Elige qué pasó.',
       details: 'Detalles (opcional)',
       send: 'Enviar reporte',
-      latestMessage: 'Incluye su último mensaje. Para reportar otro, tócalo en la conversación.',
+      includedMessages: 'Incluye este mensaje y hasta {{count}} que te mandó antes',
       sentTitle: 'Reporte enviado',
       thanks: 'Gracias. Nuestro equipo lo revisará.',
       sent: 'Gracias. Nuestro equipo lo revisará. ¿También quieres bloquear a {{name}}?',
-      skipBlock: 'Ahora no',
     },
     blocks: {
       title: 'Personas bloqueadas',

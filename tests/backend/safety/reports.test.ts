@@ -1,8 +1,10 @@
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
+import { sendSingleMessage } from '../../../dev/server/socket-client';
+import { createConversation, getBodies } from '../support/conversation';
 import { retryFailedJobs } from '../support/jobs';
 import { createBlankImage, uploadPhoto } from '../support/photos';
-import { createScenario, PRIVATE_TEXT } from '../support/scenario';
+import { createScenario } from '../support/scenario';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
@@ -61,10 +63,17 @@ test('the evidence keeps the name, photo and route as they were', async () => {
   });
 });
 
-test('the evidence holds the reported message', async () => {
-  const { driver, rider, message } = await createScenario(world);
-  const report = await fileReport(driver, rider, { messageId: message.id });
-  expect((await findReport(report)).evidence.message.body).toBe(PRIVATE_TEXT.message);
+test("the evidence holds the reported message and its sender's four before it", async () => {
+  const { id, driver, rider } = await createConversation(world);
+  for (const body of ['1', '2', '3', '4', '5']) await sendSingleMessage(driver, id, body);
+  await sendSingleMessage(rider, id, 'From the reporter');
+  const reportedMessage = await sendSingleMessage(driver, id, '6');
+  await sendSingleMessage(driver, id, '7');
+
+  const report = await fileReport(rider, driver, { messageId: reportedMessage.id });
+
+  const { evidence } = await findReport(report);
+  expect(getBodies(evidence.messages)).toEqual(['2', '3', '4', '5', '6']);
 });
 
 test("a message from someone else's conversation cannot be reported", async () => {

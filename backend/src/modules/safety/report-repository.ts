@@ -1,3 +1,4 @@
+import { REPORT_CONTEXT_MESSAGES } from '@tuleruta/contract/limits';
 import type { Evidence } from '@tuleruta/contract/schemas/staff';
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
@@ -67,20 +68,27 @@ export const copyRoute = (
     .executeTakeFirst();
 
 /** Only a message that the subject sent to the reporter. */
-export async function copyMessage(
+/** Message `id` and its sender's preceding ones, oldest first. Undefined if `id` is not theirs. */
+export async function copyMessages(
   db: Database,
   id: string,
   { reporterId, subjectId }: Parties,
-): Promise<Evidence['message']> {
-  const message = await db
-    .selectFrom('messages')
-    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
-    .select(['body', 'sentAt'])
-    .where('messages.id', '=', id)
-    .where('senderId', '=', subjectId)
+): Promise<Evidence['messages']> {
+  const messages = await db
+    .selectFrom('messages as reported')
+    .innerJoin('conversations', 'conversations.id', 'reported.conversationId')
+    .innerJoin('messages', 'messages.conversationId', 'reported.conversationId')
+    .select(['messages.body', 'messages.sentAt'])
+    .where('reported.id', '=', id)
+    .where('reported.senderId', '=', subjectId)
     .where(({ or }) => or({ driverId: reporterId, riderId: reporterId }))
-    .executeTakeFirst();
-  return message && { body: message.body, sentAt: message.sentAt.toISOString() };
+    .where('messages.senderId', '=', subjectId)
+    .whereRef('messages.seq', '<=', 'reported.seq')
+    .orderBy('messages.seq', 'desc')
+    .limit(REPORT_CONTEXT_MESSAGES + 1)
+    .execute();
+  if (messages.length === 0) return undefined;
+  return messages.reverse().map(({ body, sentAt }) => ({ body, sentAt: sentAt.toISOString() }));
 }
 
 /** A rider writes a request's note and its reason for cancelling; a driver, any other reason. */

@@ -35,8 +35,8 @@ async function gatherEvidence(
     route: routeId
       ? ((await reports.copyRoute(db, routeId, parties)) ?? refuse('NOT_FOUND'))
       : undefined,
-    message: messageId
-      ? ((await reports.copyMessage(db, messageId, parties)) ?? refuse('NOT_FOUND'))
+    messages: messageId
+      ? ((await reports.copyMessages(db, messageId, parties)) ?? refuse('NOT_FOUND'))
       : undefined,
     requestNote: routeId || messageId ? undefined : await reports.copyRequestNote(db, parties),
   };

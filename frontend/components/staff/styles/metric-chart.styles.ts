@@ -7,8 +7,10 @@ export const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 3,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
     borderBottomWidth: 1,
-    borderColor: colors.fieldBorder,
+    borderBottomColor: colors.fieldBorder,
   },
   bar: {
     flex: 1,

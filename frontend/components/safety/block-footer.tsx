@@ -1,20 +1,19 @@
 import type { Person } from '@tuleruta/contract/schemas/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { TOPICS_CHANGED_BY_BLOCK } from '@/services/api/safety';
 import { showToast } from '@/services/toast';
 
-export function BlockConfirmation({
-  person,
-  onBlocked,
-}: {
+interface BlockFooterProps {
   person: Person;
   onBlocked: () => void;
-}): ReactNode {
+  onCancel: () => void;
+}
+
+export function BlockFooter({ person, onBlocked, onCancel }: BlockFooterProps): ReactNode {
   const { t } = useTranslation();
   const block = useApiMutation('PUT /api/blocks/:userId', {
     invalidates: TOPICS_CHANGED_BY_BLOCK,
@@ -25,7 +24,6 @@ export function BlockConfirmation({
   });
   return (
     <>
-      <AppText color="muted">{t('safety.block.effects')}</AppText>
       <ErrorBanner error={block.error} />
       <Button
         variant="danger"
@@ -35,6 +33,7 @@ export function BlockConfirmation({
         requiresConnection
         onPress={() => block.mutate({ params: { userId: person.id } })}
       />
+      <Button variant="text" label={t('safety.block.cancel')} onPress={onCancel} />
     </>
   );
 }
