@@ -23,6 +23,16 @@ const moduleZones = MODULE_ROWS.flatMap((row, index) =>
     except: [name, ...MODULE_ROWS.slice(0, index).flat()],
   })),
 );
+// Within a module, imports run from controller to services to repositories to rules.
+const MODULE_LAYERS = ['*rules.ts', '*repository.ts', '*service.ts', 'controller.ts'].map(
+  (fileName) => `backend/src/modules/**/${fileName}`,
+);
+
+const moduleLayerZones = MODULE_LAYERS.slice(0, -1).map((target, index) => ({
+  target,
+  from: MODULE_LAYERS.slice(index + 1),
+}));
+
 const appZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
   target: `frontend/${layer}`,
   from: APP_LAYERS.slice(index + 1).map((higher) => `frontend/${higher}`),
@@ -65,7 +75,10 @@ export default defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [...workspaceZones, ...moduleZones, ...appZones] },
+        {
+          basePath: import.meta.dirname,
+          zones: [...workspaceZones, ...moduleZones, ...moduleLayerZones, ...appZones],
+        },
       ],
       'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
     },

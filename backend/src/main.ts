@@ -1,4 +1,4 @@
-// The production entry. To offer push or store billing, hand their services in here.
+// The production entry point. To enable push or store billing, add them to `services`.
 
 import closeWithGrace from 'close-with-grace';
 import { WEB_APP_PATH } from './infrastructure/paths';
@@ -7,7 +7,7 @@ import { readSettings } from './infrastructure/settings';
 import { runProgram } from './infrastructure/program';
 import { buildServer } from './server';
 
-const SHUTDOWN_LIMIT_MS = 20_000;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const services: Services = { clock: { now: () => new Date() } };
 
@@ -16,7 +16,7 @@ await runProgram(async () => {
   const { app } = await buildServer(settings, services, WEB_APP_PATH);
   await app.listen({ host: settings.HOST, port: settings.PORT });
 
-  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err) app.log.error({ err }, 'stopping after an unexpected error');
     await app.close();
   });

@@ -1,4 +1,4 @@
-// Builds the server from its settings and the services that an entry point hands in.
+// Builds the server from its settings and the services that an entry point injects.
 
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './infrastructure/context';
@@ -10,8 +10,8 @@ import { createApp } from './infrastructure/http/app';
 import { registerMonitoring } from './infrastructure/http/monitoring';
 import { serveWebApp } from './infrastructure/http/web-app';
 import { JobQueue } from './infrastructure/job-queue';
-import { gatewaySms, smtpMailer } from './infrastructure/mail';
-import { dropEndedRateWindows, createPostgresRateLimiter } from './infrastructure/rate-limiter';
+import { createGatewaySms, createSmtpMailer } from './infrastructure/mail';
+import { deleteEndedRateWindows, createPostgresRateLimiter } from './infrastructure/rate-limiter';
 import { Scheduler } from './infrastructure/scheduler';
 import type { Services } from './infrastructure/services';
 import type { Settings } from './infrastructure/settings';
@@ -25,7 +25,7 @@ export interface Server {
 
 function createContext(settings: Settings, services: Services, log: Context['log']): Context {
   const pool = openPool(settings.DATABASE_URL);
-  const mail = smtpMailer(settings);
+  const mail = createSmtpMailer(settings);
   const gateway = settings.SMS_GATEWAY_ADDRESS;
   return {
     ...services,
@@ -34,7 +34,7 @@ function createContext(settings: Settings, services: Services, log: Context['log
     pool,
     db: openDatabase(pool),
     mail,
-    sms: services.sms ?? (gateway ? gatewaySms(mail, gateway) : undefined),
+    sms: services.sms ?? (gateway ? createGatewaySms(mail, gateway) : undefined),
     rateLimiter: services.rateLimiter ?? createPostgresRateLimiter(pool, services.clock),
     events: new EventBus(pool, log),
     jobs: new JobQueue(),
@@ -53,7 +53,7 @@ export async function buildServer(
   const context = createContext(settings, services, app.log);
   const { events, jobs, scheduler } = context;
 
-  // Close hooks run last to first, so the modules' own run while the database is still there.
+  // Close hooks run in reverse order, so the modules' hooks run before the pool is closed.
   app.addHook('onClose', async () => {
     await Promise.all([scheduler.stop(), jobs.stop(), events.stop()]);
     await context.pool.end();
@@ -74,7 +74,7 @@ export async function buildServer(
   app.addHook('onReady', async () => {
     await events.start();
     jobs.start(context);
-    scheduler.repeat(dropEndedRateWindows);
+    scheduler.repeat(deleteEndedRateWindows);
     scheduler.start(context);
   });
   return { app, context };

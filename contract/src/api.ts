@@ -40,7 +40,7 @@ type InputPart<E extends Endpoint> = keyof Endpoints[E] & ('params' | 'query' | 
 /** What a caller sends. */
 export type Input<E extends Endpoint> = { [Part in InputPart<E>]: z.input<Endpoints[E][Part]> };
 
-/** What a handler gets, once checked and tidied. */
+/** The validated and normalized input that a handler receives. */
 export type ParsedInput<E extends Endpoint> = {
   [Part in InputPart<E>]: z.output<Endpoints[E][Part]>;
 };

@@ -1,4 +1,4 @@
-// Why the server refuses. The app must translate every code and problem, or it fails to compile.
+// Error codes and field problems. One without a translation fails the app's type check.
 
 export const ERROR_STATUS = {
   INVALID_INPUT: 400,

@@ -4,17 +4,19 @@ import { addDays } from './calendar';
 import { LOCALES, type Language } from './language';
 
 // Intl formatters are slow to build, and lists format hundreds of values.
-function perLanguage<T>(build: (locale: string) => T): (language: Language) => T {
-  const built: Partial<Record<Language, T>> = {};
-  return (language) => (built[language] ??= build(LOCALES[language]));
+function memoizeByLanguage<T>(build: (locale: string) => T): (language: Language) => T {
+  const cache: Partial<Record<Language, T>> = {};
+  return (language) => (cache[language] ??= build(LOCALES[language]));
 }
 
 // Wall-clock values are read as UTC and printed as UTC, so that no device's zone can move them.
-const dateFormat = (options: Intl.DateTimeFormatOptions): ((l: Language) => Intl.DateTimeFormat) =>
-  perLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+const createDateFormat = (
+  options: Intl.DateTimeFormatOptions,
+): ((language: Language) => Intl.DateTimeFormat) =>
+  memoizeByLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
 
-const priceFormat = (digits: number): ((l: Language) => Intl.NumberFormat) =>
-  perLanguage(
+const createPriceFormat = (digits: number): ((language: Language) => Intl.NumberFormat) =>
+  memoizeByLanguage(
     (locale) =>
       new Intl.NumberFormat(locale, {
         style: 'currency',
@@ -24,21 +26,21 @@ const priceFormat = (digits: number): ((l: Language) => Intl.NumberFormat) =>
       }),
   );
 
-const PRICE = { whole: priceFormat(0), withCents: priceFormat(2) };
-const TIME = dateFormat({ hour: 'numeric', minute: '2-digit' });
+const PRICE = { whole: createPriceFormat(0), withCents: createPriceFormat(2) };
+const TIME = createDateFormat({ hour: 'numeric', minute: '2-digit' });
 const WEEKDAY = {
-  narrow: dateFormat({ weekday: 'narrow' }),
-  short: dateFormat({ weekday: 'short' }),
-  long: dateFormat({ weekday: 'long' }),
+  narrow: createDateFormat({ weekday: 'narrow' }),
+  short: createDateFormat({ weekday: 'short' }),
+  long: createDateFormat({ weekday: 'long' }),
 };
 const DATE = {
-  dayMonth: dateFormat({ month: 'short', day: 'numeric' }),
-  short: dateFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
-  long: dateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
-  withYear: dateFormat({ month: 'long', day: 'numeric', year: 'numeric' }),
-  monthYear: dateFormat({ month: 'long', year: 'numeric' }),
+  dayMonth: createDateFormat({ month: 'short', day: 'numeric' }),
+  short: createDateFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
+  long: createDateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
+  withYear: createDateFormat({ month: 'long', day: 'numeric', year: 'numeric' }),
+  monthYear: createDateFormat({ month: 'long', year: 'numeric' }),
 };
-const A_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 
 export type DateStyle = keyof typeof DATE;
 export type WeekdayStyle = keyof typeof WEEKDAY;
@@ -47,7 +49,7 @@ export const formatPrice = (dollars: number, language: Language): string =>
   PRICE[Number.isInteger(dollars) ? 'whole' : 'withCents'](language).format(dollars);
 
 export const formatTime = (time: string, language: Language): string =>
-  TIME(language).format(new Date(`${A_SUNDAY}T${time}:00Z`));
+  TIME(language).format(new Date(`${REFERENCE_SUNDAY}T${time}:00Z`));
 
 export const formatDate = (date: string, language: Language, style: DateStyle = 'short'): string =>
   DATE[style](language).format(new Date(date));
@@ -56,7 +58,7 @@ export const formatWeekday = (
   day: number,
   language: Language,
   style: WeekdayStyle = 'short',
-): string => WEEKDAY[style](language).format(new Date(addDays(A_SUNDAY, day)));
+): string => WEEKDAY[style](language).format(new Date(addDays(REFERENCE_SUNDAY, day)));
 
 /** Whether the sorted `days` are three or more in a row. */
 export const isDayRange = (days: readonly number[]): boolean =>

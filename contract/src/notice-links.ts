@@ -1,4 +1,4 @@
-// Where a notice leads: the same screen from the bell, a push and an e-mail.
+// The screen that a notice opens, from the notice list, a push or an e-mail.
 
 import type { NoticeTarget } from './schemas/notices';
 
@@ -7,12 +7,12 @@ export interface NoticeLink {
   query: Record<string, string>;
 }
 
-const screen = (path: string): NoticeLink => ({ path, query: {} });
+const toLink = (path: string): NoticeLink => ({ path, query: {} });
 
 export function getNoticeLink({ kind, routeId, conversationId, date }: NoticeTarget): NoticeLink {
   switch (kind) {
     case 'message':
-      return screen(conversationId ? `/chat/${conversationId}` : '/chats');
+      return toLink(conversationId ? `/chat/${conversationId}` : '/chats');
     case 'request_created':
     case 'request_accepted':
     case 'request_declined':
@@ -20,14 +20,14 @@ export function getNoticeLink({ kind, routeId, conversationId, date }: NoticeTar
     case 'request_unanswered':
     case 'route_paused':
     case 'route_deleted':
-      return screen('/requests');
+      return toLink('/requests');
     case 'request_cancelled':
     case 'request_days_dropped':
-      return screen(`/route/${routeId}/riders`);
+      return toLink(`/route/${routeId}/riders`);
     case 'route_edited':
     case 'route_resumed':
     case 'alert_matched':
-      return screen(`/route/${routeId}`);
+      return toLink(`/route/${routeId}`);
     case 'pickup_changed':
     case 'ride_skipped':
     case 'ride_restored':
@@ -35,11 +35,14 @@ export function getNoticeLink({ kind, routeId, conversationId, date }: NoticeTar
       return { path: '/week', query: { ...(date && { date }), ...(routeId && { routeId }) } };
     case 'pro_ending':
     case 'pro_ended':
-      return screen('/pro');
+      return toLink('/pro');
   }
 }
 
-export function toHref({ path, query }: NoticeLink, more: Record<string, string> = {}): string {
-  const search = new URLSearchParams({ ...query, ...more }).toString();
+export function toHref(
+  { path, query }: NoticeLink,
+  extraQuery: Record<string, string> = {},
+): string {
+  const search = new URLSearchParams({ ...query, ...extraQuery }).toString();
   return search ? `${path}?${search}` : path;
 }

@@ -1,4 +1,4 @@
-// What a dated ride means to the person who sees it: on screen, in reminders and in calendars.
+// Values derived from a ride for its viewer, shared by screens, reminders and calendar feeds.
 
 import {
   addDays,
@@ -37,7 +37,7 @@ export const getOwnSeat = (ride: Ride): RideSeat | undefined =>
 /** When and where the viewer has to be. */
 export const getMeeting = (ride: Ride): Meeting => getPickup(ride, getOwnSeat(ride));
 
-/** The viewer said that they can't go, so it is theirs to undo. */
+/** Whether the viewer made the skip, and can therefore undo it. */
 export const isOwnSkip = (ride: Ride): boolean => (getOwnSeat(ride) ?? ride).skipped;
 
 export const getAttendingSeats = (ride: Ride): RideSeat[] =>

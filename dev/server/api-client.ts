@@ -4,12 +4,12 @@ import type { Endpoint, Input, Output } from '@tuleruta/contract/api';
 import { resolveEndpoint } from '@tuleruta/contract/endpoint-path';
 import type { ErrorBody } from '@tuleruta/contract/errors';
 
-export interface Answer {
+export interface ApiResponse {
   status: number;
   body: unknown;
 }
 
-export interface LooseInput {
+export interface UncheckedInput {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
@@ -20,8 +20,8 @@ export class ApiCallError extends Error {
   readonly code: ErrorBody['code'];
   readonly fields: ErrorBody['fields'];
 
-  constructor(endpoint: string, { status, body }: Answer) {
-    super(`${endpoint} answered ${status} ${JSON.stringify(body)}`);
+  constructor(endpoint: string, { status, body }: ApiResponse) {
+    super(`${endpoint} returned ${status} ${JSON.stringify(body)}`);
     this.status = status;
     ({ code: this.code, fields: this.fields } = body as ErrorBody);
   }
@@ -29,7 +29,7 @@ export class ApiCallError extends Error {
 
 function toRequest(
   endpoint: string,
-  { params = {}, query = {} }: LooseInput,
+  { params = {}, query = {} }: UncheckedInput,
 ): { method: string; path: string } {
   const { method, path } = resolveEndpoint(endpoint, params);
   const search = new URLSearchParams();
@@ -45,8 +45,8 @@ export class ApiClient {
     readonly token?: string,
   ) {}
 
-  /** Sends anything, and gives the answer whatever its status. */
-  async send(endpoint: string, input: LooseInput = {}): Promise<Answer> {
+  /** Sends unchecked input, and returns the response whatever its status. */
+  async send(endpoint: string, input: UncheckedInput = {}): Promise<ApiResponse> {
     const { method, path } = toRequest(endpoint, input);
     const response = await fetch(this.url + path, {
       method,
@@ -62,8 +62,8 @@ export class ApiClient {
 
   /** Throws `ApiCallError` on a refusal. */
   async call<E extends Endpoint>(endpoint: E, input?: Partial<Input<E>>): Promise<Output<E>> {
-    const answer = await this.send(endpoint, input as LooseInput);
-    if (answer.status >= 400) throw new ApiCallError(endpoint, answer);
-    return answer.body as Output<E>;
+    const response = await this.send(endpoint, input as UncheckedInput);
+    if (response.status >= 400) throw new ApiCallError(endpoint, response);
+    return response.body as Output<E>;
   }
 }

@@ -5,7 +5,7 @@ import { userInfo } from 'node:os';
 import { isDatabaseRefusal } from '@tuleruta/backend/infrastructure/program';
 import pg from 'pg';
 
-export interface OwnDatabase {
+export interface DatabaseHandle {
   url: string;
   /** Drops a temporary database, and leaves a named one. */
   release(): Promise<void>;
@@ -15,13 +15,13 @@ export const getServerUrl = (): string =>
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(process.env.PGUSER ?? userInfo().username)}@127.0.0.1:5432/postgres`;
 
-function urlOf(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(getServerUrl());
   url.pathname = `/${name}`;
   return url.href;
 }
 
-async function onServer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
+async function queryServer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: getServerUrl(),
     connectionTimeoutMillis: 10_000,
@@ -40,19 +40,25 @@ async function onServer(statement: string, values: string[] = []): Promise<pg.Qu
   }
 }
 
-export async function ensureDatabase(name: string, template = 'template0'): Promise<OwnDatabase> {
-  const { rowCount } = await onServer('SELECT FROM pg_database WHERE datname = $1', [name]);
+export async function ensureDatabase(
+  name: string,
+  template = 'template0',
+): Promise<DatabaseHandle> {
+  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
-    await onServer(
+    await queryServer(
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${template} ENCODING UTF8`,
     );
   }
-  return { url: urlOf(name), release: () => Promise.resolve() };
+  return { url: getDatabaseUrl(name), release: () => Promise.resolve() };
 }
 
 /** Empty, or a copy of the database named `template`, which must have no open connection. */
-export async function createTemporaryDatabase(template?: string): Promise<OwnDatabase> {
+export async function createTemporaryDatabase(template?: string): Promise<DatabaseHandle> {
   const name = `tuleruta_temp_${randomBytes(6).toString('hex')}`;
   const { url } = await ensureDatabase(name, template);
-  return { url, release: async () => void (await onServer(`DROP DATABASE ${name} WITH (FORCE)`)) };
+  return {
+    url,
+    release: async () => void (await queryServer(`DROP DATABASE ${name} WITH (FORCE)`)),
+  };
 }

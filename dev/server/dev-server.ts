@@ -1,4 +1,4 @@
-// The real server with the stand-ins handed in, and the /dev routes that control them.
+// The production server with stand-ins injected, and the /dev routes that control them.
 
 import cors from '@fastify/cors';
 import type { Context } from '@tuleruta/backend/infrastructure/context';

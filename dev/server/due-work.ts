@@ -6,7 +6,7 @@ const DUE_JOBS = `
   SELECT FROM graphile_worker.jobs
   WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts) LIMIT 1`;
 
-/** Resolves once the timed work that is due, and the jobs that it queued, have run. */
+/** Runs every sweep, and resolves once the job queue has no due or running job. */
 export async function runDueWork({ scheduler, pool }: Context): Promise<void> {
   // Twice, because a job can leave something for a sweep.
   for (let round = 0; round < 2; round++) {

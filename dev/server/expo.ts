@@ -21,8 +21,11 @@ export function runExpo(
 }
 
 /** Exports a workspace's web app, to be served by the server that it calls. */
-export async function exportWebApp(workspace: 'dev' | 'frontend', folder: string): Promise<void> {
-  const args = ['export', '--platform', 'web', '--output-dir', folder];
+export async function exportWebApp(
+  workspace: 'dev' | 'frontend',
+  outputDirectory: string,
+): Promise<void> {
+  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
   const [status] = await once(runExpo(workspace, args, { API_URL: '' }), 'exit');
   if (status !== 0) throw new Error('Expo could not export the web app');
 }

@@ -19,7 +19,7 @@ const databaseName = env.DEV_DATABASE || 'tuleruta_dev';
 const isLoopback = ['127.0.0.1', 'localhost', '::1'].includes(host);
 
 /** The name by which a browser or a phone reaches this computer. */
-function reachableHost(): string {
+function getReachableHost(): string {
   if (isLoopback) return 'localhost';
   if (host !== '0.0.0.0') return host;
   const addresses = Object.values(networkInterfaces()).flat();
@@ -51,15 +51,18 @@ await runProgram(async () => {
   const server = await startDevServer({
     databaseUrl: database.url,
     environment: { ...env, HOST: host, PORT: String(port) },
-    appOrigins: [reachableHost(), 'localhost', '127.0.0.1'].map(
+    appOrigins: [getReachableHost(), 'localhost', '127.0.0.1'].map(
       (name) => `http://${name}:${appPort}`,
     ),
   });
-  const apiUrl = `http://${reachableHost()}:${new URL(server.url).port}`;
+  const apiUrl = `http://${getReachableHost()}:${new URL(server.url).port}`;
 
   const expoArgs = ['start', '--port', String(appPort), ...(isLoopback ? ['--localhost'] : [])];
   const expo = withApp
-    ? runExpo('dev', expoArgs, { API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: reachableHost() })
+    ? runExpo('dev', expoArgs, {
+        API_URL: apiUrl,
+        REACT_NATIVE_PACKAGER_HOSTNAME: getReachableHost(),
+      })
     : undefined;
   const shutdown = closeWithGrace(
     { logger: false, onSecondSignal: () => undefined },
@@ -80,7 +83,8 @@ await runProgram(async () => {
 
   server.outbox.on('delivery', ({ to, text }) => console.log(`\n✉ To ${to}: ${text}\n`));
   console.log(`\nTuleRuta's API is at ${apiUrl}`);
-  if (withApp) console.log(`Open the app at http://${reachableHost()}:${appPort}`);
-  if (withApp && !isLoopback) console.log(`In Expo Go, open exp://${reachableHost()}:${appPort}`);
+  if (withApp) console.log(`Open the app at http://${getReachableHost()}:${appPort}`);
+  if (withApp && !isLoopback)
+    console.log(`In Expo Go, open exp://${getReachableHost()}:${appPort}`);
   printLogins(await listDemoLogins(server.context.db));
 });

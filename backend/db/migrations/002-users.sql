@@ -7,7 +7,7 @@ CREATE TABLE users (
   language language NOT NULL,
   default_role role NOT NULL DEFAULT 'rider',
   car jsonb,
-  -- Only the switches that the person has touched.
+  -- Only the settings that the user has changed.
   notifications jsonb NOT NULL DEFAULT '{}',
   is_pro boolean NOT NULL DEFAULT false,
   pro_expires_at timestamptz,

@@ -1,4 +1,4 @@
--- Ids and values only: a notice is worded when it is read, in the reader's language.
+-- Ids and values only: the text is rendered on each read, in the recipient's language.
 CREATE TABLE notices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -24,7 +24,7 @@ CREATE INDEX ON notices (request_id);
 CREATE INDEX ON notices (created_at);
 CREATE INDEX ON notices (mail_at) WHERE mail_at IS NOT NULL;
 
--- Word of unread messages, for someone whom no push has reached.
+-- The schedule of each user's unread-message e-mail or SMS, the fallback for pushes.
 CREATE TABLE unread_mails (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   due_at timestamptz,
@@ -32,7 +32,7 @@ CREATE TABLE unread_mails (
 );
 CREATE INDEX ON unread_mails (due_at) WHERE due_at IS NOT NULL;
 
--- Each conversation from the side of a person who has something to read in it.
+-- One row for each party of a conversation who has unread messages in it.
 CREATE VIEW unread_threads AS
   SELECT * FROM (
     SELECT id, driver_id, rider_id, 'driver'::role, unread_driver, driver_read_seq FROM conversations

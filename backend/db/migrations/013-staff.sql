@@ -4,7 +4,7 @@ CREATE TYPE staff_action_kind AS ENUM
 CREATE TABLE staff_actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   kind staff_action_kind NOT NULL,
-  -- Null for the command on the server.
+  -- Null for an action by `npm run staff`.
   staff_id uuid REFERENCES users ON DELETE SET NULL,
   subject_id uuid REFERENCES users ON DELETE SET NULL,
   note text NOT NULL DEFAULT '',
@@ -15,7 +15,7 @@ CREATE INDEX ON staff_actions (created_at, id);
 CREATE INDEX ON staff_actions (staff_id);
 CREATE INDEX ON staff_actions (subject_id);
 
--- Routes and seats as they stood at the end of each day, which nothing else remembers.
+-- A daily snapshot of counts that cannot be recomputed later.
 CREATE TABLE daily_figures (
   date date PRIMARY KEY,
   people integer NOT NULL DEFAULT 0,

@@ -1,4 +1,4 @@
-// Names a staff member, or takes the rights away. Nothing in the API can do either.
+// Grants or revokes staff rights. The API can do neither.
 
 import { openDatabase, openPool } from '../infrastructure/database/connection';
 import { runProgram } from '../infrastructure/program';

@@ -12,7 +12,7 @@ export type BusEvent =
   | { to: string[]; signedOut: { sessionId?: string } };
 
 const CHANNEL = 'tuleruta_events';
-const PING_MS = 1000;
+const PING_INTERVAL_MS = 1000;
 const PING_TIMEOUT_MS = 3000;
 // Keeps a payload under NOTIFY's 8,000 bytes.
 const RECIPIENTS_PER_PAYLOAD = 100;
@@ -26,8 +26,8 @@ function toPayloads(event: BusEvent): string[] {
   return payloads;
 }
 
-/** Emits `linked` each time that it starts listening: events before that may have been missed. */
-export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
+/** Emits `connected` each time that it starts listening: events before that may have been missed. */
+export class EventBus extends EventEmitter<{ event: [BusEvent]; connected: [] }> {
   private readonly stopping = new AbortController();
   private listening?: Promise<void>;
 
@@ -38,7 +38,7 @@ export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
     super();
   }
 
-  /** Never rejects: the cause has committed, and apps catch up when the link returns. */
+  /** Never rejects: the transaction has committed, and clients resync after a reconnection. */
   async publish(events: BusEvent[]): Promise<void> {
     const payloads = events.flatMap(toPayloads);
     if (payloads.length === 0) return;
@@ -52,9 +52,9 @@ export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
   }
 
   async start(): Promise<void> {
-    const linked = new Promise<void>((resolve) => this.once('linked', resolve));
-    this.listening = this.keepListening();
-    await linked;
+    const connected = new Promise<void>((resolve) => this.once('connected', resolve));
+    this.listening = this.listenUntilStopped();
+    await connected;
   }
 
   async stop(): Promise<void> {
@@ -62,15 +62,17 @@ export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
     await this.listening;
   }
 
-  /** False when the bus was stopped meanwhile. */
-  private pause(): Promise<boolean> {
-    return sleep(PING_MS, true, { signal: this.stopping.signal }).catch(() => false);
+  /** Resolves to false if the bus is stopped first. */
+  private waitForNextPing(): Promise<boolean> {
+    return sleep(PING_INTERVAL_MS, true, { signal: this.stopping.signal }).catch(() => false);
   }
 
-  private async keepListening(): Promise<void> {
+  private async listenUntilStopped(): Promise<void> {
     do {
-      await this.listen().catch((err: unknown) => this.log.warn({ err }, 'event link lost'));
-    } while (await this.pause());
+      await this.listen().catch((err: unknown) =>
+        this.log.warn({ err }, 'event bus connection lost'),
+      );
+    } while (await this.waitForNextPing());
   }
 
   private async listen(): Promise<void> {
@@ -80,7 +82,7 @@ export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
       connectionTimeoutMillis: PING_TIMEOUT_MS,
       query_timeout: PING_TIMEOUT_MS,
     });
-    // A dead link may raise no event at all, so only the ping below decides that it is lost.
+    // A dead connection may emit no error, so only the ping below detects its loss.
     client.on('error', () => undefined);
     client.on('notification', ({ payload }) => {
       if (payload) this.emit('event', JSON.parse(payload) as BusEvent);
@@ -88,8 +90,8 @@ export class EventBus extends EventEmitter<{ event: [BusEvent]; linked: [] }> {
     try {
       await client.connect();
       await client.query(`LISTEN ${CHANNEL}`);
-      this.emit('linked');
-      while (await this.pause()) await client.query('SELECT 1');
+      this.emit('connected');
+      while (await this.waitForNextPing()) await client.query('SELECT 1');
     } finally {
       await client.end();
     }

@@ -4,7 +4,7 @@ import type { SmsService } from './services';
 import type { Settings } from './settings';
 
 /** Plain text only, so nothing that a person typed can become markup. */
-export interface Mail {
+interface Mail {
   to: string;
   subject?: string;
   text: string;
@@ -14,7 +14,7 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-// Someone is waiting on the sign-in screen.
+// Short, because a sign-in code is sent during the HTTP request.
 const TIMEOUT_MS = 8000;
 
 const MAX_ENCODED_WORD_LENGTH = 64;
@@ -23,7 +23,7 @@ const MAX_ENCODED_WORD_LENGTH = 64;
 const escapeSubject = (subject?: string): string | undefined =>
   subject?.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
 
-export function smtpMailer(settings: Settings): Mailer {
+export function createSmtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
     connectionTimeout: TIMEOUT_MS,
@@ -40,14 +40,14 @@ export function smtpMailer(settings: Settings): Mailer {
           text,
         })
         .catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
-          // A mail server's own words often quote the address, which must not reach a log.
+          // An SMTP error message often contains the recipient's address, which must not be logged.
           throw new Error(`SMTP delivery failed: ${responseCode ?? code}`);
         });
     },
   };
 }
 
-/** Texts by way of an e-mail-to-SMS gateway. `{number}` stands for the ten digits. */
-export const gatewaySms = (mail: Mailer, address: string): SmsService => ({
+/** Sends SMS through an e-mail gateway. `{number}` in `address` is replaced by the ten digits. */
+export const createGatewaySms = (mail: Mailer, address: string): SmsService => ({
   send: (to, text) => mail.send({ to: address.replace('{number}', to.slice('+1'.length)), text }),
 });

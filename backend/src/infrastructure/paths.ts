@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-// Found through the package's name, so that it holds for the source and for the built bundle.
+// Resolved by package name, so that it works from both the source and the bundle.
 const root = path.dirname(createRequire(import.meta.url).resolve('@tuleruta/backend/package.json'));
 
 export const resolveBackendPath = (...segments: string[]): string => path.join(root, ...segments);

@@ -25,7 +25,7 @@ export function explainFailure(error: SystemError): string {
   return error.message;
 }
 
-/** Runs an entry point or a command. A failure ends it with a sentence instead of a stack. */
+/** Runs an entry point. On failure, prints a one-line explanation and exits with code 1. */
 export async function runProgram(program: () => Promise<void>): Promise<void> {
   await program().catch((error: SystemError) => {
     console.error(explainFailure(error));

@@ -1,7 +1,7 @@
 import { MINUTE_MS, addMilliseconds } from '@tuleruta/contract/calendar';
 import type pg from 'pg';
 import type { Context } from './context';
-import { keyedHash } from './hashing';
+import { hashWithKey } from './hashing';
 import { refuse } from './refusal';
 import type { Sweep } from './scheduler';
 import type { Clock, RateLimiter } from './services';
@@ -32,12 +32,12 @@ export async function enforceRateLimit(
   action: string,
   limit: { calls: number; minutes: number },
 ): Promise<void> {
-  const callerKey = 'userId' in caller ? caller.userId : keyedHash(settings, caller.ip);
+  const callerKey = 'userId' in caller ? caller.userId : hashWithKey(settings, caller.ip);
   if (!(await rateLimiter.tryConsume(`${callerKey} ${action}`, limit))) refuse('RATE_LIMITED');
 }
 
-export const dropEndedRateWindows: Sweep = {
-  name: 'drop ended rate windows',
+export const deleteEndedRateWindows: Sweep = {
+  name: 'delete ended rate windows',
   everySeconds: 600,
   async run({ db, clock }) {
     await db.deleteFrom('rateWindows').where('endsAt', '<', clock.now()).execute();

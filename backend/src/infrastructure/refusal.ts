@@ -1,6 +1,6 @@
 import type { ErrorCode, FieldProblem, FieldProblems } from '@tuleruta/contract/errors';
 
-/** A "no" that the caller is meant to see. Thrown inside a transaction, it undoes all of it. */
+/** An expected error whose `code` is sent to the client. Throwing it rolls back a transaction. */
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,

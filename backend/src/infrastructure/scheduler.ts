@@ -1,28 +1,28 @@
-// Timed work. A sweep does whatever the clock says is due, so a missed turn loses nothing.
+// Periodic tasks. A sweep processes everything that is due, so a missed run loses nothing.
 
 import type { Context } from './context';
 
-/** Every process runs every sweep, so one must claim its rows, as with SKIP LOCKED. */
+/** Every process runs every sweep, so `run` must claim its rows, as with SKIP LOCKED. */
 export interface Sweep {
   name: string;
   everySeconds: number;
   run(context: Context): Promise<void>;
 }
 
-interface Turns {
-  latest: Promise<void>;
-  /** The latest turn has yet to start, so it will see whatever has been stored so far. */
-  waiting: boolean;
+interface SweepState {
+  latestRun: Promise<void>;
+  /** `latestRun` has not started, so it will see everything committed so far. */
+  isQueued: boolean;
 }
 
 export class Scheduler {
-  private readonly sweeps = new Map<Sweep, Turns>();
+  private readonly sweeps = new Map<Sweep, SweepState>();
   private timers: NodeJS.Timeout[] = [];
   private context?: Context;
 
   repeat(...sweeps: Sweep[]): void {
     for (const sweep of sweeps)
-      this.sweeps.set(sweep, { latest: Promise.resolve(), waiting: false });
+      this.sweeps.set(sweep, { latestRun: Promise.resolve(), isQueued: false });
   }
 
   start(context: Context): void {
@@ -32,29 +32,29 @@ export class Scheduler {
     );
   }
 
-  /** Runs a sweep ahead of its turn. Calls made while it is running share one more run. */
+  /** Runs `sweep` now. Calls made during a run are coalesced into one further run. */
   wake(sweep: Sweep): Promise<void> {
-    const turns = this.sweeps.get(sweep);
-    if (!turns) throw new Error(`The sweep "${sweep.name}" was never scheduled`);
-    if (!turns.waiting) {
-      turns.waiting = true;
-      turns.latest = turns.latest.then(() => {
-        turns.waiting = false;
+    const state = this.sweeps.get(sweep);
+    if (!state) throw new Error(`The sweep "${sweep.name}" was never scheduled`);
+    if (!state.isQueued) {
+      state.isQueued = true;
+      state.latestRun = state.latestRun.then(() => {
+        state.isQueued = false;
         return this.run(sweep);
       });
     }
-    return turns.latest;
+    return state.latestRun;
   }
 
   async wakeAll(): Promise<void> {
     for (const sweep of this.sweeps.keys()) await this.wake(sweep);
   }
 
-  /** Waits for the sweeps in hand. */
+  /** Waits for running sweeps to finish. */
   async stop(): Promise<void> {
     this.context = undefined;
     this.timers.forEach(clearInterval);
-    await Promise.all([...this.sweeps.values()].map((turns) => turns.latest));
+    await Promise.all([...this.sweeps.values()].map((state) => state.latestRun));
   }
 
   private async run(sweep: Sweep): Promise<void> {

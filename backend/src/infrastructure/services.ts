@@ -1,4 +1,4 @@
-// What an entry point hands to the server.
+// The external services that an entry point injects into the server.
 
 import type { PushPayload } from '@tuleruta/contract/schemas/notices';
 import type { Plan, Subscription } from '@tuleruta/contract/schemas/subscriptions';
@@ -8,12 +8,12 @@ export interface Clock {
 }
 
 export interface SmsService {
-  /** `to` is in E.164. Rejects when the text could not be handed over. */
+  /** `to` is in E.164. Rejects if the provider does not accept the message. */
   send(to: string, text: string): Promise<void>;
 }
 
 export interface PushService {
-  /** Called once for each of the person's devices. A rejection is retried. */
+  /** Called once for each of the user's devices. A rejection is retried. */
   send(userId: string, payload: PushPayload & { token: string }): Promise<void>;
 }
 
@@ -23,17 +23,17 @@ export interface VerifiedReceipt {
   plan: Plan;
   /** A refund reads as `expired`. */
   status: Subscription['status'];
-  /** In grace, when the grace ends. */
+  /** If `status` is `grace`, the end of the grace period. */
   expiresAt: Date;
 }
 
 export interface ReceiptVerifier {
-  /** Null when the store doesn't know the receipt. Rejects when the store can't be asked. */
+  /** Resolves to null for an unknown receipt. Rejects if the store is unreachable. */
   verify(receipt: string): Promise<VerifiedReceipt | null>;
 }
 
 export interface RateLimiter {
-  /** Counts a call, and says whether it is within the limit. */
+  /** Increments the counter of `key`, and resolves to whether it is within `limit`. */
   tryConsume(key: string, limit: { calls: number; minutes: number }): Promise<boolean>;
 }
 

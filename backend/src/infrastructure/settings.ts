@@ -47,18 +47,18 @@ export type Settings = z.infer<typeof schema>;
 type Environment = Record<string, string | undefined>;
 
 // `docker run --env-file` keeps the quotes that a shell or systemd would remove.
-const tidyValue = (value = ''): string | undefined =>
+const normalizeValue = (value = ''): string | undefined =>
   value.trim().replace(/^(["'])(.*)\1$/, '$2') || undefined;
 
 function parseEnvironment<T>(settingsSchema: z.ZodType<T>, environment: Environment): T {
-  const given = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, tidyValue(value)]),
+  const values = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, normalizeValue(value)]),
   );
-  const result = settingsSchema.safeParse(given);
+  const result = settingsSchema.safeParse(values);
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
-    return `  ${name} ${given[name] === undefined ? 'is missing' : message}`;
+    return `  ${name} ${values[name] === undefined ? 'is missing' : message}`;
   });
   throw new Error(['These settings need fixing:', ...problems].join('\n'));
 }

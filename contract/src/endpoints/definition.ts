@@ -11,9 +11,9 @@ export interface EndpointDefinition {
   body?: z.ZodObject;
   /** The body is one file, as multipart form data. */
   upload?: true;
-  /** The JSON that it gives. Without this or `produces`, success is a 204. */
+  /** The JSON response. Without this or `produces`, success is a 204. */
   response?: z.ZodType;
-  /** The media type of an answer that the handler writes itself. */
+  /** The media type of a response that the handler serializes itself. */
   produces?: string;
 }
 

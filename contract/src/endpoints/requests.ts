@@ -1,10 +1,22 @@
 import * as z from 'zod';
-import { byId, days, id, note, pageOf, pageQuery, repeatable, role } from '../schemas/fields';
+import {
+  byId,
+  days,
+  id,
+  note,
+  pageOf,
+  pageQuery,
+  idempotencyFields,
+  role,
+} from '../schemas/fields';
 import { newSeatRequest, pickup, seatRequest } from '../schemas/requests';
 import { hourly, type EndpointTable } from './definition';
 
-const onRequest = { access: 'user', params: byId, response: seatRequest } as const;
-const decision = { ...onRequest, body: z.object({ reason: note.nullish() }) } as const;
+const requestEndpoint = { access: 'user', params: byId, response: seatRequest } as const;
+const decisionEndpoint = {
+  ...requestEndpoint,
+  body: z.object({ reason: note.nullish() }),
+} as const;
 
 export const requestEndpoints = {
   'POST /api/routes/:id/requests': {
@@ -12,7 +24,7 @@ export const requestEndpoints = {
     access: 'member',
     rate: hourly(30),
     params: byId,
-    body: newSeatRequest.extend(repeatable),
+    body: newSeatRequest.extend(idempotencyFields),
     response: seatRequest,
   },
   'GET /api/requests': {
@@ -28,18 +40,24 @@ export const requestEndpoints = {
     }),
     response: pageOf(seatRequest),
   },
-  'POST /api/requests/:id/accept': { summary: 'Give the seat, on all its days', ...decision },
-  'POST /api/requests/:id/decline': { summary: 'Decline a pending request', ...decision },
-  'POST /api/requests/:id/cancel': { summary: 'Withdraw a request or leave a seat', ...decision },
-  'POST /api/requests/:id/remove': { summary: "End an accepted rider's seat", ...decision },
+  'POST /api/requests/:id/accept': {
+    summary: 'Give the seat, on all its days',
+    ...decisionEndpoint,
+  },
+  'POST /api/requests/:id/decline': { summary: 'Decline a pending request', ...decisionEndpoint },
+  'POST /api/requests/:id/cancel': {
+    summary: 'Withdraw a request or leave a seat',
+    ...decisionEndpoint,
+  },
+  'POST /api/requests/:id/remove': { summary: "End an accepted rider's seat", ...decisionEndpoint },
   'PATCH /api/requests/:id': {
     summary: 'As the rider, keep only these of its days',
-    ...onRequest,
+    ...requestEndpoint,
     body: z.object({ days }),
   },
   'PUT /api/requests/:id/pickup': {
     summary: 'As the driver, note the agreed pickup place and time',
-    ...onRequest,
+    ...requestEndpoint,
     rate: hourly(60),
     body: pickup,
   },

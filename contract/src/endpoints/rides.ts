@@ -1,9 +1,18 @@
 import * as z from 'zod';
-import { byId, count, date, id, note, pageOf, pageQuery, repeatable } from '../schemas/fields';
+import {
+  byId,
+  count,
+  date,
+  id,
+  note,
+  pageOf,
+  pageQuery,
+  idempotencyFields,
+} from '../schemas/fields';
 import { completion, ride, skip } from '../schemas/rides';
 import { hourly, type EndpointTable } from './definition';
 
-const onDates = { access: 'user', rate: hourly(60), params: byId.extend({ date }) } as const;
+const skipEndpoint = { access: 'user', rate: hourly(60), params: byId.extend({ date }) } as const;
 /** The last date of a range that starts at `:date`. */
 const until = z.object({ until: date.optional() });
 
@@ -25,7 +34,11 @@ export const rideEndpoints = {
     summary: 'Record who rode on a date: all of them or none',
     access: 'user',
     params: byId,
-    body: z.object({ date, riderIds: z.array(id).min(1, 'REQUIRED').max(50), ...repeatable }),
+    body: z.object({
+      date,
+      riderIds: z.array(id).min(1, 'REQUIRED').max(50),
+      ...idempotencyFields,
+    }),
     response: z.object({ pointsAwarded: count, points: count }),
   },
   'GET /api/completions': {
@@ -36,13 +49,13 @@ export const rideEndpoints = {
   },
   'PUT /api/routes/:id/skips/:date': {
     summary: 'Skip a date or a range: a driver for the whole car, a rider for themselves',
-    ...onDates,
+    ...skipEndpoint,
     body: until.extend({ reason: note.nullish() }),
   },
-  'DELETE /api/routes/:id/skips/:date': { summary: 'Undo a skip', ...onDates, query: until },
+  'DELETE /api/routes/:id/skips/:date': { summary: 'Undo a skip', ...skipEndpoint, query: until },
   'PUT /api/routes/:id/skips/:date/seen': {
     summary: "As a rider, acknowledge the driver's skip of a date or a range",
-    ...onDates,
+    ...skipEndpoint,
     body: until,
   },
   'GET /api/skips': {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { FREE_ROUTES } from '../limits';
-import { byId, id, pageOf, pageQuery, repeatable } from '../schemas/fields';
+import { byId, id, pageOf, pageQuery, idempotencyFields } from '../schemas/fields';
 import { newRoute, ownRoute, routeChanges, routeDetail } from '../schemas/routes';
 import { hourly, type EndpointTable } from './definition';
 
@@ -9,7 +9,7 @@ export const routeEndpoints = {
     summary: 'Post a weekly route',
     access: 'member',
     rate: hourly(30),
-    body: newRoute.extend(repeatable),
+    body: newRoute.extend(idempotencyFields),
     response: ownRoute,
   },
   'GET /api/routes/mine': {

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { byId, id, pageOf, pageQuery, repeatable } from '../schemas/fields';
+import { byId, id, pageOf, pageQuery, idempotencyFields } from '../schemas/fields';
 import { block, newReport } from '../schemas/safety';
 import { hourly, type EndpointTable } from './definition';
 
-const onPerson = { access: 'user', params: z.object({ userId: id }) } as const;
+const blockEndpoint = { access: 'user', params: z.object({ userId: id }) } as const;
 
 export const safetyEndpoints = {
   'GET /api/blocks': {
@@ -12,13 +12,16 @@ export const safetyEndpoints = {
     query: pageQuery,
     response: pageOf(block),
   },
-  'PUT /api/blocks/:userId': { summary: "Block someone, ending the pair's requests", ...onPerson },
-  'DELETE /api/blocks/:userId': { summary: 'Undo a block', ...onPerson },
+  'PUT /api/blocks/:userId': {
+    summary: "Block someone, ending the pair's requests",
+    ...blockEndpoint,
+  },
+  'DELETE /api/blocks/:userId': { summary: 'Undo a block', ...blockEndpoint },
   'POST /api/reports': {
     summary: 'Report a person, or a route or message of theirs',
     access: 'user',
     rate: hourly(20),
-    body: newReport.extend(repeatable),
+    body: newReport.extend(idempotencyFields),
     response: byId,
   },
 } as const satisfies EndpointTable;

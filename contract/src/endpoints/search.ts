@@ -1,4 +1,4 @@
-import { byId, paged, pageOf, pageQuery, repeatable } from '../schemas/fields';
+import { byId, cursorFields, pageOf, pageQuery, idempotencyFields } from '../schemas/fields';
 import { foundRoute } from '../schemas/routes';
 import { alert, newAlert, searchQuery, widerSearch } from '../schemas/search';
 import { hourly, type EndpointTable } from './definition';
@@ -7,7 +7,7 @@ export const searchEndpoints = {
   'POST /api/routes/search': {
     summary: 'Routes within 5 km of both ends: Pro drivers first, then the nearest',
     access: 'user',
-    body: searchQuery.extend(paged),
+    body: searchQuery.extend(cursorFields),
     response: pageOf(foundRoute),
   },
   'POST /api/routes/search/wider': {
@@ -20,7 +20,7 @@ export const searchEndpoints = {
     summary: 'Be told when a route comes to match a search',
     access: 'member',
     rate: hourly(30),
-    body: newAlert.extend(repeatable),
+    body: newAlert.extend(idempotencyFields),
     response: alert,
   },
   'GET /api/alerts': {

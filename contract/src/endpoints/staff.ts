@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { byId, date, id, line, note, paged, pageOf, pageQuery } from '../schemas/fields';
+import { byId, date, id, line, note, cursorFields, pageOf, pageQuery } from '../schemas/fields';
 import { member, memberFilter, overview, report, staffAction } from '../schemas/staff';
 import type { EndpointTable } from './definition';
 
-const withNote = z.object({ note: note.default('') });
-const aboutPerson = pageQuery.extend({ userId: id.optional() });
-const onMember = { access: 'staff', params: byId, response: member } as const;
+const noteBody = z.object({ note: note.default('') });
+const userPageQuery = pageQuery.extend({ userId: id.optional() });
+const memberEndpoint = { access: 'staff', params: byId, response: member } as const;
 
 export const staffEndpoints = {
   'GET /api/staff/overview': {
@@ -17,14 +17,14 @@ export const staffEndpoints = {
   'GET /api/staff/reports': {
     summary: 'The report queue',
     access: 'staff',
-    query: aboutPerson.extend({ status: z.enum(['open', 'closed']).optional() }),
+    query: userPageQuery.extend({ status: z.enum(['open', 'closed']).optional() }),
     response: pageOf(report),
   },
   'POST /api/staff/reports/:id/close': {
     summary: 'Close a report',
     access: 'staff',
     params: byId,
-    body: withNote,
+    body: noteBody,
   },
   'POST /api/staff/people/search': {
     summary: 'Find people by the start of a name, or by a whole phone number or e-mail address',
@@ -32,30 +32,30 @@ export const staffEndpoints = {
     body: z.object({
       q: line({ ...LIMITS.contact, min: 0 }).default(''),
       filter: memberFilter.default('all'),
-      ...paged,
+      ...cursorFields,
     }),
     response: pageOf(member),
   },
-  'GET /api/staff/people/:id': { summary: 'One person', ...onMember },
+  'GET /api/staff/people/:id': { summary: 'One person', ...memberEndpoint },
   'POST /api/staff/people/:id/suspend': {
     summary: 'Sign someone out, pause their routes and cancel their requests',
-    ...onMember,
-    body: withNote,
+    ...memberEndpoint,
+    body: noteBody,
   },
   'POST /api/staff/people/:id/reinstate': {
     summary: 'End a suspension',
-    ...onMember,
-    body: withNote,
+    ...memberEndpoint,
+    body: noteBody,
   },
   'PUT /api/staff/people/:id/pro': {
     summary: 'Grant Pro through a date, without a store',
-    ...onMember,
-    body: withNote.extend({ until: date }),
+    ...memberEndpoint,
+    body: noteBody.extend({ until: date }),
   },
   'GET /api/staff/actions': {
     summary: 'The record of what staff have done',
     access: 'staff',
-    query: aboutPerson,
+    query: userPageQuery,
     response: pageOf(staffAction),
   },
 } as const satisfies EndpointTable;

@@ -5,25 +5,25 @@ import { LANGUAGES } from '../language';
 import { LIMITS, type Range } from '../limits';
 import { isPlainText, countCharacters, normalizeText } from '../text';
 
-const looksBlank = (value: string): boolean => /^[\s\p{Cf}\u2800\u3164]*$/u.test(value);
+const isBlank = (value: string): boolean => /^[\s\p{Cf}\u2800\u3164]*$/u.test(value);
 
-const bounded = (base: z.ZodString, { min, max }: Range): z.ZodString =>
+const addTextChecks = (base: z.ZodString, { min, max }: Range): z.ZodString =>
   base
     .refine(isPlainText, { error: 'BAD_CHARACTERS', abort: true })
-    .refine((value) => min === 0 || !looksBlank(value), { error: 'REQUIRED', abort: true })
+    .refine((value) => min === 0 || !isBlank(value), { error: 'REQUIRED', abort: true })
     .refine((value) => countCharacters(value) >= min, 'TOO_SHORT')
     .refine((value) => countCharacters(value) <= max, 'TOO_LONG')
     .meta({ minLength: min, maxLength: max });
 
 export const text = (range: Range): z.ZodString =>
-  bounded(z.string('REQUIRED').overwrite(normalizeText), range);
+  addTextChecks(z.string('REQUIRED').overwrite(normalizeText), range);
 
 // A name is set into other text, which these invisible characters would reverse.
 const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
 
 /** Text on one line, such as a name. */
 export const line = (range: Range): z.ZodString =>
-  bounded(
+  addTextChecks(
     z
       .string('REQUIRED')
       .overwrite((value) =>
@@ -54,9 +54,9 @@ export const days = z
 
 export const byId = z.object({ id });
 /** Repeating a call with the same `clientId` gives the first result. */
-export const repeatable = { clientId: id.optional() };
-export const paged = { cursor: z.string().max(300).nullish() };
-export const pageQuery = z.object(paged);
+export const idempotencyFields = { clientId: id.optional() };
+export const cursorFields = { cursor: z.string().max(300).nullish() };
+export const pageQuery = z.object(cursorFields);
 
 export const pageOf = <T extends z.ZodType>(
   item: T,

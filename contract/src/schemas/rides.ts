@@ -4,7 +4,7 @@ import { pickup } from './requests';
 import { tripLabels } from './routes';
 import { car, person } from './users';
 
-/** One rider's place in one date's ride. */
+/** One rider's seat on one date. */
 const rideSeat = z.object({
   requestId: id,
   conversationId: id,

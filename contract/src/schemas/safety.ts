@@ -23,6 +23,5 @@ export const newReport = z.object({
 /** `person` is null once the blocked account is deleted; the block still holds if they return. */
 export const block = z.object({ userId: id, person: person.nullable(), createdAt: instant });
 
-export type ReportReason = z.infer<typeof reportReason>;
 export type NewReport = z.infer<typeof newReport>;
 export type Block = z.infer<typeof block>;

@@ -5,7 +5,7 @@ import { count, date, id, instant } from './fields';
 import { reportReason } from './safety';
 import { person } from './users';
 
-export const evidence = z.object({
+const evidence = z.object({
   displayName: z.string(),
   /** A `data:` URL, since the photo itself may have been replaced. */
   photoUrl: z.string().nullable(),
@@ -46,7 +46,7 @@ export const memberFilter = z.enum(['all', 'reported', 'suspended', 'pro']);
 export const staffAction = z.object({
   id,
   kind: z.enum(['suspend', 'reinstate', 'grant_pro', 'close_report', 'add_staff', 'remove_staff']),
-  /** Null for the command on the server, or a deleted account. */
+  /** Null for an action by `npm run staff` or by a deleted account. */
   staff: person.nullable(),
   subject: person.nullable(),
   note: z.string(),

@@ -8,7 +8,7 @@ export const addBasicRoutes: DevRoutes = (app, context, { outbox, clock }) => {
 
   const body = z.object({ now: z.iso.datetime({ offset: true }) });
   app.post('/clock', { schema: { body } }, async (request) => {
-    // What is already queued belongs to the time before the jump.
+    // Work that is already queued runs at the old time.
     await runDueWork(context);
     clock.set(new Date(request.body.now));
     await runDueWork(context);

@@ -9,7 +9,7 @@ export const addPushRoutes: DevRoutes = (app, _context, { push }) => {
     toSinglePage(push.listSent(query.userId)),
   );
 
-  // What a phone's link to its push network would be.
+  // Stands in for a device's connection to its push service.
   const device = z.object({ token: z.string() });
   app.get(
     '/pushes/socket',

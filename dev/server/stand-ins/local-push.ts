@@ -4,9 +4,9 @@ import type { PushPayload } from '@tuleruta/contract/schemas/notices';
 
 export type SentPush = PushPayload & { userId: string; token: string };
 
-const KEPT = 5000;
+const MAX_RECORDED_PUSHES = 5000;
 
-/** Records pushes in memory, and emits each for whoever plays the device. */
+/** Records pushes in memory, and emits each as a `push` event. */
 export class LocalPush extends EventEmitter<{ push: [SentPush] }> implements PushService {
   /** While set, every send fails. */
   isDown = false;
@@ -19,9 +19,9 @@ export class LocalPush extends EventEmitter<{ push: [SentPush] }> implements Pus
   }
 
   async send(userId: string, payload: PushPayload & { token: string }): Promise<void> {
-    if (this.isDown) throw new Error('Push is out of order');
+    if (this.isDown) throw new Error('Simulated push outage');
     const push = { ...payload, userId };
-    if (this.sent.push(push) > KEPT) this.sent.shift();
+    if (this.sent.push(push) > MAX_RECORDED_PUSHES) this.sent.shift();
     this.emit('push', push);
   }
 

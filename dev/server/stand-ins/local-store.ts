@@ -18,7 +18,7 @@ export type StoreEvent = (typeof STORE_EVENTS)[number];
 
 const GRACE_MS = 7 * DAY_MS;
 
-const periodEnd = (start: Date, plan: Plan): Date =>
+const getPeriodEnd = (start: Date, plan: Plan): Date =>
   DateTime.fromJSDate(start, { zone: 'utc' })
     .plus({ months: plan === 'yearly' ? 12 : 1 })
     .toJSDate();
@@ -48,7 +48,7 @@ export class LocalStore implements ReceiptVerifier {
 
   async purchase(plan: Plan): Promise<string> {
     const receipt = `local-${randomUUID()}`;
-    const values = [receipt, plan, periodEnd(this.clock.now(), plan)];
+    const values = [receipt, plan, getPeriodEnd(this.clock.now(), plan)];
     await this.pool.query(`INSERT INTO dev.purchases VALUES ($1, $2, 'active', $3)`, values);
     return receipt;
   }
@@ -63,7 +63,7 @@ export class LocalStore implements ReceiptVerifier {
     if (!purchase) return null;
     const now = this.clock.now();
     while (purchase.status === 'active' && purchase.expiresAt <= now) {
-      purchase.expiresAt = periodEnd(purchase.expiresAt, purchase.plan);
+      purchase.expiresAt = getPeriodEnd(purchase.expiresAt, purchase.plan);
     }
     return purchase.expiresAt <= now ? { ...purchase, status: 'expired' } : purchase;
   }

@@ -26,7 +26,7 @@ export function findLatestCode(deliveries: Delivery[], to: string): string {
 export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
   /** Newest first. */
   readonly items: Delivery[] = [];
-  /** While set, mail is turned away, as by a server that is out of order. */
+  /** While set, SMTP connections are refused. */
   isDown = false;
 
   readonly sms: SmsService = {
@@ -37,7 +37,8 @@ export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(this.isDown ? new Error('Out of order') : undefined),
+    onConnect: (_session, done) =>
+      done(this.isDown ? new Error('Simulated SMTP outage') : undefined),
     onData: (stream, { envelope }, done) => {
       simpleParser(stream).then(({ subject, text = '' }) => {
         for (const { address } of envelope.rcptTo) {
@@ -46,10 +47,10 @@ export class Outbox extends EventEmitter<{ delivery: [Delivery] }> {
         done();
       }, done);
     },
-    // A sender that is killed in mid-message must not take the sink with it.
+    // Without a listener, a client that disconnects in mid-message would crash the process.
   }).on('error', () => undefined);
 
-  /** Gives the SMTP_URL at which it listens. */
+  /** Resolves to the SMTP_URL at which it listens. */
   async start(): Promise<string> {
     const socket = this.smtp.listen(0, '127.0.0.1');
     await once(socket, 'listening');

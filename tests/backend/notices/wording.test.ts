@@ -1,5 +1,5 @@
 import type { NoticeDetails } from '@tuleruta/backend/modules/notices/rules';
-import { wordNotice } from '@tuleruta/backend/modules/notices/wording/index';
+import { formatNotice } from '@tuleruta/backend/modules/notices/wording/index';
 import { noticeKind } from '@tuleruta/contract/schemas/notices';
 import { expect, test } from 'vitest';
 
@@ -23,7 +23,7 @@ function word(kind, language, fields = {}) {
     originLabel: 'Lodi',
     destLabel: 'Tracy',
   };
-  const { title, body } = wordNotice(
+  const { title, body } = formatNotice(
     { ...scene, kind, details: DETAILS[kind] ?? {}, ...fields },
     language,
   );

@@ -1,9 +1,9 @@
-import { refuseSlurs } from '@tuleruta/backend/modules/users/slurs';
+import { requireNoSlurs } from '@tuleruta/backend/modules/users/slurs';
 import { expect, test } from 'vitest';
 
 const isRefused = (text) => {
   try {
-    refuseSlurs({ text });
+    requireNoSlurs({ text });
     return false;
   } catch (error) {
     return error.fields.text === 'OFFENSIVE';

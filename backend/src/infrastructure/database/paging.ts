@@ -1,4 +1,4 @@
-// Keyset paging. A cursor is the sort key of the last row given.
+// Keyset pagination. A cursor encodes the sort key of the previous page's last row.
 
 import { PAGE_SIZE } from '@tuleruta/contract/limits';
 import { id, instant, type Page } from '@tuleruta/contract/schemas/fields';
@@ -17,37 +17,37 @@ export function readCursor<Key>(cursor: Cursor, key: z.ZodType<Key>): Key | unde
   }
 }
 
-/** Takes up to one row more than a page holds, which is how it knows that more follow. */
+/** `rows` holds up to `size + 1` rows: the extra one signals that a next page exists. */
 export function toPage<Row>(
   rows: Row[],
-  keyOf: (row: Row) => unknown,
+  getKey: (row: Row) => unknown,
   size: number = PAGE_SIZE,
 ): Page<Row> {
   const last = rows.length > size ? rows[size - 1] : undefined;
   return {
     items: rows.slice(0, size),
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+    nextCursor: last ? Buffer.from(JSON.stringify(getKey(last))).toString('base64url') : null,
   };
 }
 
-/** For lists that a rule keeps short. */
+/** For lists whose length is bounded, and which therefore need no cursor. */
 export const toSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
-export const timeAndId = z.tuple([instant.regex(/^[12]/), id]);
+export const timeAndIdCursor = z.tuple([instant.regex(/^[12]/), id]);
 
 /** Runs a query for one page, newest first by a time column and then an id column. */
-export async function newestFirst<DB, Table extends keyof DB, Row, Item>(
+export async function pageNewestFirst<DB, Table extends keyof DB, Row, Item>(
   query: SelectQueryBuilder<DB, Table, Row>,
   columns: [time: StringReference<DB, Table>, id: StringReference<DB, Table>],
   cursor: Cursor,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const after = readCursor(cursor, timeAndId);
+  const after = readCursor(cursor, timeAndIdCursor);
   const [time, rowId] = [sql.ref<Date>(columns[0]), sql.ref<string>(columns[1])];
-  const rest = after
+  const remainder = after
     ? query.where(sql<boolean>`(${time}, ${rowId}) < (${after[0]}, ${after[1]})`)
     : query;
-  const rows = await rest
+  const rows = await remainder
     .select([time.as('pageTime'), rowId.as('pageId')])
     .orderBy(time, 'desc')
     .orderBy(rowId, 'desc')

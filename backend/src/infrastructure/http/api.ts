@@ -22,7 +22,7 @@ export interface Caller {
   isStaff: boolean;
 }
 
-export type Call<E extends Endpoint> = ParsedInput<E> & {
+type Call<E extends Endpoint> = ParsedInput<E> & {
   request: FastifyRequest;
   reply: FastifyReply;
 } & (Endpoints[E]['access'] extends 'public' ? unknown : Caller);
@@ -45,7 +45,7 @@ const errorBody = z.object({
   fields: z.record(z.string(), z.enum(FIELD_PROBLEMS)).optional(),
 });
 
-export const bearerToken = (request: FastifyRequest): string | undefined =>
+export const getBearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 function toSchema(definition: EndpointDefinition): FastifySchema {
@@ -66,11 +66,14 @@ function toSchema(definition: EndpointDefinition): FastifySchema {
 export function createApi(app: FastifyInstance, context: Context, authenticate: Authenticate): Api {
   const callers = new WeakMap<FastifyRequest, Caller>();
 
-  async function admit(request: FastifyRequest, endpoint: Endpoint): Promise<void> {
+  async function authorizeRequest(request: FastifyRequest, endpoint: Endpoint): Promise<void> {
     const definition: EndpointDefinition = endpoints[endpoint];
     const { access, rate = DEFAULT_RATE } = definition;
     if (access !== 'public') {
-      const caller = await authenticate(context, bearerToken(request) ?? refuse('UNAUTHENTICATED'));
+      const caller = await authenticate(
+        context,
+        getBearerToken(request) ?? refuse('UNAUTHENTICATED'),
+      );
       if (access === 'staff' && !caller.isStaff) refuse('FORBIDDEN');
       if (access === 'member' && !caller.profileComplete) refuse('PROFILE_INCOMPLETE');
       callers.set(request, caller);
@@ -88,7 +91,7 @@ export function createApi(app: FastifyInstance, context: Context, authenticate: 
         method,
         url,
         schema: toSchema(definition),
-        onRequest: (request) => admit(request, endpoint),
+        onRequest: (request) => authorizeRequest(request, endpoint),
         async handler(request, reply) {
           const { params, query, body } = request;
           const call = { ...callers.get(request), params, query, body, request, reply };

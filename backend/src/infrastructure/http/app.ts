@@ -1,4 +1,4 @@
-// The HTTP server before any module has added to it.
+// Creates the Fastify instance with the plugins and hooks that all modules share.
 
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
@@ -7,22 +7,22 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Clock } from '../services';
 import type { Settings } from '../settings';
-import { answerFailure } from './errors';
-import { MAX_BODY_BYTES, readJsonBodies } from './json-body';
+import { sendErrorResponse } from './errors';
+import { MAX_BODY_BYTES, registerBodyParsers } from './json-body';
 
 // Long enough to upload a photo on a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
-// Anything smaller fits in one packet as it is.
-const COMPRESS_FROM_BYTES = 1400;
+// A smaller response fits in one packet uncompressed.
+const COMPRESSION_THRESHOLD_BYTES = 1400;
 
 export async function createApp(settings: Settings, clock: Clock): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
-    frameworkErrors: answerFailure,
+    frameworkErrors: sendErrorResponse,
     return503OnClosing: false,
-    // Fastify's own lines hold the URL and the IP address, and a database error can quote a row.
+    // Fastify's request log contains the URL and IP address; a database error's detail, a row.
     logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
@@ -33,12 +33,12 @@ export async function createApp(settings: Settings, clock: Clock): Promise<Fasti
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  // The type checker and the tests hold answers to their schemas, so they aren't checked again.
+  // The type checker and the tests validate responses, so the serializer does not.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
-  app.setErrorHandler(answerFailure);
-  readJsonBodies(app);
+  app.setErrorHandler(sendErrorResponse);
+  registerBodyParsers(app);
 
-  // Cheap phones often have the wrong time.
+  // The app derives dates from this header, because a phone's clock may be wrong.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-server-time', clock.now().toISOString());
     done();
@@ -65,7 +65,7 @@ export async function createApp(settings: Settings, clock: Clock): Promise<Fasti
   });
   await app.register(compress, {
     encodings: ['gzip'],
-    threshold: COMPRESS_FROM_BYTES,
+    threshold: COMPRESSION_THRESHOLD_BYTES,
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });

@@ -4,7 +4,7 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isOutage } from '../database/connection';
 import { Refusal } from '../refusal';
 
-/** What the caller is told of any failure. One that isn't the caller's doing is also logged. */
+/** Maps any error to a response body, and logs those that are server errors. */
 export function toErrorBody(error: unknown, log: FastifyBaseLogger): ErrorBody {
   if (error instanceof Refusal) return { code: error.code, fields: error.fields };
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -20,11 +20,15 @@ export function toErrorBody(error: unknown, log: FastifyBaseLogger): ErrorBody {
   if (statusCode === 413) return { code: 'TOO_LARGE' };
   if (statusCode === 404) return { code: 'NOT_FOUND' };
   if (statusCode < 500) return { code: 'INVALID_INPUT' };
-  log.error({ err: failure }, 'call failed');
+  log.error({ err: failure }, 'request failed');
   return { code: isOutage(failure) ? 'UNAVAILABLE' : 'INTERNAL' };
 }
 
-export function answerFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+export function sendErrorResponse(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const body = toErrorBody(error, request.log);
   void reply.code(ERROR_STATUS[body.code]).type('application/json').send(body);
 }

@@ -2,15 +2,15 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 
 export const MAX_BODY_BYTES = 64 * 1024;
-const MAX_NESTING = 8;
+const MAX_DEPTH = 8;
 
-const isNestedPast = (value: unknown, levels: number): boolean =>
+const exceedsDepth = (value: unknown, maxDepth: number): boolean =>
   typeof value === 'object' &&
   value !== null &&
-  (levels === 0 || Object.values(value).some((child) => isNestedPast(child, levels - 1)));
+  (maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1)));
 
 /** Reads a missing or empty body as `{}`, since many calls have only optional fields. */
-export function readJsonBodies(app: FastifyInstance): void {
+export function registerBodyParsers(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',
@@ -24,6 +24,6 @@ export function readJsonBodies(app: FastifyInstance): void {
   app.removeContentTypeParser('text/plain');
   app.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};
-    done(isNestedPast(request.body, MAX_NESTING) ? new Refusal('INVALID_INPUT') : undefined);
+    done(exceedsDepth(request.body, MAX_DEPTH) ? new Refusal('INVALID_INPUT') : undefined);
   });
 }

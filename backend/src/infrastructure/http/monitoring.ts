@@ -1,11 +1,11 @@
-// Health, metrics and the request log. Calls are named by route pattern, never by URL.
+// Health, metrics and the request log. Requests are logged by route pattern, never by URL.
 
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
 import { hashToken } from '../hashing';
 import { countQueuedJobs } from '../job-queue';
 import { refuse } from '../refusal';
-import { bearerToken, type Api } from './api';
+import { getBearerToken, type Api } from './api';
 
 function serveMetrics({ app }: Api, { db, pool }: Context, token: string): Histogram {
   const registry = new Registry();
@@ -29,12 +29,12 @@ function serveMetrics({ app }: Api, { db, pool }: Context, token: string): Histo
     },
   });
   app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
-    if (hashToken(bearerToken(request) ?? '') !== hashToken(token)) refuse('NOT_FOUND');
+    if (hashToken(getBearerToken(request) ?? '') !== hashToken(token)) refuse('NOT_FOUND');
     return reply.type(registry.contentType).send(await registry.metrics());
   });
   return new Histogram({
     name: 'tuleruta_http_seconds',
-    help: 'Time to answer a call',
+    help: 'HTTP response time',
     labelNames: ['method', 'route', 'status'],
     registers,
   });
@@ -51,7 +51,7 @@ export function registerMonitoring(api: Api, context: Context): void {
       status: reply.statusCode,
     };
     durations?.observe(call, reply.elapsedTime / 1000);
-    request.log.info({ ...call, ms: Math.round(reply.elapsedTime) }, 'answered');
+    request.log.info({ ...call, ms: Math.round(reply.elapsedTime) }, 'request completed');
     done();
   });
 

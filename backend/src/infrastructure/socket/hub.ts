@@ -1,5 +1,6 @@
 // This process's sockets, and the delivery of bus events to them.
 
+import { FifoMap } from 'toad-cache';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import type { BusEvent } from '../event-bus';
@@ -15,7 +16,7 @@ const RELAYED_ID_CAPACITY = 10_000;
 export class SocketHub {
   private readonly connections = new Set<SocketConnection>();
   private readonly connectionsByUser = new Map<string, SocketConnection[]>();
-  private relayedMessageIds = { current: new Set<string>(), previous: new Set<string>() };
+  private readonly relayedMessageIds = new FifoMap<true>(RELAYED_ID_CAPACITY);
   private readonly connectionHandlers: ConnectionHandlers;
 
   constructor(
@@ -93,12 +94,8 @@ export class SocketHub {
    * the process that stored it may have crashed before publishing.
    */
   private markRelayed(messageId: string): boolean {
-    const { current, previous } = this.relayedMessageIds;
-    if (current.has(messageId) || previous.has(messageId)) return false;
-    current.add(messageId);
-    if (current.size === RELAYED_ID_CAPACITY) {
-      this.relayedMessageIds = { current: new Set(), previous: current };
-    }
+    if (this.relayedMessageIds.get(messageId)) return false;
+    this.relayedMessageIds.set(messageId, true);
     return true;
   }
 }

@@ -44,7 +44,7 @@ export async function serveSockets(
   };
   scheduler.repeat(closeEndedSessions);
   events.on('event', (event) => hub.relayEvent(event));
-  events.on('linked', () => {
+  events.on('connected', () => {
     hub.broadcastResync();
     void scheduler.wake(closeEndedSessions);
   });

@@ -1,12 +1,12 @@
 import type { CodeSent } from '@tuleruta/contract/schemas/auth';
 import type { Language } from '@tuleruta/contract/language';
 import type { Context } from '../../infrastructure/context';
-import { transact, transactAlone } from '../../infrastructure/transaction';
+import { transact, transactExclusively } from '../../infrastructure/transaction';
 import { checkCode, sendCode, spendCode, type Challenge } from '../auth/code-service';
 import { endSessions } from '../auth/session-service';
 import { anonymizeMessages } from '../chat/service';
-import { anonymizeNotices } from '../notices/service';
-import { withdrawPerson } from '../routes/service';
+import { eraseNoticeText } from '../notices/repository';
+import { withdrawUser } from '../routes/service';
 import { anonymizeReports } from '../safety/report-service';
 import { retainSafetyRecord } from '../safety/retention-service';
 import { anonymizeStaffNotes } from '../staff/service';
@@ -14,12 +14,12 @@ import { readContact } from '../users/contact';
 import { deleteUser, findUser, findUserByContact } from '../users/repository';
 
 export const deleteAccount = (context: Context, userId: string): Promise<void> =>
-  transactAlone(context, async (work) => {
+  transactExclusively(context, async (work) => {
     const user = await findUser(work.db, userId);
     if (!user) return;
-    await withdrawPerson(work, userId, 'delete');
+    await withdrawUser(work, userId, 'delete');
     await anonymizeMessages(work, userId);
-    await anonymizeNotices(work, userId);
+    await eraseNoticeText(work.db, userId);
     await anonymizeReports(work, userId);
     await anonymizeStaffNotes(work, userId);
     await retainSafetyRecord(work, context.settings, user);
@@ -27,13 +27,13 @@ export const deleteAccount = (context: Context, userId: string): Promise<void> =
     await deleteUser(work.db, userId);
   });
 
-/** Someone who is not signed in: they may have lost the phone, or be suspended. */
-interface Visitor {
+/** An unauthenticated user, who may have lost their device or be suspended. */
+interface DeletionRequester {
   contact: string;
   ip: string;
 }
 
-const challengeFor = ({ contact, ip }: Visitor): Challenge => ({
+const createDeletionChallenge = ({ contact, ip }: DeletionRequester): Challenge => ({
   contact: readContact(contact),
   ip,
   use: 'deleteAccount',
@@ -41,18 +41,18 @@ const challengeFor = ({ contact, ip }: Visitor): Challenge => ({
 
 export const sendDeletionCode = (
   context: Context,
-  visitor: Visitor,
+  requester: DeletionRequester,
   language: Language,
-): Promise<CodeSent> => sendCode(context, challengeFor(visitor), language);
+): Promise<CodeSent> => sendCode(context, createDeletionChallenge(requester), language);
 
 /** False when the contact has no account. */
 export async function deleteAccountByCode(
   context: Context,
-  visitor: Visitor,
-  typed: string,
+  requester: DeletionRequester,
+  enteredCode: string,
 ): Promise<boolean> {
-  const challenge = challengeFor(visitor);
-  const code = await checkCode(context, challenge, typed);
+  const challenge = createDeletionChallenge(requester);
+  const code = await checkCode(context, challenge, enteredCode);
   await transact(context, (work) => spendCode(work, code));
   const user = await findUserByContact(context.db, challenge.contact);
   if (user) await deleteAccount(context, user.id);

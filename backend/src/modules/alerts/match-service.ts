@@ -1,7 +1,7 @@
 // Compares changed routes with the saved alerts, outside the request that changed them.
 
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transactInBatches, type Work } from '../../infrastructure/transaction';
+import { transactInBatches, type UnitOfWork } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
 import { hasPendingChecks, lockChecks, recordMatches, type AlertMatch } from './match-repository';
 
@@ -17,13 +17,13 @@ const toNotice = ({ userId, routeId, driverId }: AlertMatch): NewNotice => ({
 });
 
 /** Returns the number of checks processed. */
-async function processBatch(work: Work): Promise<number> {
+async function processBatch(work: UnitOfWork): Promise<number> {
   const sequenceNumbers = await lockChecks(work.db, BATCH_SIZE);
   const matches = await recordMatches(work.db, sequenceNumbers);
   await notify(work, matches.map(toNotice));
   // Replaces an empty search that is still on the rider's screen.
   if (matches.length > 0)
-    work.changed(
+    work.invalidate(
       matches.map(({ userId }) => userId),
       'routes',
     );

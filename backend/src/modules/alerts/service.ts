@@ -30,7 +30,7 @@ export function createAlert(
     if (existing) return toAlert(existing);
     if (saved.length >= MAX_ALERTS) refuse('ALERT_LIMIT');
 
-    work.changed([userId], 'alerts');
+    work.invalidate([userId], 'alerts');
     const alert = { ...criteria, clientId, originLabel, destLabel, createdAt: work.now };
     return toAlert(await insertAlert(work.db, alert));
   });
@@ -43,5 +43,5 @@ export async function listAlerts({ db }: Pick<Context, 'db'>, userId: string): P
 export const removeAlert = (context: Context, userId: string, id: string): Promise<void> =>
   transact(context, async (work) => {
     if (!(await deleteAlert(work.db, userId, id))) refuse('NOT_FOUND');
-    work.changed([userId], 'alerts');
+    work.invalidate([userId], 'alerts');
   });

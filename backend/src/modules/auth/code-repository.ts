@@ -5,7 +5,7 @@ import type { Attempt } from './code-rules';
 
 export type CodeRow = Selectable<OneTimeCodes>;
 
-/** Calls about one contact take turns, or a burst of guesses would outrun the count. */
+/** Serializes requests for one contact, so that concurrent guesses cannot exceed the limit. */
 export async function lockContact(db: Database, contactHash: string): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtextextended(${contactHash}, 0))`.execute(db);
 }
@@ -34,15 +34,15 @@ export const listWrongTries = (
 export const insertCode = (db: Database, code: Insertable<OneTimeCodes>): Promise<CodeRow> =>
   db.insertInto('oneTimeCodes').values(code).returningAll().executeTakeFirstOrThrow();
 
-export async function insertWrongTry(db: Database, tried: Insertable<WrongTries>): Promise<void> {
-  await db.insertInto('wrongTries').values(tried).execute();
+export async function insertWrongTry(db: Database, attempt: Insertable<WrongTries>): Promise<void> {
+  await db.insertInto('wrongTries').values(attempt).execute();
 }
 
 export async function deleteCode(db: Database, id: number): Promise<void> {
   await db.deleteFrom('oneTimeCodes').where('id', '=', id).execute();
 }
 
-/** Ends this code and its siblings. False if another call got there first. */
+/** Spends all codes of the same contact and purpose. Returns false if `code` was already spent. */
 export async function markSpent(db: Database, code: CodeRow): Promise<boolean> {
   const spent = await db
     .updateTable('oneTimeCodes')

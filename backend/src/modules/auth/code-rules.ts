@@ -1,17 +1,17 @@
-// When a contact may have another code or another try. Most limits count one IP address at a time,
+// Limits on issuing and attempting codes. Most are counted per contact and IP address,
 // so that a stranger's attempts don't lock the owner out.
 
 import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 
 export const CODE_MINUTES = 10;
 export const RESEND_SECONDS = 60;
-/** Every list given to these rules covers this long. */
+/** The time window of the `codes` and `wrongTries` that these functions receive. */
 export const HISTORY_MS = DAY_MS;
 
 // Texts can be slow, so an older code may be the first to arrive.
-const WORKING_CODES = 3;
-const CODES_A_DAY = { address: 10, contact: 30 };
-const WRONG_TRIES = { addressInTenMinutes: 5, contactInADay: 100 };
+const MAX_USABLE_CODES = 3;
+const MAX_CODES_PER_DAY = { perIp: 10, perContact: 30 };
+const MAX_WRONG_TRIES = { perIpInTenMinutes: 5, perContactInOneDay: 100 };
 
 export interface Attempt {
   ipHash: string;
@@ -23,23 +23,30 @@ export interface IssuedCode extends Attempt {
   spent: boolean;
 }
 
-const ageMs = (attempt: Attempt, now: Date): number => now.getTime() - attempt.createdAt.getTime();
+const getAgeMs = (attempt: Attempt, now: Date): number =>
+  now.getTime() - attempt.createdAt.getTime();
 
-/** Takes and gives codes newest first. */
-export const workingCodes = <Code extends IssuedCode>(codes: Code[], purposeHash: string): Code[] =>
-  codes.filter((code) => code.purposeHash === purposeHash && !code.spent).slice(0, WORKING_CODES);
+/** `codes` and the result are ordered newest first. */
+export const listUsableCodes = <Code extends IssuedCode>(
+  codes: Code[],
+  purposeHash: string,
+): Code[] =>
+  codes
+    .filter((code) => code.purposeHash === purposeHash && !code.spent)
+    .slice(0, MAX_USABLE_CODES);
 
 export const hasExpired = (code: Attempt, now: Date): boolean =>
-  ageMs(code, now) > CODE_MINUTES * MINUTE_MS;
+  getAgeMs(code, now) > CODE_MINUTES * MINUTE_MS;
 
-export const secondsUntilResend = (newest: Attempt | undefined, now: Date): number =>
-  newest ? Math.max(0, Math.ceil(RESEND_SECONDS - Math.abs(ageMs(newest, now)) / 1000)) : 0;
+export const getResendDelaySeconds = (newest: Attempt | undefined, now: Date): number =>
+  newest ? Math.max(0, Math.ceil(RESEND_SECONDS - Math.abs(getAgeMs(newest, now)) / 1000)) : 0;
 
-export const mayHaveAnotherCode = (codes: Attempt[], ipHash: string): boolean =>
-  codes.length < CODES_A_DAY.contact &&
-  codes.filter((code) => code.ipHash === ipHash).length < CODES_A_DAY.address;
+export const canIssueCode = (codes: Attempt[], ipHash: string): boolean =>
+  codes.length < MAX_CODES_PER_DAY.perContact &&
+  codes.filter((code) => code.ipHash === ipHash).length < MAX_CODES_PER_DAY.perIp;
 
-export const mayTryAgain = (wrongTries: Attempt[], ipHash: string, now: Date): boolean =>
-  wrongTries.length < WRONG_TRIES.contactInADay &&
-  wrongTries.filter((tried) => tried.ipHash === ipHash && ageMs(tried, now) < 10 * MINUTE_MS)
-    .length < WRONG_TRIES.addressInTenMinutes;
+export const canAttemptCode = (wrongTries: Attempt[], ipHash: string, now: Date): boolean =>
+  wrongTries.length < MAX_WRONG_TRIES.perContactInOneDay &&
+  wrongTries.filter(
+    (attempt) => attempt.ipHash === ipHash && getAgeMs(attempt, now) < 10 * MINUTE_MS,
+  ).length < MAX_WRONG_TRIES.perIpInTenMinutes;

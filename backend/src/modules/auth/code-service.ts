@@ -1,4 +1,4 @@
-// Proves that someone can read a phone or a mailbox.
+// One-time codes, which verify that a user controls a phone number or e-mail address.
 
 import { randomInt } from 'node:crypto';
 import { MINUTES_PER_DAY, addMilliseconds } from '@tuleruta/contract/calendar';
@@ -6,13 +6,13 @@ import type { Language } from '@tuleruta/contract/language';
 import { CODE_LENGTH } from '@tuleruta/contract/limits';
 import type { CodeSent } from '@tuleruta/contract/schemas/auth';
 import type { Context } from '../../infrastructure/context';
-import { keyedHash } from '../../infrastructure/hashing';
+import { hashWithKey } from '../../infrastructure/hashing';
 import { refuse } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
-import { displayContact, type Contact } from '../users/contact';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
+import { formatContact, type Contact } from '../users/contact';
 import * as repository from './code-repository';
 import * as rules from './code-rules';
-import { wordCode, type CodeUse } from './code-wording';
+import { formatCodeMessage, type CodeUse } from './code-wording';
 
 export interface Challenge {
   contact: Contact;
@@ -24,16 +24,16 @@ export interface Challenge {
 
 type Hashes = Pick<repository.CodeRow, 'contactHash' | 'ipHash' | 'purposeHash' | 'codeHash'>;
 
-const hashesOf = ({ settings }: Context, challenge: Challenge, code: string): Hashes => ({
-  contactHash: keyedHash(settings, challenge.contact.value),
-  ipHash: keyedHash(settings, challenge.ip),
-  purposeHash: keyedHash(settings, `${challenge.use} ${challenge.scope ?? ''}`),
-  codeHash: keyedHash(settings, `${challenge.contact.value} ${code}`),
+const hashChallenge = ({ settings }: Context, challenge: Challenge, code: string): Hashes => ({
+  contactHash: hashWithKey(settings, challenge.contact.value),
+  ipHash: hashWithKey(settings, challenge.ip),
+  purposeHash: hashWithKey(settings, `${challenge.use} ${challenge.scope ?? ''}`),
+  codeHash: hashWithKey(settings, `${challenge.contact.value} ${code}`),
 });
 
-const historyStart = (work: Work): Date => addMilliseconds(work.now, -rules.HISTORY_MS);
+const getHistoryStart = (work: UnitOfWork): Date => addMilliseconds(work.now, -rules.HISTORY_MS);
 
-async function deliver(
+async function deliverCode(
   context: Context,
   { channel, value }: Contact,
   { subject, text }: { subject: string; text: string },
@@ -56,15 +56,15 @@ export async function sendCode(
 ): Promise<CodeSent> {
   const { contact } = challenge;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const hashes = hashesOf(context, challenge, code);
+  const hashes = hashChallenge(context, challenge, code);
 
   const { stored, resendInSeconds } = await transact(context, async (work) => {
     await repository.lockContact(work.db, hashes.contactHash);
-    const codes = await repository.listCodes(work.db, hashes.contactHash, historyStart(work));
-    const [newest] = rules.workingCodes(codes, hashes.purposeHash);
-    const wait = rules.secondsUntilResend(newest, work.now);
-    if (wait > 0) return { resendInSeconds: wait };
-    if (!rules.mayHaveAnotherCode(codes, hashes.ipHash)) refuse('TOO_MANY_CODES');
+    const codes = await repository.listCodes(work.db, hashes.contactHash, getHistoryStart(work));
+    const [newest] = rules.listUsableCodes(codes, hashes.purposeHash);
+    const delaySeconds = rules.getResendDelaySeconds(newest, work.now);
+    if (delaySeconds > 0) return { resendInSeconds: delaySeconds };
+    if (!rules.canIssueCode(codes, hashes.ipHash)) refuse('TOO_MANY_CODES');
     return {
       stored: await repository.insertCode(work.db, { ...hashes, language, createdAt: work.now }),
       resendInSeconds: rules.RESEND_SECONDS,
@@ -73,30 +73,32 @@ export async function sendCode(
 
   if (stored) {
     try {
-      await deliver(context, contact, wordCode(code, challenge.use, language));
+      await deliverCode(context, contact, formatCodeMessage(code, challenge.use, language));
     } catch (error) {
-      // A code that never left doesn't count against the person.
+      // An undelivered code does not count toward the limits.
       await repository.deleteCode(context.db, stored.id);
       throw error;
     }
   }
-  return { channel: contact.channel, sentTo: displayContact(contact), resendInSeconds };
+  return { channel: contact.channel, sentTo: formatContact(contact), resendInSeconds };
 }
 
-/** Has its own transaction, so that a wrong try is counted although the call is refused. */
+/** Runs its own transaction, so that a failed attempt is recorded although the request fails. */
 export async function checkCode(
   context: Context,
   challenge: Challenge,
   code: string,
 ): Promise<repository.CodeRow> {
-  const { contactHash, ipHash, purposeHash, codeHash } = hashesOf(context, challenge, code);
+  const { contactHash, ipHash, purposeHash, codeHash } = hashChallenge(context, challenge, code);
   const match = await transact(context, async (work) => {
     const { db, now } = work;
     await repository.lockContact(db, contactHash);
-    const wrongTries = await repository.listWrongTries(db, contactHash, historyStart(work));
-    if (!rules.mayTryAgain(wrongTries, ipHash, now)) refuse('TOO_MANY_TRIES');
-    const codes = await repository.listCodes(db, contactHash, historyStart(work));
-    const found = rules.workingCodes(codes, purposeHash).find((row) => row.codeHash === codeHash);
+    const wrongTries = await repository.listWrongTries(db, contactHash, getHistoryStart(work));
+    if (!rules.canAttemptCode(wrongTries, ipHash, now)) refuse('TOO_MANY_TRIES');
+    const codes = await repository.listCodes(db, contactHash, getHistoryStart(work));
+    const found = rules
+      .listUsableCodes(codes, purposeHash)
+      .find((row) => row.codeHash === codeHash);
     if (!found) await repository.insertWrongTry(db, { contactHash, ipHash, createdAt: now });
     return found;
   });
@@ -104,8 +106,8 @@ export async function checkCode(
   return rules.hasExpired(match, context.clock.now()) ? refuse('EXPIRED_CODE') : match;
 }
 
-/** Uses up a checked code, and holds its contact until the transaction ends. */
-export async function spendCode(work: Work, code: repository.CodeRow): Promise<void> {
+/** Spends a verified `code`, and locks its contact until the transaction ends. */
+export async function spendCode(work: UnitOfWork, code: repository.CodeRow): Promise<void> {
   await repository.lockContact(work.db, code.contactHash);
   if (!(await repository.markSpent(work.db, code))) refuse('WRONG_CODE');
 }

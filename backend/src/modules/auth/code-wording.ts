@@ -18,8 +18,8 @@ const WORDING: Record<Language, Record<CodeUse | 'warning', string>> = {
   },
 };
 
-/** The code leads, so that it shows in a notification's preview. */
-export function wordCode(
+/** The code comes first, so that it shows in a notification preview. */
+export function formatCodeMessage(
   code: string,
   use: CodeUse,
   language: Language,

@@ -6,22 +6,22 @@ import {
   changeContact,
   sendContactCodes,
   signIn,
-  signInChallenge,
+  createSignInChallenge,
   type OnContactClaimed,
 } from './service';
 import { movePushToken } from './session-repository';
-import { dropLapsedCredentials, endSessions } from './session-service';
+import { deleteExpiredCredentials, endSessions } from './session-service';
 
 export function registerAuth(api: Api, context: Context, onContactClaimed: OnContactClaimed): void {
-  context.scheduler.repeat(dropLapsedCredentials);
+  context.scheduler.repeat(deleteExpiredCredentials);
 
   api.route('POST /api/auth/code', ({ body, request }) =>
-    sendCode(context, signInChallenge(body.contact, request.ip), body.language),
+    sendCode(context, createSignInChallenge(body.contact, request.ip), body.language),
   );
   api.route('POST /api/auth/session', ({ body, request }) =>
-    signIn(context, signInChallenge(body.contact, request.ip), body.code, onContactClaimed),
+    signIn(context, createSignInChallenge(body.contact, request.ip), body.code, onContactClaimed),
   );
-  // Being admitted is the whole answer.
+  // The authentication hook has already validated the token.
   api.route('GET /api/auth/session', () => undefined);
   api.route('DELETE /api/auth/session', ({ userId, sessionId }) =>
     transact(context, (work) => endSessions(work, userId, sessionId)),

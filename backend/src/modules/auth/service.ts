@@ -1,11 +1,11 @@
-// Signing in, and changing the contacts that one signs in with.
+// Sign-in, and changes to an account's contacts.
 
 import type { Output, ParsedInput } from '@tuleruta/contract/api';
 import type { User } from '@tuleruta/contract/schemas/users';
 import type { Context } from '../../infrastructure/context';
 import { Refusal, refuse } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
-import { contactsOf, readContact, type Contact } from '../users/contact';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
+import { listContacts, readContact, type Contact } from '../users/contact';
 import * as users from '../users/repository';
 import { changeUser } from '../users/service';
 import { toUser } from '../users/views';
@@ -14,7 +14,11 @@ import { checkCode, sendCode, spendCode, type Challenge } from './code-service';
 import { startSession } from './session-service';
 
 /** Runs whenever an account gains a contact, given as its keyed hash. It may refuse. */
-export type OnContactClaimed = (work: Work, userId: string, contactHash: string) => Promise<void>;
+export type OnContactClaimed = (
+  work: UnitOfWork,
+  userId: string,
+  contactHash: string,
+) => Promise<void>;
 
 interface ContactChange {
   userId: string;
@@ -23,7 +27,7 @@ interface ContactChange {
   via?: Contact['channel'];
 }
 
-export const signInChallenge = (typed: string, ip: string): Challenge => ({
+export const createSignInChallenge = (typed: string, ip: string): Challenge => ({
   contact: readContact(typed),
   ip,
   use: 'signIn',
@@ -38,23 +42,23 @@ export async function signIn(
   const code = await checkCode(context, challenge, typedCode);
   return transact(context, async (work) => {
     await spendCode(work, code);
-    const known = await users.findUserByContact(work.db, challenge.contact);
+    const existingUser = await users.findUserByContact(work.db, challenge.contact);
     const fields = { language: code.language, createdAt: work.now };
-    const user = await (known
-      ? users.lockCaller(work.db, known.id)
+    const user = await (existingUser
+      ? users.lockCaller(work.db, existingUser.id)
       : users.insertUser(work.db, challenge.contact, fields));
-    if (!known) await onContactClaimed(work, user.id, code.contactHash);
+    if (!existingUser) await onContactClaimed(work, user.id, code.contactHash);
     return { token: await startSession(work, user.id), user: toUser(user) };
   });
 }
 
-async function challengesFor(
+async function createContactChallenges(
   context: Context,
   { userId, ip, contact, via }: ContactChange,
 ): Promise<{ user: users.UserRow; current: Challenge; next: Challenge }> {
   const next = readContact(contact);
   const user = (await users.findUser(context.db, userId)) ?? refuse('UNAUTHENTICATED');
-  const contacts = contactsOf(user);
+  const contacts = listContacts(user);
   if (contacts.some(({ value }) => value === next.value)) refuse('CONTACT_TAKEN');
   const current =
     contacts.find(({ channel }) => !via || channel === via) ?? refuse('INVALID_INPUT');
@@ -66,7 +70,7 @@ export async function sendContactCodes(
   context: Context,
   change: ContactChange,
 ): Promise<Output<'POST /api/me/contact-codes'>> {
-  const { user, current, next } = await challengesFor(context, change);
+  const { user, current, next } = await createContactChallenges(context, change);
   return {
     next: await sendCode(context, next, user.language),
     current: await sendCode(context, current, user.language),
@@ -78,23 +82,26 @@ export async function changeContact(
   change: ContactChange & ParsedInput<'PUT /api/me/contact'>['body'],
   onContactClaimed: OnContactClaimed,
 ): Promise<User> {
-  const { user, current, next } = await challengesFor(context, change);
-  const check = (challenge: Challenge, field: 'currentCode' | 'newCode'): Promise<CodeRow> =>
+  const { user, current, next } = await createContactChallenges(context, change);
+  const checkCodeField = (
+    challenge: Challenge,
+    field: 'currentCode' | 'newCode',
+  ): Promise<CodeRow> =>
     checkCode(context, challenge, change[field]).catch((error: unknown) => {
       throw error instanceof Refusal ? new Refusal(error.code, { [field]: 'INVALID' }) : error;
     });
-  const currentCode = await check(current, 'currentCode');
-  const newCode = await check(next, 'newCode');
+  const currentCode = await checkCodeField(current, 'currentCode');
+  const newCode = await checkCodeField(next, 'newCode');
   const inLockOrder = [currentCode, newCode].sort((a, b) =>
     a.contactHash < b.contactHash ? -1 : 1,
   );
 
   return transact(context, async (work) => {
     for (const code of inLockOrder) await spendCode(work, code);
-    // Said only now, to someone who has shown that the contact is theirs.
+    // Checked only after verification, so that it cannot be used to enumerate accounts.
     if (await users.findUserByContact(work.db, next.contact)) refuse('CONTACT_TAKEN');
     await users.lockCaller(work.db, user.id);
     await onContactClaimed(work, user.id, newCode.contactHash);
-    return changeUser(work, user.id, users.asColumns(next.contact));
+    return changeUser(work, user.id, users.toContactColumns(next.contact));
   });
 }

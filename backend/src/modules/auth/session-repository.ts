@@ -13,7 +13,7 @@ interface SessionRow extends Pick<
   lastUsedAt: Date;
 }
 
-/** A prepared statement, since nearly every call starts here. */
+/** A prepared statement, since every authenticated request runs it. */
 export async function findSession(
   pool: pg.Pool,
   tokenHash: string,
@@ -39,7 +39,7 @@ export async function touchSession(db: Database, id: string, lastUsedAt: Date): 
   await db.updateTable('sessions').set({ lastUsedAt }).where('id', '=', id).execute();
 }
 
-/** Takes the token from whichever session had it, since a device serves one account at a time. */
+/** Removes `pushToken` from any other session, since a device serves one account at a time. */
 export async function movePushToken(
   db: Database,
   id: string,

@@ -2,9 +2,9 @@ import type { Page } from '@tuleruta/contract/schemas/fields';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import { pageNewestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { Conversations } from '../../infrastructure/database/schema';
-import { personWithId, type PersonRow } from '../users/repository';
+import { selectPerson, type PersonRow } from '../users/repository';
 import type { MessageRow } from './message-repository';
 import type { ConversationState, Parties, ReadReceipt } from './rules';
 
@@ -50,8 +50,8 @@ const selectConversations = (db: Database, userId: string) =>
     .select((eb) => [
       selectLabel('origin_label').as('originLabel'),
       selectLabel('dest_label').as('destLabel'),
-      personWithId('conversations.driverId').as('driver'),
-      personWithId('conversations.riderId').as('rider'),
+      selectPerson('conversations.driverId').as('driver'),
+      selectPerson('conversations.riderId').as('rider'),
       isReadOnly.as('readOnly'),
       jsonObjectFrom(
         eb
@@ -69,7 +69,7 @@ export const pageConversations = <Item>(
   cursor: Cursor,
   toItem: (row: ConversationRow) => Item,
 ): Promise<Page<Item>> =>
-  newestFirst(
+  pageNewestFirst(
     selectConversations(db, userId),
     ['conversations.lastMessageAt', 'conversations.id'],
     cursor,

@@ -4,7 +4,7 @@ import type { Message } from '@tuleruta/contract/schemas/chat';
 import type { ServerFrame } from '@tuleruta/contract/socket';
 import type { Context } from '../../infrastructure/context';
 import { Refusal } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { announceMessages } from '../notices/service';
 import { advanceReadSeqs, lockConversations } from './conversation-repository';
 import { findResentMessages, insertMessages } from './message-repository';
@@ -24,11 +24,11 @@ const isAccepted = <Result>(result: Result | Refusal): result is Result =>
 const getConversationIds = (items: { conversationId: string }[]): string[] =>
   items.map(({ conversationId }) => conversationId);
 
-function publishFrame(work: Work, userIds: (string | null)[], frame: ServerFrame): void {
+function publishFrame(work: UnitOfWork, userIds: (string | null)[], frame: ServerFrame): void {
   work.publish({ to: userIds.filter((id) => id !== null), frame });
 }
 
-async function storeNewMessages(work: Work, accepted: AcceptedMessage[]): Promise<void> {
+async function storeNewMessages(work: UnitOfWork, accepted: AcceptedMessage[]): Promise<void> {
   if (accepted.length === 0) return;
   await insertMessages(
     work.db,

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import type { Context } from '../../infrastructure/context';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
-import type { Work } from '../../infrastructure/transaction';
+import type { UnitOfWork } from '../../infrastructure/transaction';
 import { maskContacts } from './contact-masking';
 import {
   deleteOrphanedConversations,
@@ -25,24 +25,24 @@ const seqCursor = z.int32().min(0);
 
 /** Returns the conversation's id. Idempotent: one conversation serves a route and a rider. */
 export async function openConversation(
-  work: Work,
+  work: UnitOfWork,
   { routeId, driverId, riderId }: { routeId: string; driverId: string; riderId: string },
 ): Promise<string> {
-  work.changed([driverId, riderId], 'conversations');
+  work.invalidate([driverId, riderId], 'conversations');
   return upsertConversation(work.db, { routeId, driverId, riderId, lastMessageAt: work.now });
 }
 
 /** Has everyone who shares a conversation with `userId` refetch it. */
-export async function refreshChatPartners(work: Work, userId: string): Promise<void> {
+export async function refreshChatPartners(work: UnitOfWork, userId: string): Promise<void> {
   const conversations = await listParties(work.db, userId);
-  work.changed(
+  work.invalidate(
     conversations.map((parties) => getOtherPartyId(parties, userId)),
     'conversations',
   );
 }
 
 /** Runs before the user's row is deleted, which then unlinks the messages by foreign key. */
-export async function anonymizeMessages(work: Work, userId: string): Promise<void> {
+export async function anonymizeMessages(work: UnitOfWork, userId: string): Promise<void> {
   await deleteOrphanedConversations(work.db, userId);
   const maskedTexts = (await findSentTexts(work.db, userId)).flatMap(({ id, body }) => {
     const maskedBody = maskContacts(body);

@@ -3,7 +3,7 @@ import type { Api } from '../../infrastructure/http/api';
 import { mailNotice, mailUnread, queueDueMail } from './mail-service';
 import { sendPushes } from './push-service';
 import { countBadges } from './repository';
-import { dropOldNotices, listNotices, markSeen } from './service';
+import { deleteOldNotices, listNotices, markSeen } from './service';
 
 export function registerNotices(api: Api, context: Context): void {
   api.route('GET /api/notices', ({ userId, query }) => listNotices(context, userId, query));
@@ -16,5 +16,5 @@ export function registerNotices(api: Api, context: Context): void {
   context.jobs.handle(sendPushes);
   context.jobs.handle(mailNotice);
   context.jobs.handle(mailUnread);
-  context.scheduler.repeat(queueDueMail, dropOldNotices);
+  context.scheduler.repeat(queueDueMail, deleteOldNotices);
 }

@@ -1,4 +1,4 @@
-// The one place where a stored notice or message becomes a push.
+// Turns stored notices and messages into pushes.
 
 import { addMilliseconds } from '@tuleruta/contract/calendar';
 import type { NoticeTarget, PushPayload } from '@tuleruta/contract/schemas/notices';
@@ -8,14 +8,14 @@ import { enqueue, type Job } from '../../infrastructure/job-queue';
 import { toNotificationSettings } from '../users/views';
 import { findDevices, type Device } from './device-repository';
 import { deferPushedMail, findDeliverableNotices } from './repository';
-import { isTooLate, PUSHED_CANCELLATION_MAIL_AFTER_MS, wants } from './rules';
+import { isExpiredReminder, PUSHED_CANCELLATION_MAIL_AFTER_MS, isKindEnabled } from './rules';
 import { cancelUnreadMail, findUnreadThreads } from './unread-repository';
 import { toMessagePush, toNoticePush } from './views';
 
 export interface Announcement {
   userId: string;
   kind: NoticeTarget['kind'];
-  /** The notice's, or for a message the conversation's. */
+  /** The notice id, or the conversation id if `kind` is `message`. */
   id: string;
 }
 
@@ -26,13 +26,13 @@ interface QueuedPush extends Announcement {
 const PUSHES_PER_JOB = 100;
 
 const isMessage = ({ kind }: Announcement): boolean => kind === 'message';
-const noticeIds = (pushes: QueuedPush[]): string[] =>
+const getNoticeIds = (pushes: QueuedPush[]): string[] =>
   pushes.filter((push) => !isMessage(push)).map(({ id }) => id);
-const messageReaders = (pushes: QueuedPush[]): string[] =>
+const getMessageRecipientIds = (pushes: QueuedPush[]): string[] =>
   pushes.filter(isMessage).map(({ userId }) => userId);
 
-/** Leaves out what has lost its point since it was queued, as a message that has been read. */
-async function compose(
+/** Omits pushes that became obsolete in the queue, such as for a message that has been read. */
+async function buildPayloads(
   { db, clock }: Context,
   pushes: QueuedPush[],
 ): Promise<{ push: QueuedPush; payload: PushPayload & { token: string } }[]> {
@@ -41,19 +41,20 @@ async function compose(
     'id',
     pushes.map(({ sessionId }) => sessionId),
   );
-  const notices = await findDeliverableNotices(db, noticeIds(pushes));
-  const threads = await findUnreadThreads(db, messageReaders(pushes));
+  const notices = await findDeliverableNotices(db, getNoticeIds(pushes));
+  const threads = await findUnreadThreads(db, getMessageRecipientIds(pushes));
 
-  function word({ id, userId }: QueuedPush, { language }: Device): PushPayload | undefined {
+  function toPayload({ id, userId }: QueuedPush, { language }: Device): PushPayload | undefined {
     const notice = notices.find((row) => row.id === id);
-    if (notice) return isTooLate(notice, clock.now()) ? undefined : toNoticePush(notice, language);
+    if (notice)
+      return isExpiredReminder(notice, clock.now()) ? undefined : toNoticePush(notice, language);
     const thread = threads.find((row) => row.conversationId === id && row.userId === userId);
     return thread && toMessagePush(thread, language);
   }
 
   return pushes.flatMap((push) => {
     const device = devices.find(({ sessionId }) => sessionId === push.sessionId);
-    const payload = device && word(push, device);
+    const payload = device && toPayload(push, device);
     return payload ? [{ push, payload: { ...payload, token: device.token } }] : [];
   });
 }
@@ -66,17 +67,17 @@ export const sendPushes: Job<{ pushes: QueuedPush[] }> = {
     const sent: QueuedPush[] = [];
     const failed: QueuedPush[] = [];
     await Promise.all(
-      (await compose(context, pushes)).map(({ push, payload }) =>
+      (await buildPayloads(context, pushes)).map(({ push, payload }) =>
         service.send(push.userId, payload).then(
           () => sent.push(push),
-          // The service's own error could quote the token.
+          // The error is discarded, because its message could contain the push token.
           () => failed.push(push),
         ),
       ),
     );
     const mailAt = addMilliseconds(context.clock.now(), PUSHED_CANCELLATION_MAIL_AFTER_MS);
-    await deferPushedMail(db, noticeIds(sent), mailAt);
-    await cancelUnreadMail(db, messageReaders(sent));
+    await deferPushedMail(db, getNoticeIds(sent), mailAt);
+    await cancelUnreadMail(db, getMessageRecipientIds(sent));
 
     if (failed.length > 0 && pushes.length === 1) throw new Error('A push was not delivered');
     // Each failure is retried alone, so that no other device gets its push twice.
@@ -88,20 +89,20 @@ export const sendPushes: Job<{ pushes: QueuedPush[] }> = {
   },
 };
 
-/** One push for each device of each person who wants it. */
+/** Queues one push for each device of each recipient who has that kind enabled. */
 export async function queuePushes(db: Database, announcements: Announcement[]): Promise<void> {
-  const devicesOf = new Map<string, Device[]>();
+  const devicesByUser = new Map<string, Device[]>();
   for (const device of await findDevices(
     db,
     'userId',
     announcements.map(({ userId }) => userId),
   )) {
-    devicesOf.set(device.userId, [...(devicesOf.get(device.userId) ?? []), device]);
+    devicesByUser.set(device.userId, [...(devicesByUser.get(device.userId) ?? []), device]);
   }
   const pushes = announcements.flatMap((announcement) =>
-    (devicesOf.get(announcement.userId) ?? [])
+    (devicesByUser.get(announcement.userId) ?? [])
       .filter(({ notifications }) =>
-        wants(toNotificationSettings(notifications), announcement.kind),
+        isKindEnabled(toNotificationSettings(notifications), announcement.kind),
       )
       .map(({ sessionId }) => ({ ...announcement, sessionId })),
   );

@@ -2,11 +2,11 @@ import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Badges, NoticeKind } from '@tuleruta/contract/schemas/notices';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import { pageNewestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { DB, Notices } from '../../infrastructure/database/schema';
 import { CANCELLATION_KINDS, RIDE_CONFIRMATION_KINDS, type NewNotice } from './rules';
 
-/** A notice with what it takes to word it. */
+/** A notice with the joined columns that its text needs. */
 export interface NoticeRow extends Selectable<Notices> {
   kind: NoticeKind;
   actorName: string | null;
@@ -14,7 +14,7 @@ export interface NoticeRow extends Selectable<Notices> {
 
 type StoredNotice = Pick<NoticeRow, 'id' | 'userId' | 'kind'>;
 
-const REQUEST_UPDATES: NoticeKind[] = [
+const REQUEST_UPDATE_KINDS: NoticeKind[] = [
   'request_accepted',
   'request_declined',
   'request_removed',
@@ -29,7 +29,7 @@ const selectNotices = (db: Database): SelectQueryBuilder<DB, 'notices', NoticeRo
     .select('users.displayName as actorName')
     .$narrowType<{ kind: NoticeKind }>() as SelectQueryBuilder<DB, 'notices', NoticeRow>;
 
-/** One parameter however many notices there are. */
+/** Binds `notices` as one JSON parameter, so that their count is unlimited. */
 export async function insertNotices(
   db: Database,
   notices: NewNotice[],
@@ -95,20 +95,20 @@ export const pageNotices = <Item>(
   cursor: Cursor,
   toItem: (row: NoticeRow) => Item,
 ): Promise<Page<Item>> =>
-  newestFirst(
+  pageNewestFirst(
     selectNotices(db).where('notices.userId', '=', userId),
     ['notices.createdAt', 'notices.id'],
     cursor,
     toItem,
   );
 
-export type SeenNotices = string[] | 'request updates';
+export type NoticeSelection = string[] | 'request updates';
 
-/** Gives those that had not been seen before. */
+/** Returns the notices that were unseen before the call. */
 export function setSeen(
   db: Database,
   userId: string,
-  which: SeenNotices,
+  selection: NoticeSelection,
   now: Date,
 ): Promise<{ kind: string; actorId: string | null }[]> {
   return db
@@ -117,13 +117,15 @@ export function setSeen(
     .where('userId', '=', userId)
     .where('seenAt', 'is', null)
     .where((eb) =>
-      which === 'request updates' ? eb('kind', 'in', REQUEST_UPDATES) : eb('id', 'in', which),
+      selection === 'request updates'
+        ? eb('kind', 'in', REQUEST_UPDATE_KINDS)
+        : eb('id', 'in', selection),
     )
     .returning(['kind', 'actorId'])
     .execute();
 }
 
-// Whoever else holds one of these rows is clearing the same column, so there is no need to wait.
+// SKIP LOCKED is safe: any other holder of these rows also replaces `mail_at`.
 export async function cancelMail(db: Database, ids: string[]): Promise<void> {
   await sql`
     UPDATE notices SET mail_at = NULL WHERE id = ANY(ARRAY(
@@ -176,7 +178,8 @@ export const lockDueForMail = (
     .$narrowType<{ kind: NoticeKind }>()
     .execute();
 
-export async function eraseTypedText(db: Database, actorId: string): Promise<void> {
+/** Clears the free text that `actorId` wrote from other users' notices. */
+export async function eraseNoticeText(db: Database, actorId: string): Promise<void> {
   await sql`
     UPDATE notices
     SET details = jsonb_set(details - 'reason', '{place}', '""', create_if_missing => false)
@@ -192,7 +195,7 @@ export function countBadges(db: Database, userId: string): Promise<Badges> {
   return db
     .selectNoFrom([
       sql<number>`(${unseen})`.as('notices'),
-      sql<number>`(${unseen} AND kind = ANY(${REQUEST_UPDATES}))`.as('requestUpdates'),
+      sql<number>`(${unseen} AND kind = ANY(${REQUEST_UPDATE_KINDS}))`.as('requestUpdates'),
       sql<number>`(
         SELECT coalesce(sum(unread), 0)::int FROM unread_threads WHERE user_id = ${userId}
       )`.as('messages'),

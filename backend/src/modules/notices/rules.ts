@@ -1,4 +1,4 @@
-// What each kind of notice holds, and who wants to hear of it by which channel.
+// The details of each notice kind, and the settings that enable it for each channel.
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { isBeforeInstant } from '@tuleruta/contract/rides';
@@ -10,8 +10,8 @@ export const MAIL_AFTER_MS = 2 * MINUTE_MS;
 // A push service accepts a push even for a phone that has no data connection.
 export const PUSHED_CANCELLATION_MAIL_AFTER_MS = 15 * MINUTE_MS;
 export const UNREAD_MAIL_GAP_MS = HOUR_MS;
-// Longer than a date can be skipped ahead: the driver reads here who has seen a skip.
-export const KEPT_MS = 120 * DAY_MS;
+// Must exceed SKIP_AHEAD_DAYS, because `sawSkip` is read from the skip's notice.
+export const RETENTION_MS = 120 * DAY_MS;
 
 /** Kinds that cancel a rider's ride, or reverse a cancellation. */
 export const CANCELLATION_KINDS: NoticeKind[] = [
@@ -29,7 +29,7 @@ export const RIDE_CONFIRMATION_KINDS: NoticeKind[] = [
   'route_resumed',
 ];
 
-type Nothing = Record<never, never>;
+type NoDetails = Record<never, never>;
 type Days = { days: number[] };
 type Reason = { reason?: string | null };
 
@@ -41,36 +41,36 @@ export interface NoticeDetails {
   request_removed: Reason;
   /** The days that were dropped. */
   request_days_dropped: Days;
-  request_unanswered: Nothing;
+  request_unanswered: NoDetails;
   pickup_changed: { place: string; time: string | null };
   /** Only the fields that changed. */
   route_edited: { before: Partial<RouteFields>; after: Partial<RouteFields> };
-  route_paused: Nothing;
-  route_resumed: Nothing;
-  route_deleted: Nothing;
+  route_paused: NoDetails;
+  route_resumed: NoDetails;
+  route_deleted: NoDetails;
   ride_skipped: { dates: string[] } & Reason;
   ride_restored: { dates: string[] };
   /** `date` and `time` are the pickup's, which can fall across midnight from `rideDate`. */
   ride_reminder: { date: string; time: string; place: string; rideDate: string };
-  alert_matched: Nothing;
+  alert_matched: NoDetails;
   pro_ending: { date: string };
   pro_ended: { pausedRoutes: number };
 }
 
-type WithDetails<Kind extends NoticeKind> = Nothing extends NoticeDetails[Kind]
+type WithDetails<Kind extends NoticeKind> = NoDetails extends NoticeDetails[Kind]
   ? { kind: Kind; details?: NoticeDetails[Kind] }
   : { kind: Kind; details: NoticeDetails[Kind] };
 
 export type NewNotice = { [Kind in NoticeKind]: WithDetails<Kind> }[NoticeKind] & {
   userId: string;
-  /** The recipient's. */
+  /** The recipient's role. */
   role: NoticeTarget['role'];
   actorId?: string | null;
   routeId?: string | null;
   requestId?: string | null;
 };
 
-const SWITCH_OF: Record<NoticeTarget['kind'], keyof NotificationSettings> = {
+const SETTING_BY_KIND: Record<NoticeTarget['kind'], keyof NotificationSettings> = {
   request_created: 'requests',
   request_cancelled: 'requests',
   request_days_dropped: 'requests',
@@ -92,17 +92,19 @@ const SWITCH_OF: Record<NoticeTarget['kind'], keyof NotificationSettings> = {
   message: 'messages',
 };
 
-export const wants = (settings: NotificationSettings, kind: NoticeTarget['kind']): boolean =>
-  settings[SWITCH_OF[kind]];
+export const isKindEnabled = (
+  settings: NotificationSettings,
+  kind: NoticeTarget['kind'],
+): boolean => settings[SETTING_BY_KIND[kind]];
 
-export function wantsByMail(settings: NotificationSettings, kind: NoticeTarget['kind']): boolean {
-  if (!wants(settings, kind)) return false;
+export function isMailEnabled(settings: NotificationSettings, kind: NoticeTarget['kind']): boolean {
+  if (!isKindEnabled(settings, kind)) return false;
   if (kind === 'message') return settings.messagesByMail;
   return kind === 'ride_reminder' ? settings.remindersByMail : settings.noticesByMail;
 }
 
-/** A reminder that was held up until its ride had left would only mislead. */
-export function isTooLate(
+/** True for a reminder whose pickup time has passed. */
+export function isExpiredReminder(
   { kind, details }: { kind: NoticeKind; details: unknown },
   now: Date,
 ): boolean {

@@ -6,20 +6,19 @@ import type { Context } from '../../infrastructure/context';
 import type { Cursor } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { findUser, lockCaller } from '../users/repository';
 import { queuePushes, type Announcement } from './push-service';
 import {
   deleteNoticesBefore,
-  eraseTypedText,
   insertNotices,
   pageNotices,
   setAcknowledgedSkipsSeen,
   setSeen,
-  type SeenNotices,
+  type NoticeSelection,
 } from './repository';
-import { KEPT_MS, MAIL_AFTER_MS, type NewNotice } from './rules';
-import { planUnreadMail } from './unread-repository';
+import { RETENTION_MS, MAIL_AFTER_MS, type NewNotice } from './rules';
+import { scheduleUnreadMail } from './unread-repository';
 import { toNotice } from './views';
 
 export type { NewNotice };
@@ -29,32 +28,28 @@ export interface NewMessage {
   recipientId: string;
 }
 
-/** Stores notices with their cause. Each is then pushed, or mailed if no push gets through. */
-export async function notify(work: Work, notices: NewNotice[]): Promise<void> {
+/** Stores `notices` and queues their pushes. One that no push delivers is mailed later. */
+export async function notify(work: UnitOfWork, notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
   const times = { createdAt: work.now, mailAt: addMilliseconds(work.now, MAIL_AFTER_MS) };
   await queuePushes(work.db, await insertNotices(work.db, notices, times));
-  work.changed(
+  work.invalidate(
     notices.map(({ userId }) => userId),
     'notices',
   );
 }
 
-/** Like `notify`, but nothing goes under the bell, and a burst in one thread is one push. */
-export async function announceMessages(work: Work, messages: NewMessage[]): Promise<void> {
+/** Like `notify`, but stores no notice, and queues one push for each conversation. */
+export async function announceMessages(work: UnitOfWork, messages: NewMessage[]): Promise<void> {
   if (messages.length === 0) return;
   const threads = new Map<string, Announcement>();
   for (const { conversationId: id, recipientId: userId } of messages) {
     threads.set(id + userId, { kind: 'message', id, userId });
   }
   const recipients = messages.map(({ recipientId }) => recipientId);
-  await planUnreadMail(work.db, recipients, addMilliseconds(work.now, MAIL_AFTER_MS));
+  await scheduleUnreadMail(work.db, recipients, addMilliseconds(work.now, MAIL_AFTER_MS));
   await queuePushes(work.db, [...threads.values()]);
 }
-
-/** Before an account is deleted: what the person typed leaves other people's notices. */
-export const anonymizeNotices = (work: Work, userId: string): Promise<void> =>
-  eraseTypedText(work.db, userId);
 
 export async function listNotices(
   { db }: Context,
@@ -66,15 +61,19 @@ export async function listNotices(
   return pageNotices(db, userId, query.cursor, (row) => toNotice(row, language));
 }
 
-export function markSeen(context: Context, userId: string, which: SeenNotices): Promise<void> {
+export function markSeen(
+  context: Context,
+  userId: string,
+  selection: NoticeSelection,
+): Promise<void> {
   return transact(context, async (work) => {
     await lockCaller(work.db, userId);
-    const seen = await setSeen(work.db, userId, which, work.now);
+    const seen = await setSeen(work.db, userId, selection, work.now);
     if (seen.length === 0) return;
-    work.changed([userId], 'notices');
-    // Whoever skipped a date is shown who has seen it.
+    work.invalidate([userId], 'notices');
+    // The actor's rides include `sawSkip`, which has just changed.
     const skips = seen.filter(({ kind }) => kind === 'ride_skipped');
-    work.changed(
+    work.invalidate(
       skips.map(({ actorId }) => actorId),
       'rides',
     );
@@ -82,14 +81,16 @@ export function markSeen(context: Context, userId: string, which: SeenNotices): 
 }
 
 /** Marks each skip notice as seen once `riderId` has acknowledged all of its dates. */
-export async function markAcknowledgedSkipsSeen(work: Work, riderId: string): Promise<void> {
+export async function markAcknowledgedSkipsSeen(work: UnitOfWork, riderId: string): Promise<void> {
   await setAcknowledgedSkipsSeen(work.db, riderId, work.now);
-  work.changed([riderId], 'notices');
+  work.invalidate([riderId], 'notices');
 }
 
-export const dropOldNotices: Sweep = {
-  name: 'drop old notices',
+export const deleteOldNotices: Sweep = {
+  name: 'delete old notices',
   everySeconds: 3600,
   run: (context) =>
-    transact(context, ({ db, now }) => deleteNoticesBefore(db, addMilliseconds(now, -KEPT_MS))),
+    transact(context, ({ db, now }) =>
+      deleteNoticesBefore(db, addMilliseconds(now, -RETENTION_MS)),
+    ),
 };

@@ -1,4 +1,4 @@
-// Unread messages, and when to send word of them by e-mail or text.
+// Unread messages, and the schedule of their e-mail or SMS summaries.
 
 import type { NoticeTarget } from '@tuleruta/contract/schemas/notices';
 import { sql } from 'kysely';
@@ -23,8 +23,12 @@ export async function findUnreadThreads(db: Database, userIds: string[]): Promis
   return rows;
 }
 
-/** Leaves alone a mail that is already planned. Rows are locked in the order of their ids. */
-export async function planUnreadMail(db: Database, userIds: string[], dueAt: Date): Promise<void> {
+/** Keeps an existing `due_at`. Rows are locked in user id order. */
+export async function scheduleUnreadMail(
+  db: Database,
+  userIds: string[],
+  dueAt: Date,
+): Promise<void> {
   await sql`
     INSERT INTO unread_mails AS planned (user_id, due_at)
     SELECT id, ${dueAt} FROM users WHERE id = ANY(${userIds}) ORDER BY id
@@ -40,7 +44,7 @@ export async function cancelUnreadMail(db: Database, userIds: string[]): Promise
     ))`.execute(db);
 }
 
-/** `unreadSince` is when the oldest message that the person has yet to read was sent. */
+/** `unreadSince` is the `sentAt` of the user's oldest unread message. */
 export async function lockDueUnreadMail(
   db: Database,
   now: Date,
@@ -57,16 +61,19 @@ export async function lockDueUnreadMail(
   return rows;
 }
 
-export interface UnreadMailPlan {
+export interface UnreadMailSchedule {
   userId: string;
   dueAt?: Date;
   quietUntil?: Date;
 }
 
-export async function replaceUnreadMailPlans(db: Database, plans: UnreadMailPlan[]): Promise<void> {
+export async function updateUnreadMailSchedules(
+  db: Database,
+  schedules: UnreadMailSchedule[],
+): Promise<void> {
   await sql`
     UPDATE unread_mails SET due_at = "dueAt", quiet_until = "quietUntil"
-    FROM jsonb_to_recordset(${JSON.stringify(plans)})
+    FROM jsonb_to_recordset(${JSON.stringify(schedules)})
       AS plan ("userId" uuid, "dueAt" timestamptz, "quietUntil" timestamptz)
     WHERE user_id = "userId"`.execute(db);
 }

@@ -4,13 +4,13 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { answerSubmission, contactForm } from './deletion-form';
+import { handleSubmission, renderContactForm } from './deletion-form';
 import { PAGES, renderPage } from './layout';
 
 const HTML = 'text/html; charset=utf-8';
 const submission = z.object({ contact: z.string(), code: z.string().optional() });
 
-function languageOf(request: FastifyRequest): Language {
+function getLanguage(request: FastifyRequest): Language {
   const { lang = request.headers['accept-language'] } = request.query as { lang?: unknown };
   return /^es\b/i.test(String(lang)) ? 'es' : 'en';
 }
@@ -24,11 +24,11 @@ export async function registerPages(api: Api, context: Context): Promise<void> {
 
     for (const name of PAGES) {
       app.get(`/${name}/`, { schema: { hide: true } }, (request, reply) =>
-        reply.redirect(`/${name}?lang=${languageOf(request)}`),
+        reply.redirect(`/${name}?lang=${getLanguage(request)}`),
       );
       app.get(`/${name}`, { schema: { hide: true } }, (request, reply) => {
-        const language = languageOf(request);
-        const form = name === 'delete-account' ? contactForm(language) : '';
+        const language = getLanguage(request);
+        const form = name === 'delete-account' ? renderContactForm(language) : '';
         reply.type(HTML).header('vary', 'accept-language');
         return renderPage(name, language, SUPPORT_EMAIL, form);
       });
@@ -38,8 +38,8 @@ export async function registerPages(api: Api, context: Context): Promise<void> {
       '/delete-account',
       { schema: { hide: true, body: submission } },
       async (request, reply) => {
-        const language = languageOf(request);
-        const form = await answerSubmission(context, language, { ...request.body, ip: request.ip });
+        const language = getLanguage(request);
+        const form = await handleSubmission(context, language, { ...request.body, ip: request.ip });
         reply.type(HTML).header('cache-control', 'no-store');
         return renderPage('delete-account', language, SUPPORT_EMAIL, form);
       },

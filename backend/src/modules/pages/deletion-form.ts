@@ -18,52 +18,60 @@ interface Submission {
 
 const RATE = { calls: 30, minutes: 60 };
 
-const alert = (problem?: string): string =>
+const renderAlert = (problem?: string): string =>
   problem ? `<p role="alert">${escape(problem)}</p>` : '';
 
-export function contactForm(language: Language, contact = '', problem?: string): string {
+export function renderContactForm(language: Language, contact = '', problem?: string): string {
   const text = TEXT[language].deletion;
   return `<form method="post" action="?lang=${language}">
     <label for="contact">${text.contactLabel}</label>
     <input id="contact" name="contact" value="${escape(contact)}" required
       autocomplete="username" autocapitalize="none" inputmode="email">
-    ${alert(problem)}<button>${text.sendCode}</button>
+    ${renderAlert(problem)}<button>${text.sendCode}</button>
   </form>`;
 }
 
-function codeForm(language: Language, contact: string, problem?: string): string {
+function renderCodeForm(language: Language, contact: string, problem?: string): string {
   const text = TEXT[language].deletion;
   return `<form method="post" action="?lang=${language}">
     <input type="hidden" name="contact" value="${escape(contact)}">
     <label for="code">${escape(text.codeLabel(contact))}</label>
     <input id="code" name="code" required autocomplete="one-time-code" inputmode="numeric">
-    ${alert(problem)}<button class="danger">${text.confirm}</button>
+    ${renderAlert(problem)}<button class="danger">${text.confirm}</button>
     <a href="?lang=${language}">${text.startOver}</a>
   </form>`;
 }
 
-async function nextStep(context: Context, language: Language, typed: Submission): Promise<string> {
-  await enforceRateLimit(context, { ip: typed.ip }, 'deletion page', RATE);
-  const contact = auth.contact.safeParse(typed.contact).data ?? refuse('INVALID_INPUT');
-  const visitor = { contact, ip: typed.ip };
-  if (typed.code === undefined) {
-    return codeForm(language, (await sendDeletionCode(context, visitor, language)).sentTo);
+async function processSubmission(
+  context: Context,
+  language: Language,
+  submission: Submission,
+): Promise<string> {
+  await enforceRateLimit(context, { ip: submission.ip }, 'deletion page', RATE);
+  const contact = auth.contact.safeParse(submission.contact).data ?? refuse('INVALID_INPUT');
+  const requester = { contact, ip: submission.ip };
+  if (submission.code === undefined) {
+    return renderCodeForm(language, (await sendDeletionCode(context, requester, language)).sentTo);
   }
-  const code = auth.code.safeParse(typed.code).data ?? refuse('WRONG_CODE');
-  const outcome = (await deleteAccountByCode(context, visitor, code)) ? 'deleted' : 'noAccount';
+  const code = auth.code.safeParse(submission.code).data ?? refuse('WRONG_CODE');
+  const outcome = (await deleteAccountByCode(context, requester, code)) ? 'deleted' : 'noAccount';
   return `<p role="status">${escape(TEXT[language].deletion[outcome])}</p>`;
 }
 
-/** Gives the next form, or the same one again with what was typed and what is wrong. */
-export function answerSubmission(
+/** Returns the next form, or on failure the same form with its input and an error message. */
+export function handleSubmission(
   context: Context,
   language: Language,
-  typed: Submission,
+  submission: Submission,
 ): Promise<string> {
-  return nextStep(context, language, typed).catch((error: unknown) => {
+  return processSubmission(context, language, submission).catch((error: unknown) => {
     const { code, fields } = toErrorBody(error, context.log);
     const problems: Partial<Record<string, string>> = TEXT[language].deletion.problems;
     const problem = problems[fields?.contact ?? code] ?? problems[code] ?? problems.UNAVAILABLE;
-    return (typed.code === undefined ? contactForm : codeForm)(language, typed.contact, problem);
+    return (submission.code === undefined ? renderContactForm : renderCodeForm)(
+      language,
+      submission.contact,
+      problem,
+    );
   });
 }

@@ -21,11 +21,11 @@ export function renderPage(
   const text = TEXT[language];
   const { title, lead, sections } = text[name];
   const supportLink = `<a href="mailto:${escape(supportEmail)}">${escape(supportEmail)}</a>`;
-  const paragraph = (words: string): string =>
-    `<p>${escape(words).replace('{support}', () => supportLink)}</p>`;
+  const renderParagraph = (content: string): string =>
+    `<p>${escape(content).replace('{support}', () => supportLink)}</p>`;
   const body = sections.map(
     ([heading, ...paragraphs]) =>
-      `<h2>${escape(heading)}</h2>${paragraphs.map(paragraph).join('')}`,
+      `<h2>${escape(heading)}</h2>${paragraphs.map(renderParagraph).join('')}`,
   );
   const otherLanguages = LANGUAGES.filter((other) => other !== language).map(
     (other) => `<a href="/${name}?lang=${other}" lang="${other}">${TEXT[other].languageName}</a>`,
@@ -44,7 +44,7 @@ export function renderPage(
   <div><strong>TuleRuta</strong>${otherLanguages.join('')}</div>
   <h1>${escape(title)}</h1>
 </header>
-<main>${paragraph(lead)}${form}${body.join('')}</main>
+<main>${renderParagraph(lead)}${form}${body.join('')}</main>
 <footer><nav><a href="/">${text.openApp}</a>${otherPages.join('')}</nav></footer>
 </html>`;
 }

@@ -9,9 +9,9 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 import type { Database } from '../../infrastructure/database/connection';
 import {
-  newestFirst,
+  pageNewestFirst,
   readCursor,
-  timeAndId,
+  timeAndIdCursor,
   toPage,
   type Cursor,
 } from '../../infrastructure/database/paging';
@@ -55,7 +55,7 @@ const selectRequestCards = (db: Database, now: Date): RequestQuery<RequestCardRo
 export const getRequestCard = (db: Database, id: string, now: Date): Promise<RequestCardRow> =>
   selectRequestCards(db, now).where('seatRequests.id', '=', id).executeTakeFirstOrThrow();
 
-const statusCursor = z.tuple([requestStatus, timeAndId]);
+const statusCursor = z.tuple([requestStatus, timeAndIdCursor]);
 
 const getStatusRank = (status: unknown): RawBuilder<number> =>
   sql`array_position(${requestStatus.options}::text[], ${status}::text)`;
@@ -93,5 +93,10 @@ export function pageRequestCards(
   if (routeId) query = query.where('routeId', '=', routeId);
   if (status) query = query.where('seatRequests.status', 'in', STATUSES_BY_FILTER[status]);
   if (order === 'status') return pageByStatus(query, cursor);
-  return newestFirst(query, ['seatRequests.createdAt', 'seatRequests.id'], cursor, (row) => row);
+  return pageNewestFirst(
+    query,
+    ['seatRequests.createdAt', 'seatRequests.id'],
+    cursor,
+    (row) => row,
+  );
 }

@@ -1,7 +1,7 @@
 // What a change to a route or an account does to open requests. The caller holds the route locks.
 
 import type { RouteStatus } from '@tuleruta/contract/schemas/routes';
-import type { Work } from '../../infrastructure/transaction';
+import type { UnitOfWork } from '../../infrastructure/transaction';
 import type { NoticeDetails } from '../notices/rules';
 import { notify } from '../notices/service';
 import {
@@ -15,7 +15,7 @@ import { addressNotice, applyTransitions, invalidateParties } from './transition
 
 /** A request with no remaining day is closed, and keeps its days as history. */
 async function restrictRequestDays(
-  work: Work,
+  work: UnitOfWork,
   routeId: string,
   routeDays: number[],
 ): Promise<void> {
@@ -31,7 +31,7 @@ async function restrictRequestDays(
 
 /** Pending riders are notified too: they could otherwise be accepted on terms they never saw. */
 export async function cascadeRouteEdit(
-  work: Work,
+  work: UnitOfWork,
   routeId: string,
   diff: NoticeDetails['route_edited'],
 ): Promise<void> {
@@ -59,7 +59,7 @@ export async function cascadeRouteEdit(
 }
 
 export async function cascadeRouteStatus(
-  work: Work,
+  work: UnitOfWork,
   routeIds: string[],
   status: RouteStatus,
 ): Promise<void> {
@@ -74,7 +74,7 @@ export async function cascadeRouteStatus(
   invalidateParties(work, requests);
 }
 
-export async function cascadeRouteDeletion(work: Work, routeIds: string[]): Promise<void> {
+export async function cascadeRouteDeletion(work: UnitOfWork, routeIds: string[]): Promise<void> {
   const requests = await findOpenRequestsOnRoutes(work.db, routeIds);
   await updateRequests(
     work.db,
@@ -88,7 +88,7 @@ export async function cascadeRouteDeletion(work: Work, routeIds: string[]): Prom
   invalidateParties(work, requests);
 }
 
-export async function declinePendingRequests(work: Work, routeIds: string[]): Promise<void> {
+export async function declinePendingRequests(work: UnitOfWork, routeIds: string[]): Promise<void> {
   const requests = await findOpenRequestsOnRoutes(work.db, routeIds);
   await applyTransitions(
     work,
@@ -98,7 +98,7 @@ export async function declinePendingRequests(work: Work, routeIds: string[]): Pr
   );
 }
 
-export async function cancelRequestsOfRider(work: Work, riderId: string): Promise<void> {
+export async function cancelRequestsOfRider(work: UnitOfWork, riderId: string): Promise<void> {
   const requests = await findOpenRequestsOfRiders(work.db, [riderId]);
   await applyTransitions(
     work,

@@ -4,12 +4,12 @@ import assert from 'node:assert';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { Context } from '../../infrastructure/context';
-import type { Work } from '../../infrastructure/transaction';
+import type { UnitOfWork } from '../../infrastructure/transaction';
 import { getRequestCard, pageRequestCards, type RequestFilter } from './card-repository';
 import { findRouteViews } from './route-repository';
 import { toSeatRequest } from './views';
 
-export async function getSeatRequest({ db, now }: Work, id: string): Promise<SeatRequest> {
+export async function getSeatRequest({ db, now }: UnitOfWork, id: string): Promise<SeatRequest> {
   const row = await getRequestCard(db, id, now);
   const [route] = await findRouteViews(db, [row.routeId]);
   assert(route, `Route ${row.routeId} of request ${id} does not exist`);

@@ -3,13 +3,10 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { DB, Routes } from '../../infrastructure/database/schema';
-import { ROUTE_EXTRAS, type RouteViewRow } from '../search/route-view';
+import { selectRouteViews, type RouteViewRow } from '../search/route-view';
 
 /** A route that is not deleted, and therefore has a driver. */
 export type LiveRoute = Selectable<Routes> & { driverId: string };
-
-export const selectRouteViews = (db: Database): SelectQueryBuilder<DB, 'routes', RouteViewRow> =>
-  db.selectFrom('routes').selectAll('routes').select(ROUTE_EXTRAS);
 
 export const findRouteViews = (db: Database, ids: string[]): Promise<RouteViewRow[]> =>
   selectRouteViews(db)

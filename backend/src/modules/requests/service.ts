@@ -4,13 +4,13 @@ import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { NewSeatRequest, Pickup, SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { Context } from '../../infrastructure/context';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { openConversation } from '../chat/service';
 import { notify } from '../notices/service';
 import { announceSkips } from '../rides/skip-service';
 import { refreshSearch } from '../search/service';
 import { lockCaller } from '../users/repository';
-import { refuseSlurs } from '../users/slurs';
+import { requireNoSlurs } from '../users/slurs';
 import { getSeatRequest } from './query-service';
 import * as requests from './repository';
 import { findDriverId, lockRoute, lockRoutesOfDrivers, type LiveRoute } from './route-repository';
@@ -38,7 +38,11 @@ function requireOfferedDays(days: number[], offeredDays: number[]): void {
   if (!days.every((day) => offeredDays.includes(day))) refuseField('days', 'DAY_NOT_OFFERED');
 }
 
-async function requireRequestQuota(work: Work, routeId: string, riderId: string): Promise<void> {
+async function requireRequestQuota(
+  work: UnitOfWork,
+  routeId: string,
+  riderId: string,
+): Promise<void> {
   const history = await requests.findRequestHistory(work.db, routeId, riderId);
   if (history.some(({ status }) => isOpen(status))) refuse('DUPLICATE_REQUEST');
   const windowStart = addMilliseconds(work.now, -7 * DAY_MS);
@@ -52,7 +56,7 @@ export function createRequest(
   { days, clientId, ...input }: NewSeatRequest & { clientId?: string },
 ): Promise<SeatRequest> {
   const note = input.note ?? '';
-  refuseSlurs({ note });
+  requireNoSlurs({ note });
   return transact(context, async (work) => {
     const { db, now } = work;
     const driverId = (await findDriverId(db, routeId)) ?? refuse('NOT_FOUND');
@@ -88,7 +92,7 @@ export function createRequest(
 
 /** Refuses a caller who is not the request's `role` party. Returns undefined if it is closed. */
 async function lockOpenRequest(
-  { db }: Work,
+  { db }: UnitOfWork,
   { callerId, requestId }: RequestTarget,
   role: Role,
 ): Promise<LockedRequest | undefined> {
@@ -105,7 +109,10 @@ async function lockOpenRequest(
   return route && request && { route, request };
 }
 
-async function requireFreeSeat({ db }: Work, { route, request }: LockedRequest): Promise<void> {
+async function requireFreeSeat(
+  { db }: UnitOfWork,
+  { route, request }: LockedRequest,
+): Promise<void> {
   if (route.status === 'paused') refuse('ROUTE_PAUSED');
   const openRequests = await requests.findOpenRequestsOnRoutes(db, [route.id]);
   if (countPeakRiders(openRequests, request.days) >= route.seats) refuse('NO_SEATS');
@@ -118,7 +125,7 @@ export function decideRequest(
   action: RequestAction,
   reason?: string,
 ): Promise<SeatRequest> {
-  refuseSlurs({ reason });
+  requireNoSlurs({ reason });
   return transact(context, async (work) => {
     const locked = await lockOpenRequest(work, target, TRANSITIONS[action].actor);
     if (locked && canTransition(locked.request.status, action)) {
@@ -165,7 +172,7 @@ export function setPickup(
   pickup: Pickup,
 ): Promise<SeatRequest> {
   const { place: pickupPlace, time: pickupTime } = pickup;
-  refuseSlurs({ place: pickupPlace });
+  requireNoSlurs({ place: pickupPlace });
   return transact(context, async (work) => {
     const { request } = (await lockOpenRequest(work, target, 'driver')) ?? refuse('NOT_A_RIDER');
     if (request.status !== 'accepted') refuse('NOT_A_RIDER');
@@ -182,7 +189,7 @@ export function setPickup(
 
 /** Closes the pair's open requests as ordinary actions of the blocker. Both users must be locked. */
 export async function endRequestsBetween(
-  work: Work,
+  work: UnitOfWork,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 // Status changes with their side effects: notices, the search index and cache invalidation.
 
 import type { Role } from '@tuleruta/contract/schemas/fields';
-import type { Work } from '../../infrastructure/transaction';
+import type { UnitOfWork } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
 import { refreshSearch } from '../search/service';
 import { updateStatuses, type OpenRequest } from './repository';
@@ -22,10 +22,10 @@ export function addressNotice(request: RequestParties, recipient: Role): NoticeE
   return { userId, actorId, role: recipient, routeId, requestId };
 }
 
-export function invalidateParties(work: Work, requests: RequestParties[]): void {
+export function invalidateParties(work: UnitOfWork, requests: RequestParties[]): void {
   const userIds = requests.flatMap(({ driverId, riderId }) => [driverId, riderId]);
   // `notices` includes the badge that counts pending requests.
-  work.changed(userIds, 'requests', 'routes', 'rides', 'notices');
+  work.invalidate(userIds, 'requests', 'routes', 'rides', 'notices');
 }
 
 function toNotice({ request, action }: RequestTransition, reason: string | null): NewNotice {
@@ -38,7 +38,7 @@ function toNotice({ request, action }: RequestTransition, reason: string | null)
 
 /** The routes of the requests must be locked, and each transition already validated. */
 export async function applyTransitions(
-  work: Work,
+  work: UnitOfWork,
   transitions: RequestTransition[],
   reason: string | null = null,
 ): Promise<void> {

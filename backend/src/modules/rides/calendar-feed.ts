@@ -1,4 +1,4 @@
-// Writes iCalendar: one weekly event a route. It sets no alarm, because a calendar that refreshes
+// Serializes one weekly event for each route. It sets no alarm, because a calendar that refreshes
 // once a day would ring for a ride that was cancelled an hour ago.
 
 import { getVtimezoneComponent } from '@touch4it/ical-timezones';
@@ -20,47 +20,51 @@ const REFRESH_SECONDS = 3600;
 const { SU, MO, TU, WE, TH, FR, SA } = ICalWeekday;
 const ICAL_WEEKDAYS = [SU, MO, TU, WE, TH, FR, SA];
 
-interface Reader {
+interface FeedOptions {
   userId: string;
   language: Language;
   now: Date;
   weekUrl: string;
 }
 
-function weeklyEvent(first: Ride, rides: Ride[], reader: Reader): ICalEventData {
+function toWeeklyEvent(first: Ride, rides: Ride[], options: FeedOptions): ICalEventData {
   const { date, time, place } = getMeeting(first);
   const weekdays = new Set(rides.map((ride) => getWeekday(getMeeting(ride).date)));
-  const leftOut = rides.filter((ride) => ride.skipped).map((ride) => getMeeting(ride).date);
-  // A series that began in the hour that spring's clock change drops would run an hour late for good.
+  const excludedDates = rides.filter((ride) => ride.skipped).map((ride) => getMeeting(ride).date);
+  // A DTSTART in the hour that daylight time skips would shift every occurrence by an hour.
   const startDate =
     toStocktonDateTime(date, time).toFormat('HH:mm') === time ? date : addDays(date, -7);
-  if (startDate !== date) leftOut.unshift(startDate);
+  if (startDate !== date) excludedDates.unshift(startDate);
 
   const start = toStocktonDateTime(startDate, time);
   return {
-    id: `${first.routeId}-${reader.userId}@tuleruta`,
-    stamp: reader.now,
+    id: `${first.routeId}-${options.userId}@tuleruta`,
+    stamp: options.now,
     timezone: TIME_ZONE,
     start,
     end: start.plus({ minutes: EVENT_MINUTES }),
     repeating: {
       freq: ICalEventRepeatingFreq.WEEKLY,
       byDay: ICAL_WEEKDAYS.filter((_, day) => weekdays.has(day)),
-      ...(leftOut.length > 0 && { exclude: leftOut.map((day) => toStocktonDateTime(day, time)) }),
+      ...(excludedDates.length > 0 && {
+        exclude: excludedDates.map((day) => toStocktonDateTime(day, time)),
+      }),
     },
     location: place,
-    url: reader.weekUrl,
-    ...describeRide(first, reader.language),
+    url: options.weekUrl,
+    ...describeRide(first, options.language),
   };
 }
 
-/** Takes each route's rides, in date order and as far ahead as a date can be skipped. */
-export function writeFeed(ridesByRoute: Ride[][], reader: Reader): string {
+/** Each list in `ridesByRoute` must be in date order and cover SKIP_AHEAD_DAYS. */
+export function serializeFeed(ridesByRoute: Ride[][], options: FeedOptions): string {
   return new ICalCalendar({
     name: 'TuleRuta',
-    prodId: { company: 'TuleRuta', product: 'Rides', language: reader.language },
+    prodId: { company: 'TuleRuta', product: 'Rides', language: options.language },
     ttl: REFRESH_SECONDS,
     timezone: { name: null, generator: getVtimezoneComponent },
-    events: ridesByRoute.flatMap((rides) => (rides[0] ? weeklyEvent(rides[0], rides, reader) : [])),
+    events: ridesByRoute.flatMap((rides) =>
+      rides[0] ? toWeeklyEvent(rides[0], rides, options) : [],
+    ),
   }).toString();
 }

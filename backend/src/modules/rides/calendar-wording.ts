@@ -28,16 +28,18 @@ export function describeRide(
   ride: Ride,
   language: Language,
 ): { summary: string; description: string } {
-  const words = WORDING[language];
+  const wording = WORDING[language];
   const lines = [`${ride.originLabel} → ${ride.destLabel}`];
   if (ride.returnTime) {
-    const back = returnsNextDay(ride.departTime, ride.returnTime) ? words.backNextDay : words.back;
+    const back = returnsNextDay(ride.departTime, ride.returnTime)
+      ? wording.backNextDay
+      : wording.back;
     lines.push(back(formatTime(ride.returnTime, language)));
   }
   if (ride.role === 'rider' && ride.pricePerSeat > 0)
-    lines.push(words.cash(formatPrice(ride.pricePerSeat, language), ride.driver.displayName));
+    lines.push(wording.cash(formatPrice(ride.pricePerSeat, language), ride.driver.displayName));
   return {
-    summary: words[ride.role](ride.destLabel),
-    description: [...lines, words.stale].join('\n'),
+    summary: wording[ride.role](ride.destLabel),
+    description: [...lines, wording.stale].join('\n'),
   };
 }

@@ -6,13 +6,13 @@ import * as z from 'zod';
 import type { Database } from '../../infrastructure/database/connection';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
 import type { RideCompletions } from '../../infrastructure/database/schema';
-import { personWithId, type PersonRow } from '../users/repository';
+import { selectPerson, type PersonRow } from '../users/repository';
 
 export interface CompletionRow extends Omit<Completion, 'other'> {
   other: PersonRow | null;
 }
 
-const dateAndId = z.tuple([date, id]);
+const dateAndIdCursor = z.tuple([date, id]);
 
 export async function insertCompletions(
   db: Database,
@@ -21,8 +21,8 @@ export async function insertCompletions(
   await db.insertInto('rideCompletions').values(rows).execute();
 }
 
-/** Null if the driver has made no call with this id. */
-export async function pointsOfCall(
+/** Returns null if the driver has no completion with `clientId`. */
+export async function findPointsByClientId(
   db: Database,
   driverId: string,
   clientId: string,
@@ -52,24 +52,24 @@ export async function wasProBetween(
   return period !== undefined;
 }
 
-/** Newest first. Each role is read from its own index, and only a page of it. */
+/** Newest first. Each role's subquery reads at most one page from its own index. */
 export async function listCompletions(
   db: Database,
   userId: string,
   cursor: Cursor,
 ): Promise<Page<CompletionRow>> {
-  const after = readCursor(cursor, dateAndId);
-  const newest = sql`ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE + 1}`;
-  const side = (role: Role, other: Role): RawBuilder<unknown> => sql`(
+  const after = readCursor(cursor, dateAndIdCursor);
+  const orderAndLimit = sql`ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE + 1}`;
+  const selectByRole = (role: Role, other: Role): RawBuilder<unknown> => sql`(
     SELECT *, ${sql.lit(role)} AS role, ${sql.ref(`${other}_id`)} AS other_id
     FROM ride_completions
     WHERE ${sql.ref(`${role}_id`)} = ${userId}
       AND ${after ? sql`(date, id) < (${after[0]}, ${after[1]})` : sql`true`}
-    ${newest})`;
+    ${orderAndLimit})`;
   const { rows } = await sql<CompletionRow>`
     SELECT id, route_id, rider_id, driver_id, date, points_awarded, role, origin_label, dest_label,
-      ${personWithId('otherId')} AS other
-    FROM (${side('driver', 'rider')} UNION ALL ${side('rider', 'driver')}) done
-    ${newest}`.execute(db);
+      ${selectPerson('otherId')} AS other
+    FROM (${selectByRole('driver', 'rider')} UNION ALL ${selectByRole('rider', 'driver')}) done
+    ${orderAndLimit}`.execute(db);
   return toPage(rows, (row) => [row.date, row.id]);
 }

@@ -4,15 +4,15 @@ import { POINTS_PER_RIDE } from '@tuleruta/contract/limits';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { lockUsers } from '../users/repository';
 import { changeUser } from '../users/service';
-import { insertCompletions, pointsOfCall, wasProBetween } from './completion-repository';
-import { findRoute, schedulesOfRoutes } from './ride-repository';
-import { toStocktonDateTime, ridesOf } from './ride-rules';
+import { insertCompletions, findPointsByClientId, wasProBetween } from './completion-repository';
+import { findRoute, findRouteSchedules } from './ride-repository';
+import { toStocktonDateTime, expandRides } from './ride-rules';
 import { requireDriver } from './ride-service';
 
-type Completing = 'POST /api/routes/:id/completions';
+type CompletionEndpoint = 'POST /api/routes/:id/completions';
 
 function requireCompletable(ride: Ride, riderId: string): void {
   const seat = ride.seats.find(({ rider }) => rider.id === riderId) ?? refuse('NOT_A_RIDER');
@@ -20,7 +20,11 @@ function requireCompletable(ride: Ride, riderId: string): void {
   if (ride.skipped || seat.skipped) refuse('DATE_SKIPPED');
 }
 
-async function pointsPerRider(work: Work, driverId: string, date: string): Promise<number> {
+async function getPointsPerRider(
+  work: UnitOfWork,
+  driverId: string,
+  date: string,
+): Promise<number> {
   const [start, end] = [toStocktonDateTime(date), toStocktonDateTime(addDays(date, 1))];
   const wasPro = await wasProBetween(work.db, driverId, start.toJSDate(), end.toJSDate());
   return POINTS_PER_RIDE[wasPro ? 'pro' : 'free'];
@@ -30,23 +34,25 @@ export function completeRide(
   context: Context,
   driverId: string,
   routeId: string,
-  { date, riderIds, clientId }: ParsedInput<Completing>['body'],
-): Promise<Output<Completing>> {
+  { date, riderIds, clientId }: ParsedInput<CompletionEndpoint>['body'],
+): Promise<Output<CompletionEndpoint>> {
   return transact(context, async (work) => {
-    const people = await lockUsers(work.db, [driverId, ...riderIds]);
-    const driver = people.find(({ id }) => id === driverId) ?? refuse('UNAUTHENTICATED');
-    const repeated = clientId ? await pointsOfCall(work.db, driverId, clientId) : null;
-    if (repeated !== null) return { pointsAwarded: repeated, points: driver.points };
+    const users = await lockUsers(work.db, [driverId, ...riderIds]);
+    const driver = users.find(({ id }) => id === driverId) ?? refuse('UNAUTHENTICATED');
+    const previousPoints = clientId
+      ? await findPointsByClientId(work.db, driverId, clientId)
+      : null;
+    if (previousPoints !== null) return { pointsAwarded: previousPoints, points: driver.points };
 
     requireDriver(await findRoute(work.db, routeId, { lock: true }), driverId);
     if (date > toStocktonDate(work.now)) refuse('DATE_IN_FUTURE');
-    const [schedule] = await schedulesOfRoutes(work.db, [routeId], { from: date, to: date });
+    const [schedule] = await findRouteSchedules(work.db, [routeId], { from: date, to: date });
     const ride =
-      ridesOf(schedule ?? refuse('ROUTE_PAUSED'), driverId)[0] ?? refuse('NO_RIDE_ON_DATE');
+      expandRides(schedule ?? refuse('ROUTE_PAUSED'), driverId)[0] ?? refuse('NO_RIDE_ON_DATE');
     for (const riderId of riderIds) requireCompletable(ride, riderId);
 
-    const riders = people.filter((person) => person !== driver);
-    const each = await pointsPerRider(work, driverId, date);
+    const riders = users.filter((person) => person !== driver);
+    const pointsPerRider = await getPointsPerRider(work, driverId, date);
     const { originLabel, destLabel } = ride;
     const row = {
       routeId,
@@ -55,7 +61,7 @@ export function completeRide(
       date,
       originLabel,
       destLabel,
-      pointsAwarded: each,
+      pointsAwarded: pointsPerRider,
       createdAt: work.now,
     };
     await insertCompletions(
@@ -65,12 +71,12 @@ export function completeRide(
 
     for (const rider of riders)
       await changeUser(work, rider.id, { ridesCompleted: rider.ridesCompleted + 1 });
-    const pointsAwarded = each * riders.length;
+    const pointsAwarded = pointsPerRider * riders.length;
     const { points } = await changeUser(work, driverId, {
       points: driver.points + pointsAwarded,
       ridesCompleted: driver.ridesCompleted + riders.length,
     });
-    work.changed([driverId, ...riderIds], 'rides');
+    work.invalidate([driverId, ...riderIds], 'rides');
     return { pointsAwarded, points };
   });
 }

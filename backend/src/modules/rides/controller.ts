@@ -4,8 +4,8 @@ import type { Api } from '../../infrastructure/http/api';
 import { findFeedUrl, openFeed, readFeed, revokeFeed } from './calendar-service';
 import { listCompletions } from './completion-repository';
 import { completeRide } from './completion-service';
-import { forgetOldReminders, nudgeDrivers, sendReminders } from './reminder-service';
-import { listRecent, listSkips, listUpcomingRides } from './ride-service';
+import { deleteOldReminders, nudgeDrivers, sendReminders } from './reminder-service';
+import { listRecentRides, listSkips, listUpcomingRides } from './ride-service';
 import { acknowledgeSkips, skipDates, undoSkips, type SkipTarget } from './skip-service';
 import { toCompletion } from './views';
 
@@ -16,11 +16,11 @@ const toTarget = (
 ): SkipTarget => ({ userId, routeId: id, from: date, to: until });
 
 export function registerRides(api: Api, context: Context): void {
-  context.scheduler.repeat(sendReminders, nudgeDrivers, forgetOldReminders);
+  context.scheduler.repeat(sendReminders, nudgeDrivers, deleteOldReminders);
 
   api.route('GET /api/rides', ({ userId, query }) => listUpcomingRides(context, userId, query));
   api.route('GET /api/routes/:id/recent-rides', async ({ userId, params }) =>
-    toSinglePage(await listRecent(context, userId, params.id)),
+    toSinglePage(await listRecentRides(context, userId, params.id)),
   );
 
   api.route('POST /api/routes/:id/completions', ({ userId, params, body }) =>

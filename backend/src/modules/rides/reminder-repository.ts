@@ -11,26 +11,26 @@ export interface DayOldRequest {
 }
 
 /** How many rows one transaction of a sweep claims. */
-export const BATCH = 200;
+export const BATCH_SIZE = 200;
 
-export async function planChecks(
+export async function scheduleChecks(
   db: Database,
   checks: { routeId: string; dueAt: Date }[],
 ): Promise<void> {
   if (checks.length > 0) await db.insertInto('reminderChecks').values(checks).execute();
 }
 
-/** Gives the route of each check claimed, so an id may repeat. */
+/** Returns the route id of each claimed check, so an id may repeat. */
 export async function claimChecks(db: Database, now: Date): Promise<string[]> {
   const { rows } = await sql<{ routeId: string }>`
     DELETE FROM reminder_checks WHERE id = ANY(ARRAY(
       SELECT id FROM reminder_checks WHERE due_at <= ${now}
-      ORDER BY due_at, route_id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED))
+      ORDER BY due_at, route_id LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED))
     RETURNING route_id`.execute(db);
   return rows.map((row) => row.routeId);
 }
 
-/** Records reminders as sent, and gives those that had not been. */
+/** Records `reminders` as sent, and returns those that were not recorded before. */
 export async function claimUnsent(db: Database, reminders: Reminder[]): Promise<Reminder[]> {
   if (reminders.length === 0) return [];
   // Inserted in key order, so that two processes with the same routes can't deadlock.
@@ -47,13 +47,16 @@ export async function claimUnsent(db: Database, reminders: Reminder[]): Promise<
   return reminders.filter(({ ride, userId }) => claimed.has(ride.date + ride.routeId + userId));
 }
 
-/** Gives each request only once. */
-export async function claimRequestsMadeBy(db: Database, instant: Date): Promise<DayOldRequest[]> {
+/** Deletes the claimed rows, so that each request is returned only once. */
+export async function claimRequestsCreatedBefore(
+  db: Database,
+  instant: Date,
+): Promise<DayOldRequest[]> {
   const { rows } = await sql<DayOldRequest>`
     WITH claimed AS (
       DELETE FROM fresh_requests WHERE request_id = ANY(ARRAY(
         SELECT request_id FROM fresh_requests WHERE created_at <= ${instant}
-        ORDER BY created_at LIMIT ${BATCH} FOR UPDATE SKIP LOCKED))
+        ORDER BY created_at LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED))
       RETURNING request_id)
     SELECT request_id, route_id, rider_id, routes.driver_id,
       seat_requests.status = 'pending' AS is_pending
@@ -63,6 +66,6 @@ export async function claimRequestsMadeBy(db: Database, instant: Date): Promise<
   return rows;
 }
 
-export async function forgetSentBefore(db: Database, date: string): Promise<void> {
+export async function deleteSentBefore(db: Database, date: string): Promise<void> {
   await db.deleteFrom('sentReminders').where('date', '<', date).execute();
 }

@@ -1,20 +1,20 @@
 import { addDays, DAY_MS, addMilliseconds, toStocktonDate } from '@tuleruta/contract/calendar';
 import { getMeeting, getOwnSeat } from '@tuleruta/contract/rides';
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transactInBatches, type Work } from '../../infrastructure/transaction';
+import { transactInBatches, type UnitOfWork } from '../../infrastructure/transaction';
 import { notify, type NewNotice } from '../notices/service';
 import {
-  BATCH,
+  BATCH_SIZE,
   claimChecks,
-  claimRequestsMadeBy,
+  claimRequestsCreatedBefore,
   claimUnsent,
-  forgetSentBefore,
-  planChecks,
+  deleteSentBefore,
+  scheduleChecks,
 } from './reminder-repository';
-import { planReminders, reminderSpan, type Reminder } from './reminder-rules';
-import { schedulesOfRoutes } from './ride-repository';
+import { planReminders, getReminderRange, type Reminder } from './reminder-rules';
+import { findRouteSchedules } from './ride-repository';
 
-const KEEP_SENT_DAYS = 7;
+const RETENTION_DAYS = 7;
 
 function toNotice({ userId, ride }: Reminder): NewNotice {
   const { role, routeId } = ride;
@@ -30,10 +30,10 @@ function toNotice({ userId, ride }: Reminder): NewNotice {
   };
 }
 
-async function remind(work: Work): Promise<number> {
+async function sendReminderBatch(work: UnitOfWork): Promise<number> {
   const routeIds = await claimChecks(work.db, work.now);
   if (routeIds.length === 0) return 0;
-  const schedules = await schedulesOfRoutes(work.db, routeIds, reminderSpan(work.now));
+  const schedules = await findRouteSchedules(work.db, routeIds, getReminderRange(work.now));
   const plans = schedules.map((schedule) => ({
     routeId: schedule.trip.routeId,
     ...planReminders(schedule, work.now),
@@ -43,15 +43,15 @@ async function remind(work: Work): Promise<number> {
     plans.flatMap((plan) => plan.due),
   );
   await notify(work, unsent.map(toNotice));
-  await planChecks(
+  await scheduleChecks(
     work.db,
     plans.flatMap(({ routeId, nextCheck }) => (nextCheck ? [{ routeId, dueAt: nextCheck }] : [])),
   );
   return routeIds.length;
 }
 
-async function nudge(work: Work): Promise<number> {
-  const requests = await claimRequestsMadeBy(work.db, addMilliseconds(work.now, -DAY_MS));
+async function sendNudgeBatch(work: UnitOfWork): Promise<number> {
+  const requests = await claimRequestsCreatedBefore(work.db, addMilliseconds(work.now, -DAY_MS));
   await notify(
     work,
     requests
@@ -71,18 +71,18 @@ async function nudge(work: Work): Promise<number> {
 export const sendReminders: Sweep = {
   name: 'send reminders',
   everySeconds: 30,
-  run: (context) => transactInBatches(context, BATCH, remind),
+  run: (context) => transactInBatches(context, BATCH_SIZE, sendReminderBatch),
 };
 
 export const nudgeDrivers: Sweep = {
   name: 'nudge drivers',
   everySeconds: 60,
-  run: (context) => transactInBatches(context, BATCH, nudge),
+  run: (context) => transactInBatches(context, BATCH_SIZE, sendNudgeBatch),
 };
 
-export const forgetOldReminders: Sweep = {
-  name: 'forget old reminders',
+export const deleteOldReminders: Sweep = {
+  name: 'delete old reminders',
   everySeconds: 3600,
   run: ({ db, clock }) =>
-    forgetSentBefore(db, addDays(toStocktonDate(clock.now()), -KEEP_SENT_DAYS)),
+    deleteSentBefore(db, addDays(toStocktonDate(clock.now()), -RETENTION_DAYS)),
 };

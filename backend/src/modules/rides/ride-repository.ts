@@ -2,18 +2,18 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
 import { toCar, toPerson } from '../users/views';
-import { toStocktonDateTime, type Schedule, type Span } from './ride-rules';
+import { toStocktonDateTime, type Schedule, type DateRange } from './ride-rules';
 
-export interface RouteHead {
+export interface RouteOwner {
   driverId: string | null;
 }
 
-/** The lock also holds the route's seats, skips and completions still. */
+/** The route's lock also guards its seats, skips and completions. */
 export const findRoute = (
   db: Database,
   id: string,
   { lock }: { lock: boolean },
-): Promise<RouteHead | undefined> =>
+): Promise<RouteOwner | undefined> =>
   db
     .selectFrom('routes')
     .select('driverId')
@@ -31,7 +31,7 @@ export async function hasSeat(db: Database, routeId: string, riderId: string): P
   return seat !== undefined;
 }
 
-// A skip that was undone and made again has to be seen again.
+// Notices older than the skip are ignored, so a skip that is undone and repeated is unseen again.
 const seenBy = sql<string[]>`ARRAY(
   SELECT user_id FROM notices
   WHERE skips.role = 'driver' AND kind = 'ride_skipped' AND notices.role = 'rider'
@@ -43,14 +43,14 @@ const seenBy = sql<string[]>`ARRAY(
 
 async function readSchedules(
   db: Database,
-  which: Expression<SqlBool>,
-  span: Span,
+  condition: Expression<SqlBool>,
+  range: DateRange,
 ): Promise<Schedule[]> {
-  const inSpan = sql<boolean>`date BETWEEN ${span.from} AND ${span.to}`;
+  const inRange = sql<boolean>`date BETWEEN ${range.from} AND ${range.to}`;
   const rows = await db
     .selectFrom('routes')
     .innerJoin('users as driver', 'driver.id', 'routes.driverId')
-    .where(which)
+    .where(condition)
     .where('routes.status', '=', 'active')
     .where('routes.deletedAt', 'is', null)
     .select(['driver.id', 'driver.displayName', 'driver.photoId', 'driver.car'])
@@ -76,19 +76,19 @@ async function readSchedules(
         selectFrom('skips')
           .select(['skips.date', 'skips.userId', seenBy.as('seenBy')])
           .whereRef('skips.routeId', '=', 'routes.id')
-          .where(inSpan),
+          .where(inRange),
       ).as('skips'),
       jsonArrayFrom(
         selectFrom('rideCompletions as done')
           .select(['done.date', 'done.riderId'])
           .whereRef('done.routeId', '=', 'routes.id')
-          .where(inSpan),
+          .where(inRange),
       ).as('completions'),
       jsonArrayFrom(
         selectFrom('routePauses as pause')
           .select([sql<string>`paused_at`.as('pausedAt'), sql<string>`resumed_at`.as('resumedAt')])
           .whereRef('pause.routeId', '=', 'routes.id')
-          .where('resumedAt', '>', toStocktonDateTime(span.from).toJSDate()),
+          .where('resumedAt', '>', toStocktonDateTime(range.from).toJSDate()),
       ).as('pauses'),
     ])
     .execute();
@@ -112,7 +112,7 @@ async function readSchedules(
       })),
       days,
       createdAt,
-      span,
+      range,
       skips,
       completions,
       pauses,
@@ -121,19 +121,23 @@ async function readSchedules(
 }
 
 /** Paused and deleted routes have no schedule. */
-export const schedulesOfRoutes = (
+export const findRouteSchedules = (
   db: Database,
   routeIds: string[],
-  span: Span,
-): Promise<Schedule[]> => readSchedules(db, sql`routes.id = ANY(${routeIds})`, span);
+  range: DateRange,
+): Promise<Schedule[]> => readSchedules(db, sql`routes.id = ANY(${routeIds})`, range);
 
 /** The routes that a person drives or holds a seat on. */
-export const schedulesOfPerson = (db: Database, userId: string, span: Span): Promise<Schedule[]> =>
+export const findUserSchedules = (
+  db: Database,
+  userId: string,
+  range: DateRange,
+): Promise<Schedule[]> =>
   readSchedules(
     db,
     sql`routes.id = ANY(ARRAY(
       SELECT id FROM routes WHERE driver_id = ${userId}
       UNION ALL
       SELECT route_id FROM seat_requests WHERE rider_id = ${userId} AND status = 'accepted'))`,
-    span,
+    range,
   );

@@ -1,4 +1,4 @@
-// Expands a weekly route and its standing seats into dated rides. Everything that lists, completes,
+// Expands a weekly route and its recurring seats into dated rides. Everything that lists, completes,
 // skips, reminds of or exports a ride goes through here.
 
 import {
@@ -12,23 +12,23 @@ import { DateTime } from 'luxon';
 import { LruMap } from 'toad-cache';
 
 /** Both ends included. */
-export interface Span {
+export interface DateRange {
   from: string;
   to: string;
 }
 
-export interface StandingSeat extends Omit<RideSeat, 'skipped' | 'completed' | 'sawSkip'> {
+interface RecurringSeat extends Omit<RideSeat, 'skipped' | 'completed' | 'sawSkip'> {
   days: number[];
   acceptedAt: Date;
 }
 
-/** An active route, with what happened on the dates that it was read for. */
+/** An active route, with its skips, completions and pauses within `range`. */
 export interface Schedule {
   trip: Omit<Ride, 'date' | 'role' | 'skipped' | 'skippedBy' | 'seats'>;
   days: number[];
   createdAt: Date;
-  seats: StandingSeat[];
-  span: Span;
+  seats: RecurringSeat[];
+  range: DateRange;
   skips: { date: string; userId: string; seenBy: string[] }[];
   completions: { date: string; riderId: string | null }[];
   pauses: { pausedAt: string; resumedAt: string }[];
@@ -44,12 +44,12 @@ export function toStocktonDateTime(date: string, time: string = '00:00'): DateTi
   return dateTime;
 }
 
-function runsOn(days: number[], since: Date): (date: string) => boolean {
+function createDateFilter(days: number[], since: Date): (date: string) => boolean {
   const firstDate = toStocktonDate(since);
   return (date) => date >= firstDate && days.includes(getWeekday(date));
 }
 
-/** A route that resumes has that day's ride, whatever the hour. */
+/** The resumption date is never paused, whatever the time of the resumption. */
 function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: string): boolean {
   return pauses.some(
     ({ pausedAt, resumedAt }) =>
@@ -58,19 +58,19 @@ function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: str
   );
 }
 
-function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ride[] {
-  const skipBy = (userId: string, date: string): Schedule['skips'][number] | undefined =>
+function expandDriverRides({ trip, range, skips, completions, ...route }: Schedule): Ride[] {
+  const findSkip = (userId: string, date: string): Schedule['skips'][number] | undefined =>
     skips.find((skip) => skip.userId === userId && skip.date === date);
   const seats = route.seats.map(({ days, acceptedAt, ...seat }) => ({
     seat,
-    isHeldOn: runsOn(days, acceptedAt),
+    isHeldOn: createDateFilter(days, acceptedAt),
   }));
 
-  return listDatesBetween(span.from, span.to)
-    .filter(runsOn(route.days, route.createdAt))
+  return listDatesBetween(range.from, range.to)
+    .filter(createDateFilter(route.days, route.createdAt))
     .filter((date) => !isDuringPause(route.pauses, date, trip.departTime))
     .map((date) => {
-      const cancellation = skipBy(trip.driver.id, date);
+      const cancellation = findSkip(trip.driver.id, date);
       return {
         ...trip,
         date,
@@ -81,9 +81,9 @@ function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ri
           .filter(({ isHeldOn }) => isHeldOn(date))
           .map(({ seat }) => ({
             ...seat,
-            skipped: skipBy(seat.rider.id, date) !== undefined,
+            skipped: findSkip(seat.rider.id, date) !== undefined,
             completed: completions.some(
-              (done) => done.date === date && done.riderId === seat.rider.id,
+              (completion) => completion.date === date && completion.riderId === seat.rider.id,
             ),
             sawSkip: cancellation?.seenBy.includes(seat.rider.id) ?? null,
           })),
@@ -91,8 +91,8 @@ function driverRides({ trip, span, skips, completions, ...route }: Schedule): Ri
     });
 }
 
-/** A driver's ride as the rider in one of its seats may see it. */
-export const fromSeat = (ride: Ride, seat: RideSeat): Ride => ({
+/** Restricts the driver's view of `ride` to what the rider of `seat` may see. */
+export const toRiderView = (ride: Ride, seat: RideSeat): Ride => ({
   ...ride,
   role: 'rider',
   skipped: ride.skipped || seat.skipped,
@@ -100,11 +100,11 @@ export const fromSeat = (ride: Ride, seat: RideSeat): Ride => ({
   seats: [seat],
 });
 
-/** In date order. Someone with no part in the route has none. */
-export function ridesOf(schedule: Schedule, viewerId: string): Ride[] {
-  const rides = driverRides(schedule);
+/** In date order. Empty if `viewerId` is neither the driver nor an accepted rider. */
+export function expandRides(schedule: Schedule, viewerId: string): Ride[] {
+  const rides = expandDriverRides(schedule);
   if (viewerId === schedule.trip.driver.id) return rides;
   return rides.flatMap((ride) =>
-    ride.seats.filter((seat) => seat.rider.id === viewerId).map((seat) => fromSeat(ride, seat)),
+    ride.seats.filter((seat) => seat.rider.id === viewerId).map((seat) => toRiderView(ride, seat)),
   );
 }

@@ -8,11 +8,16 @@ import * as z from 'zod';
 import type { Context } from '../../infrastructure/context';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
 import { refuse } from '../../infrastructure/refusal';
-import { findRoute, schedulesOfPerson, schedulesOfRoutes, type RouteHead } from './ride-repository';
-import { ridesOf, type Span } from './ride-rules';
+import {
+  findRoute,
+  findUserSchedules,
+  findRouteSchedules,
+  type RouteOwner,
+} from './ride-repository';
+import { expandRides, type DateRange } from './ride-rules';
 import { groupSkips } from './skip-rules';
 
-// Two weeks of thirty daily routes: the app keeps My week offline, so it wants all of it at once.
+// Large enough for 30 daily routes, so that the app caches all upcoming rides in one request.
 const RIDES_PER_PAGE = 30 * UPCOMING_DAYS;
 
 function paginateByKey<Item>(
@@ -26,9 +31,13 @@ function paginateByKey<Item>(
   return toPage(remaining, getKey, RIDES_PER_PAGE);
 }
 
-async function listRidesByRoute(context: Context, userId: string, span: Span): Promise<Ride[][]> {
-  const schedules = await schedulesOfPerson(context.db, userId, span);
-  return schedules.map((schedule) => ridesOf(schedule, userId));
+async function listRidesByRoute(
+  context: Context,
+  userId: string,
+  range: DateRange,
+): Promise<Ride[][]> {
+  const schedules = await findUserSchedules(context.db, userId, range);
+  return schedules.map((schedule) => expandRides(schedule, userId));
 }
 
 export async function listUpcomingRides(
@@ -53,25 +62,25 @@ export async function listSkips(
   cursor: Cursor,
 ): Promise<Page<Skip>> {
   const from = toStocktonDate(context.clock.now());
-  const span = { from, to: addDays(from, SKIP_AHEAD_DAYS) };
-  const skips = (await listRidesByRoute(context, userId, span)).flatMap(groupSkips);
+  const range = { from, to: addDays(from, SKIP_AHEAD_DAYS) };
+  const skips = (await listRidesByRoute(context, userId, range)).flatMap(groupSkips);
   return paginateByKey(skips, (skip) => `${skip.date} ${skip.routeId}`, cursor);
 }
 
-export function requireDriver(route: RouteHead | undefined, userId: string): void {
+export function requireDriver(route: RouteOwner | undefined, userId: string): void {
   if (route?.driverId !== userId) refuse(route ? 'FORBIDDEN' : 'NOT_FOUND');
 }
 
-export async function listRecent(
+export async function listRecentRides(
   context: Context,
   driverId: string,
   routeId: string,
 ): Promise<Ride[]> {
   requireDriver(await findRoute(context.db, routeId, { lock: false }), driverId);
   const to = toStocktonDate(context.clock.now());
-  const [schedule] = await schedulesOfRoutes(context.db, [routeId], {
+  const [schedule] = await findRouteSchedules(context.db, [routeId], {
     from: addDays(to, 1 - UPCOMING_DAYS),
     to,
   });
-  return schedule ? ridesOf(schedule, driverId).reverse() : [];
+  return schedule ? expandRides(schedule, driverId).reverse() : [];
 }

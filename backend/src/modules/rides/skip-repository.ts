@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { Skips } from '../../infrastructure/database/schema';
-import type { Span } from './ride-rules';
+import type { DateRange } from './ride-rules';
 
 export async function insertSkips(db: Database, rows: Insertable<Skips>[]): Promise<void> {
   if (rows.length > 0) await db.insertInto('skips').values(rows).execute();
@@ -11,13 +11,13 @@ export async function deleteSkips(
   db: Database,
   routeId: string,
   userId: string,
-  span: Span,
+  range: DateRange,
 ): Promise<void> {
   await db
     .deleteFrom('skips')
     .where('routeId', '=', routeId)
     .where('userId', '=', userId)
-    .where((eb) => eb.between('date', span.from, span.to))
+    .where((eb) => eb.between('date', range.from, range.to))
     .execute();
 }
 
@@ -26,11 +26,11 @@ export async function insertAcknowledgements(
   db: Database,
   routeId: string,
   riderId: string,
-  span: Span,
+  range: DateRange,
 ): Promise<void> {
   await sql`
     INSERT INTO skip_acknowledgements (route_id, date, driver_id, rider_id)
     SELECT route_id, date, user_id, ${riderId} FROM skips
-    WHERE route_id = ${routeId} AND role = 'driver' AND date BETWEEN ${span.from} AND ${span.to}
+    WHERE route_id = ${routeId} AND role = 'driver' AND date BETWEEN ${range.from} AND ${range.to}
     ON CONFLICT DO NOTHING`.execute(db);
 }

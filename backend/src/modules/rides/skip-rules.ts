@@ -4,9 +4,9 @@ import { getAttendingSeats, isCompleted, isOwnSkip } from '@tuleruta/contract/ri
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import type { Span } from './ride-rules';
+import type { DateRange } from './ride-rules';
 
-export interface Affected {
+export interface SkipRecipient {
   userId: string;
   role: Role;
   routeId: string;
@@ -14,20 +14,20 @@ export interface Affected {
   dates: string[];
 }
 
-export function requireSkippable({ from, to }: Span, today: string): void {
+export function requireSkippable({ from, to }: DateRange, today: string): void {
   if (to < from) refuseField('until', 'OUT_OF_RANGE');
   if (from < today) refuse('DATE_IN_PAST');
   if (countDaysBetween(today, to) > SKIP_AHEAD_DAYS) refuse('DATE_TOO_FAR');
 }
 
-/** A holiday may start on a day whose ride is already behind the person. */
-export function newlySkipped(rides: Ride[]): Ride[] {
+/** Ignores completed rides, since a range may start on a date that is already completed. */
+export function listNewSkips(rides: Ride[]): Ride[] {
   if (rides.length === 0) refuse('NO_RIDE_ON_DATE');
   if (rides.every(isCompleted)) refuse('ALREADY_COMPLETED');
   return rides.filter((ride) => !isCompleted(ride) && !isOwnSkip(ride));
 }
 
-/** The part of `ownSkips` that an undo puts back on: the other side's own skips still hold. */
+/** The rides of `ownSkips` that an undo restores. The other party's skips still apply. */
 export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
   ownSkips.flatMap((ride) => {
     if (ride.role === 'driver') return { ...ride, seats: getAttendingSeats(ride) };
@@ -49,12 +49,12 @@ export function groupSkips(rides: Ride[]): Skip[] {
   return ranges;
 }
 
-/** Everyone on the other side of these rides, each with only the dates that are theirs. */
-export function otherSide(rides: Ride[]): Affected[] {
-  const bySeat = new Map<string, Affected>();
+/** The other party of each seat in `rides`, with the dates of that seat. */
+export function listSkipRecipients(rides: Ride[]): SkipRecipient[] {
+  const bySeat = new Map<string, SkipRecipient>();
   for (const { role, driver, routeId, date, seats } of rides) {
     for (const { requestId, rider } of seats) {
-      const other: Pick<Affected, 'userId' | 'role'> =
+      const other: Pick<SkipRecipient, 'userId' | 'role'> =
         role === 'driver'
           ? { userId: rider.id, role: 'rider' }
           : { userId: driver.id, role: 'driver' };

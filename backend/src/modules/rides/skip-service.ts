@@ -4,60 +4,64 @@ import { isLateSkip, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { markAcknowledgedSkipsSeen, notify } from '../notices/service';
-import { refuseSlurs } from '../users/slurs';
-import { planChecks } from './reminder-repository';
-import { findRoute, hasSeat, schedulesOfRoutes } from './ride-repository';
-import { ridesOf, type Span } from './ride-rules';
+import { requireNoSlurs } from '../users/slurs';
+import { scheduleChecks } from './reminder-repository';
+import { findRoute, hasSeat, findRouteSchedules } from './ride-repository';
+import { expandRides, type DateRange } from './ride-rules';
 import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
 import {
   listRestoredRides,
-  newlySkipped,
-  otherSide,
+  listNewSkips,
+  listSkipRecipients,
   requireSkippable,
-  type Affected,
+  type SkipRecipient,
 } from './skip-rules';
 
-export interface SkipTarget extends Span {
+export interface SkipTarget extends DateRange {
   userId: string;
   routeId: string;
 }
 
-async function lockOwnRides(work: Work, { userId, routeId, ...span }: SkipTarget): Promise<Ride[]> {
+async function lockOwnRides(
+  work: UnitOfWork,
+  { userId, routeId, ...range }: SkipTarget,
+): Promise<Ride[]> {
   const route = (await findRoute(work.db, routeId, { lock: true })) ?? refuse('NOT_FOUND');
   if (route.driverId !== userId && !(await hasSeat(work.db, routeId, userId))) refuse('FORBIDDEN');
-  requireSkippable(span, toStocktonDate(work.now));
-  const schedule = (await schedulesOfRoutes(work.db, [routeId], span))[0] ?? refuse('ROUTE_PAUSED');
-  return ridesOf(schedule, userId);
+  requireSkippable(range, toStocktonDate(work.now));
+  const schedule =
+    (await findRouteSchedules(work.db, [routeId], range))[0] ?? refuse('ROUTE_PAUSED');
+  return expandRides(schedule, userId);
 }
 
-function tell(
-  work: Work,
+function notifySkipRecipients(
+  work: UnitOfWork,
   kind: 'ride_skipped' | 'ride_restored',
   actorId: string,
-  affected: Affected[],
+  recipients: SkipRecipient[],
   reason?: string,
 ): Promise<void> {
-  work.changed([actorId, ...affected.map(({ userId }) => userId)], 'rides');
+  work.invalidate([actorId, ...recipients.map(({ userId }) => userId)], 'rides');
   return notify(
     work,
-    affected.map(({ dates, ...to }) => ({ ...to, kind, actorId, details: { dates, reason } })),
+    recipients.map(({ dates, ...to }) => ({ ...to, kind, actorId, details: { dates, reason } })),
   );
 }
 
-function refreshOtherSide(work: Work, rides: Ride[]): void {
-  work.changed(
-    otherSide(rides).map(({ userId }) => userId),
+function invalidateRecipients(work: UnitOfWork, rides: Ride[]): void {
+  work.invalidate(
+    listSkipRecipients(rides).map(({ userId }) => userId),
     'rides',
   );
 }
 
 export function skipDates(context: Context, target: SkipTarget, reason?: string): Promise<void> {
   const { userId, routeId } = target;
-  refuseSlurs({ reason });
+  requireNoSlurs({ reason });
   return transact(context, async (work) => {
-    const rides = newlySkipped(await lockOwnRides(work, target));
+    const rides = listNewSkips(await lockOwnRides(work, target));
     const row = { routeId, userId, createdAt: work.now };
     await insertSkips(
       work.db,
@@ -68,7 +72,7 @@ export function skipDates(context: Context, target: SkipTarget, reason?: string)
         late: isLateSkip(ride, work.now),
       })),
     );
-    await tell(work, 'ride_skipped', userId, otherSide(rides), reason);
+    await notifySkipRecipients(work, 'ride_skipped', userId, listSkipRecipients(rides), reason);
   });
 }
 
@@ -77,9 +81,14 @@ export function undoSkips(context: Context, target: SkipTarget): Promise<void> {
   return transact(context, async (work) => {
     const rides = (await lockOwnRides(work, target)).filter(isOwnSkip);
     await deleteSkips(work.db, routeId, userId, target);
-    await planChecks(work.db, [{ routeId, dueAt: work.now }]);
-    await tell(work, 'ride_restored', userId, otherSide(listRestoredRides(rides)));
-    refreshOtherSide(work, rides);
+    await scheduleChecks(work.db, [{ routeId, dueAt: work.now }]);
+    await notifySkipRecipients(
+      work,
+      'ride_restored',
+      userId,
+      listSkipRecipients(listRestoredRides(rides)),
+    );
+    invalidateRecipients(work, rides);
   });
 }
 
@@ -90,25 +99,29 @@ export function acknowledgeSkips(context: Context, target: SkipTarget): Promise<
     if (rides.some((ride) => ride.role === 'driver')) refuse('FORBIDDEN');
     await insertAcknowledgements(work.db, routeId, userId, target);
     await markAcknowledgedSkipsSeen(work, userId);
-    work.changed([userId], 'rides');
-    refreshOtherSide(work, rides);
+    work.invalidate([userId], 'rides');
+    invalidateRecipients(work, rides);
   });
 }
 
-/** Tells a rider who has just been accepted of the dates that the driver had already cancelled. */
-export async function announceSkips(work: Work, routeId: string, riderId: string): Promise<void> {
+/** Notifies a newly accepted rider of the driver's existing skips. */
+export async function announceSkips(
+  work: UnitOfWork,
+  routeId: string,
+  riderId: string,
+): Promise<void> {
   const from = toStocktonDate(work.now);
-  const [schedule] = await schedulesOfRoutes(work.db, [routeId], {
+  const [schedule] = await findRouteSchedules(work.db, [routeId], {
     from,
     to: addDays(from, SKIP_AHEAD_DAYS),
   });
   if (!schedule?.skips.length) return;
   const driverId = schedule.trip.driver.id;
-  const affected = otherSide(ridesOf(schedule, driverId).filter(isOwnSkip));
-  await tell(
+  const recipients = listSkipRecipients(expandRides(schedule, driverId).filter(isOwnSkip));
+  await notifySkipRecipients(
     work,
     'ride_skipped',
     driverId,
-    affected.filter(({ userId }) => userId === riderId),
+    recipients.filter(({ userId }) => userId === riderId),
   );
 }

@@ -8,12 +8,11 @@ import type {
 import { sql, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import { pageNewestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { DB, Routes } from '../../infrastructure/database/schema';
-import { selectRouteViews } from '../requests/route-repository';
 import { OPEN_STATUSES } from '../requests/rules';
 import { selectTrackRecord, type TrackRecordRow } from '../requests/track-record';
-import type { RouteViewRow } from '../search/route-view';
+import { selectRouteViews, type RouteViewRow } from '../search/route-view';
 import type { UserRow } from '../users/repository';
 
 export interface OwnRouteRow extends RouteViewRow {
@@ -57,7 +56,7 @@ export const pageOwnRoutes = <Item>(
   cursor: Cursor,
   toItem: (row: OwnRouteRow) => Item,
 ): Promise<Page<Item>> =>
-  newestFirst(
+  pageNewestFirst(
     selectOwnRoutes(db).where('driverId', '=', driverId).where('deletedAt', 'is', null),
     ['routes.createdAt', 'routes.id'],
     cursor,

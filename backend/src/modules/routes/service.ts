@@ -9,7 +9,7 @@ import type {
 } from '@tuleruta/contract/schemas/routes';
 import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import {
   cancelRequestsOfRider,
   cascadeRouteDeletion,
@@ -29,7 +29,7 @@ import { requireServiceArea } from '../search/rules';
 import { refreshSearch } from '../search/service';
 import { lockCaller, type UserRow } from '../users/repository';
 import { changeUser } from '../users/service';
-import { refuseSlurs } from '../users/slurs';
+import { requireNoSlurs } from '../users/slurs';
 import * as repository from './repository';
 import { diffNotifiedFields, findExcessRoutes } from './rules';
 import { toOwnRoute, toRouteDetail } from './views';
@@ -40,16 +40,20 @@ interface RouteTarget {
 }
 
 /** Updates the search index, which triggers alerts, and invalidates the driver's cached data. */
-async function publishRoutes(work: Work, driverId: string, routeIds: string[]): Promise<void> {
+async function publishRoutes(
+  work: UnitOfWork,
+  driverId: string,
+  routeIds: string[],
+): Promise<void> {
   await refreshSearch(work, routeIds);
-  work.changed([driverId], 'routes', 'rides');
+  work.invalidate([driverId], 'routes', 'rides');
 }
 
 const screenPublicText = ({ notes, originLabel, destLabel }: RouteChanges): void =>
-  refuseSlurs({ notes, originLabel, destLabel });
+  requireNoSlurs({ notes, originLabel, destLabel });
 
 async function requireRouteQuota(
-  { db }: Work,
+  { db }: UnitOfWork,
   driver: UserRow,
   counter: 'totalCount' | 'activeCount',
 ): Promise<void> {
@@ -59,7 +63,7 @@ async function requireRouteQuota(
 }
 
 /** Locks the caller, and refuses one who is not the route's driver. */
-async function lockOwner({ db }: Work, { callerId, routeId }: RouteTarget): Promise<UserRow> {
+async function lockOwner({ db }: UnitOfWork, { callerId, routeId }: RouteTarget): Promise<UserRow> {
   if ((await findDriverId(db, routeId)) !== callerId) refuse('NOT_FOUND');
   return lockCaller(db, callerId);
 }
@@ -125,7 +129,11 @@ export function editRoute(
   });
 }
 
-async function softDeleteRoutes(work: Work, driverId: string, routeIds: string[]): Promise<void> {
+async function softDeleteRoutes(
+  work: UnitOfWork,
+  driverId: string,
+  routeIds: string[],
+): Promise<void> {
   await repository.updateRoutes(work.db, routeIds, { deletedAt: work.now, updatedAt: work.now });
   await cascadeRouteDeletion(work, routeIds);
   await publishRoutes(work, driverId, routeIds);
@@ -146,7 +154,7 @@ export function deleteRoute(context: Context, target: RouteTarget): Promise<void
 
 /** Skips the locked `routes` that already have `status`. */
 async function setRouteStatus(
-  work: Work,
+  work: UnitOfWork,
   driverId: string,
   routes: LiveRoute[],
   status: RouteStatus,
@@ -174,7 +182,7 @@ export function keepRoutes(context: Context, driverId: string, routeIds: string[
 }
 
 /** Returns the number of routes paused. The driver must be locked. */
-export async function pauseBeyondFreeLimit(work: Work, driverId: string): Promise<number> {
+export async function pauseBeyondFreeLimit(work: UnitOfWork, driverId: string): Promise<number> {
   const excessRoutes = findExcessRoutes(await lockRoutesOfDrivers(work.db, [driverId]));
   await setRouteStatus(work, driverId, excessRoutes, 'paused');
   return excessRoutes.length;
@@ -182,10 +190,10 @@ export async function pauseBeyondFreeLimit(work: Work, driverId: string): Promis
 
 /**
  * Cancels the user's requests, and deletes (account deletion) or pauses (suspension) their routes.
- * Requires `transactAlone`, since it changes requests on other drivers' routes without their locks.
+ * Requires `transactExclusively`, since it changes requests on other drivers' routes without their locks.
  */
-export async function withdrawPerson(
-  work: Work,
+export async function withdrawUser(
+  work: UnitOfWork,
   userId: string,
   mode: 'delete' | 'pause',
 ): Promise<void> {

@@ -2,9 +2,9 @@ import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Block } from '@tuleruta/contract/schemas/safety';
 import type { Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import { pageNewestFirst, type Cursor } from '../../infrastructure/database/paging';
 import type { Blocks } from '../../infrastructure/database/schema';
-import { personWithId } from '../users/repository';
+import { selectPerson } from '../users/repository';
 import { toPerson } from '../users/views';
 
 export async function insertBlock(db: Database, block: Insertable<Blocks>): Promise<void> {
@@ -38,10 +38,10 @@ export const listBlocksAgainst = (
     .execute();
 
 export const listBlocks = (db: Database, blockerId: string, cursor: Cursor): Promise<Page<Block>> =>
-  newestFirst(
+  pageNewestFirst(
     db
       .selectFrom('blocks')
-      .select(['blockedId', 'createdAt', personWithId('blocks.blockedId').as('person')])
+      .select(['blockedId', 'createdAt', selectPerson('blocks.blockedId').as('person')])
       .where('blockerId', '=', blockerId),
     ['createdAt', 'blockedId'],
     cursor,

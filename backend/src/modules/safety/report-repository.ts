@@ -15,7 +15,7 @@ export interface Parties {
 export const findReport = (db: Database, id: string): Promise<ReportRow | undefined> =>
   db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const findRepeat = (
+export const findReportByClientId = (
   db: Database,
   reporterId: string,
   clientId: string,
@@ -30,7 +30,7 @@ export const findRepeat = (
 export const insertReport = (db: Database, report: Insertable<Reports>): Promise<{ id: string }> =>
   db.insertInto('reports').values(report).returning('id').executeTakeFirstOrThrow();
 
-/** Gives nothing unless it was open. */
+/** Returns undefined if the report was already closed. */
 export const markClosed = (
   db: Database,
   id: string,

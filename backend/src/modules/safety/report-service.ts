@@ -4,12 +4,12 @@ import type { Context } from '../../infrastructure/context';
 import type { Database } from '../../infrastructure/database/connection';
 import { enqueue, type Job } from '../../infrastructure/job-queue';
 import { refuse, refuseField } from '../../infrastructure/refusal';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { maskContacts } from '../chat/contact-masking';
 import { findPhotoAsDataUrl, findUser, lockCaller } from '../users/repository';
 import * as reports from './report-repository';
 
-// It names nobody: what was reported stays in the database, where it can expire.
+// The e-mail contains no personal data, which stays in the database where it can expire.
 export const mailReport: Job<{ id: string }> = {
   name: 'mail_report',
   async run({ db, mail, settings }, { id }) {
@@ -51,8 +51,8 @@ export function fileReport(
   if (subjectId === reporterId) refuseField('userId', 'INVALID');
   return transact(context, async ({ db, now }) => {
     await lockCaller(db, reporterId);
-    const repeat = clientId && (await reports.findRepeat(db, reporterId, clientId));
-    if (repeat) return repeat;
+    const existing = clientId && (await reports.findReportByClientId(db, reporterId, clientId));
+    if (existing) return existing;
     const parties = { reporterId, subjectId };
     const filed = await reports.insertReport(db, {
       ...parties,
@@ -68,7 +68,7 @@ export function fileReport(
 }
 
 /** Masks contact details in the reports by or about `userId`. The evidence stays as it was copied. */
-export async function anonymizeReports({ db }: Work, userId: string): Promise<void> {
+export async function anonymizeReports({ db }: UnitOfWork, userId: string): Promise<void> {
   for (const { id, details, outcome } of await reports.findReportTexts(db, userId)) {
     const maskedText = { details: maskContacts(details), outcome: maskContacts(outcome) };
     await reports.updateReportText(db, { id, ...maskedText });

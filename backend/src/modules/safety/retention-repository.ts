@@ -26,7 +26,7 @@ export async function expireReportsAbout(
   await db.updateTable('reports').set({ expiresAt }).where('subjectId', '=', subjectId).execute();
 }
 
-/** Drops the blocks on a deleted account once no contact could lead back to it. */
+/** Deletes the blocks against a deleted account once it has no retained contact. */
 export async function dropOrphanedBlocks(db: Database, formerUserId: string): Promise<void> {
   const remaining = db
     .selectFrom('retainedContacts')
@@ -41,10 +41,10 @@ export async function dropOrphanedBlocks(db: Database, formerUserId: string): Pr
 
 export async function deleteExpired(db: Database, now: Date): Promise<void> {
   await db.deleteFrom('reports').where('expiresAt', '<=', now).execute();
-  const forgotten = await db
+  const deleted = await db
     .deleteFrom('retainedContacts')
     .where('expiresAt', '<=', now)
     .returning('formerUserId')
     .execute();
-  for (const { formerUserId } of forgotten) await dropOrphanedBlocks(db, formerUserId);
+  for (const { formerUserId } of deleted) await dropOrphanedBlocks(db, formerUserId);
 }

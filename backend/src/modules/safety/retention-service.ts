@@ -1,32 +1,32 @@
-// What outlives a deleted account, so that signing up again sheds no suspension and no block.
+// Data retained after an account's deletion, so that signing up again evades no suspension or block.
 
 import { DAY_MS, addMilliseconds } from '@tuleruta/contract/calendar';
-import { keyedHash } from '../../infrastructure/hashing';
+import { hashWithKey } from '../../infrastructure/hashing';
 import { refuse } from '../../infrastructure/refusal';
 import type { Sweep } from '../../infrastructure/scheduler';
 import type { Settings } from '../../infrastructure/settings';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import type { OnContactClaimed } from '../auth/service';
-import { contactsOf } from '../users/contact';
+import { listContacts } from '../users/contact';
 import type { UserRow } from '../users/repository';
 import { insertBlock, listBlocksAgainst } from './block-repository';
 import * as retention from './retention-repository';
 
-const KEPT_MS = 365 * DAY_MS;
+const RETENTION_MS = 365 * DAY_MS;
 
 export async function retainSafetyRecord(
-  { db, now }: Work,
+  { db, now }: UnitOfWork,
   settings: Settings,
   user: UserRow,
 ): Promise<void> {
-  const expiresAt = addMilliseconds(now, KEPT_MS);
+  const expiresAt = addMilliseconds(now, RETENTION_MS);
   await retention.expireReportsAbout(db, user.id, expiresAt);
   const suspended = user.suspendedAt !== null;
   if (!suspended && (await listBlocksAgainst(db, user.id)).length === 0) return;
   await retention.retainContacts(
     db,
-    contactsOf(user).map(({ value }) => ({
-      contactHash: keyedHash(settings, value),
+    listContacts(user).map(({ value }) => ({
+      contactHash: hashWithKey(settings, value),
       formerUserId: user.id,
       suspended,
       expiresAt,
@@ -47,8 +47,8 @@ export const restoreSafetyRecord: OnContactClaimed = async ({ db, now }, userId,
   await retention.dropOrphanedBlocks(db, retained.formerUserId);
 };
 
-export const forgetOldSafetyRecords: Sweep = {
-  name: 'forget the safety records of accounts deleted a year ago',
+export const deleteExpiredSafetyRecords: Sweep = {
+  name: 'delete expired safety records',
   everySeconds: 3600,
   run: (context) => transact(context, ({ db, now }) => retention.deleteExpired(db, now)),
 };

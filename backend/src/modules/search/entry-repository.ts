@@ -4,7 +4,7 @@ import { toMinutes } from '@tuleruta/contract/calendar';
 import type { Route } from '@tuleruta/contract/schemas/routes';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { ROUTE_EXTRAS, toRoute } from './route-view';
+import { selectRouteViews, toRoute } from './route-view';
 import { toDayMask } from './rules';
 
 const ENTRY_COLUMNS = sql`route_id, driver_id, is_pro, origin_lat, origin_lng, dest_lat, dest_lng,
@@ -24,10 +24,7 @@ const toEntryRecord = ({ driver, ...route }: Route): Record<string, unknown> => 
 });
 
 export async function syncEntries(db: Database, routeIds: string[]): Promise<void> {
-  const activeRoutes = await db
-    .selectFrom('routes')
-    .selectAll('routes')
-    .select(ROUTE_EXTRAS)
+  const activeRoutes = await selectRouteViews(db)
     .where('id', '=', sql<string>`ANY(${routeIds})`)
     .where('status', '=', 'active')
     .where('deletedAt', 'is', null)
@@ -46,17 +43,4 @@ export async function syncEntries(db: Database, routeIds: string[]): Promise<voi
       dest_lat = excluded.dest_lat, dest_lng = excluded.dest_lng,
       depart_minute = excluded.depart_minute, free_day_mask = excluded.free_day_mask,
       card = excluded.card`.execute(db);
-}
-
-/** Returns the ids of the locked routes. */
-export async function lockDriverRoutes(db: Database, driverId: string): Promise<string[]> {
-  const routes = await db
-    .selectFrom('routes')
-    .select('id')
-    .where('driverId', '=', driverId)
-    .where('deletedAt', 'is', null)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return routes.map(({ id }) => id);
 }

@@ -1,8 +1,9 @@
-// A route as the API shows it to anyone. It lives here because search is its lowest caller.
+// The public view of a route. It is in this module because search is the lowest one that uses it.
 
 import type { Route } from '@tuleruta/contract/schemas/routes';
-import { sql, type Selectable } from 'kysely';
-import type { Routes } from '../../infrastructure/database/schema';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import type { DB, Routes } from '../../infrastructure/database/schema';
 import type { PersonRow, UserRow } from '../users/repository';
 import { toPerson } from '../users/views';
 
@@ -24,6 +25,9 @@ export const ROUTE_EXTRAS = [
     SELECT json_object_agg(day, seats_left) FROM count_seats_left(routes)
   )`.as('seatsLeft'),
 ] as const;
+
+export const selectRouteViews = (db: Database): SelectQueryBuilder<DB, 'routes', RouteViewRow> =>
+  db.selectFrom('routes').selectAll('routes').select(ROUTE_EXTRAS);
 
 export const toDriver = (row: DriverRow): Route['driver'] =>
   Object.assign(toPerson(row), { isPro: row.isPro, points: row.points });

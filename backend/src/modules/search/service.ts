@@ -4,8 +4,8 @@ import type { SearchQuery, WiderSearch } from '@tuleruta/contract/schemas/search
 import * as z from 'zod';
 import type { Context } from '../../infrastructure/context';
 import { readCursor, toPage, type Cursor } from '../../infrastructure/database/paging';
-import type { Work } from '../../infrastructure/transaction';
-import { lockDriverRoutes, syncEntries } from './entry-repository';
+import type { UnitOfWork } from '../../infrastructure/transaction';
+import { syncEntries } from './entry-repository';
 import { countFirstMatches, findMatches, type MatchRow, type SortKey } from './match-repository';
 import { toDriver } from './route-view';
 import { listWiderWindows, requireServiceArea, toCriteria } from './rules';
@@ -27,13 +27,8 @@ const toFoundRoute = (row: MatchRow): FoundRoute =>
  * Call after changing routes or their accepted requests, with the routes locked. A trigger queues
  * each changed route for alert matching.
  */
-export async function refreshSearch(work: Work, routeIds: string[]): Promise<void> {
+export async function refreshSearch(work: UnitOfWork, routeIds: string[]): Promise<void> {
   if (routeIds.length > 0) await syncEntries(work.db, routeIds);
-}
-
-/** Call after changing `isPro` of a locked user. */
-export async function refreshDriver(work: Work, driverId: string): Promise<void> {
-  await refreshSearch(work, await lockDriverRoutes(work.db, driverId));
 }
 
 export async function searchRoutes(

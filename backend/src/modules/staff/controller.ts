@@ -7,8 +7,8 @@ import {
   findMembers,
   grantProThrough,
   readMember,
-  reinstate,
-  suspend,
+  reinstateUser,
+  suspendUser,
 } from './service';
 
 export function registerStaff(api: Api, context: Context): void {
@@ -25,10 +25,10 @@ export function registerStaff(api: Api, context: Context): void {
   api.route('POST /api/staff/people/search', ({ body }) => findMembers(db, body));
   api.route('GET /api/staff/people/:id', ({ params }) => readMember(db, params.id));
   api.route('POST /api/staff/people/:id/suspend', ({ userId, params, body }) =>
-    suspend(context, { ...body, staffId: userId, subjectId: params.id }),
+    suspendUser(context, { ...body, staffId: userId, subjectId: params.id }),
   );
   api.route('POST /api/staff/people/:id/reinstate', ({ userId, params, body }) =>
-    reinstate(context, { ...body, staffId: userId, subjectId: params.id }),
+    reinstateUser(context, { ...body, staffId: userId, subjectId: params.id }),
   );
   api.route('PUT /api/staff/people/:id/pro', ({ userId, params, body }) =>
     grantProThrough(context, { ...body, staffId: userId, subjectId: params.id }),

@@ -2,7 +2,7 @@ import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Member, MemberFilter } from '@tuleruta/contract/schemas/staff';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst, type Cursor } from '../../infrastructure/database/paging';
+import { pageNewestFirst, type Cursor } from '../../infrastructure/database/paging';
 import { toPerson } from '../users/views';
 
 export interface MemberQuery {
@@ -19,8 +19,8 @@ const FILTERS: Record<MemberFilter, Expression<SqlBool>> = {
   pro: sql`is_pro`,
 };
 
-/** Every typed word starts a word of the name, whatever its case and accents. */
-const isNamed = (typed: string): Expression<SqlBool> => sql`
+/** Matches each typed word as a prefix of a word of the name, ignoring case and accents. */
+const matchesName = (typed: string): Expression<SqlBool> => sql`
   name_terms @@ regexp_replace(
     plainto_tsquery('simple', without_accents(${typed}))::text, '''( |$)', ''':*\\1', 'g'
   )::tsquery`;
@@ -43,8 +43,8 @@ export function listMembers(
     ])
     .where(FILTERS[filter]);
   if (id) query = query.where('id', '=', id);
-  if (name) query = query.where(isNamed(name));
-  return newestFirst(query, ['createdAt', 'id'], cursor, (row) => ({
+  if (name) query = query.where(matchesName(name));
+  return pageNewestFirst(query, ['createdAt', 'id'], cursor, (row) => ({
     ...toPerson(row),
     isStaff: row.isStaff,
     isPro: row.isPro,

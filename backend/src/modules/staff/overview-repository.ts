@@ -27,7 +27,7 @@ export async function countFigures(
     ON CONFLICT (date) DO UPDATE SET people = excluded.people,
       active_routes = excluded.active_routes, seats_offered = excluded.seats_offered,
       seats_filled = excluded.seats_filled, counted_at = excluded.counted_at`.execute(db);
-  // Earlier days too, since drivers catch up on them.
+  // Recounts earlier dates too, since drivers can complete past rides.
   await sql`
     INSERT INTO daily_figures (date, rides_completed, counted_at)
     SELECT date, count(*), ${now} FROM ride_completions WHERE date >= ${from}

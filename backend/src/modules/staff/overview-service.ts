@@ -5,9 +5,9 @@ import type { Sweep } from '../../infrastructure/scheduler';
 import * as figures from './overview-repository';
 
 const DAYS_SHOWN = 28;
-const FRESH_MS = 30_000;
+const MAX_AGE_MS = 30_000;
 
-function periodAt(now: Date): figures.Period {
+function getOverviewPeriod(now: Date): figures.Period {
   const today = toStocktonDate(now);
   return { from: addDays(today, 1 - DAYS_SHOWN), today };
 }
@@ -15,14 +15,14 @@ function periodAt(now: Date): figures.Period {
 export const countDailyFigures: Sweep = {
   name: 'count daily figures',
   everySeconds: 900,
-  run: ({ db, clock }) => figures.countFigures(db, periodAt(clock.now()), clock.now()),
+  run: ({ db, clock }) => figures.countFigures(db, getOverviewPeriod(clock.now()), clock.now()),
 };
 
 export async function readOverview({ db, clock, scheduler }: Context): Promise<Overview> {
   const now = clock.now();
-  const period = periodAt(now);
+  const period = getOverviewPeriod(now);
   const countedAt = await figures.findCountedAt(db, period.today);
-  const isFresh = countedAt && Math.abs(now.getTime() - countedAt.getTime()) < FRESH_MS;
+  const isFresh = countedAt && Math.abs(now.getTime() - countedAt.getTime()) < MAX_AGE_MS;
   if (!isFresh) await scheduler.wake(countDailyFigures);
   return {
     openReports: await figures.countOpenReports(db),

@@ -1,13 +1,13 @@
-// The report queue, and the record of what staff did.
+// The report queue and the audit log of staff actions.
 
 import type { ParsedInput } from '@tuleruta/contract/api';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Evidence, Report, StaffAction } from '@tuleruta/contract/schemas/staff';
 import type { Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { newestFirst } from '../../infrastructure/database/paging';
+import { pageNewestFirst } from '../../infrastructure/database/paging';
 import type { StaffActions } from '../../infrastructure/database/schema';
-import { personWithId } from '../users/repository';
+import { selectPerson } from '../users/repository';
 import { toPerson } from '../users/views';
 
 export type NewAction = Insertable<StaffActions>;
@@ -22,12 +22,12 @@ export function listReports(
     .selectAll('reports')
     .select([
       'suspendedAt',
-      personWithId('reporterId').as('reporter'),
-      personWithId('subjectId').as('subject'),
+      selectPerson('reporterId').as('reporter'),
+      selectPerson('subjectId').as('subject'),
     ]);
   if (status) query = query.where('closedAt', status === 'open' ? 'is' : 'is not', null);
   if (userId) query = query.where('subjectId', '=', userId);
-  return newestFirst(query, ['reports.createdAt', 'reports.id'], cursor, (row) => ({
+  return pageNewestFirst(query, ['reports.createdAt', 'reports.id'], cursor, (row) => ({
     id: row.id,
     reason: row.reason,
     details: row.details,
@@ -62,9 +62,9 @@ export function listActions(
   const all = db
     .selectFrom('staffActions')
     .select(['id', 'kind', 'note', 'until', 'createdAt'])
-    .select([personWithId('staffId').as('staff'), personWithId('subjectId').as('subject')]);
+    .select([selectPerson('staffId').as('staff'), selectPerson('subjectId').as('subject')]);
   const query = userId ? all.where('subjectId', '=', userId) : all;
-  return newestFirst(query, ['createdAt', 'id'], cursor, (row) => ({
+  return pageNewestFirst(query, ['createdAt', 'id'], cursor, (row) => ({
     ...row,
     staff: row.staff && toPerson(row.staff),
     subject: row.subject && toPerson(row.subject),

@@ -11,7 +11,7 @@ import type { DB, ProPeriods, SubscriptionStatus } from '../../infrastructure/da
 
 export type PeriodRow = Selectable<ProPeriods>;
 
-/** The last to end comes first. */
+/** Ordered by `endsAt`, descending. */
 export const listPeriods = (db: Database, userId: string): Promise<PeriodRow[]> =>
   db
     .selectFrom('proPeriods')
@@ -44,8 +44,8 @@ const hasNoSubscription =
       ),
     );
 
-/** Leaves out those whose store has yet to confirm the end. */
-export const listLapsed = (db: Database, now: Date): Promise<{ id: string }[]> =>
+/** Omits users whose subscription the store has not yet confirmed as expired. */
+export const listExpiredProUsers = (db: Database, now: Date): Promise<{ id: string }[]> =>
   db
     .selectFrom('users')
     .select('id')
@@ -54,12 +54,12 @@ export const listLapsed = (db: Database, now: Date): Promise<{ id: string }[]> =
     .where(hasNoSubscription(['active', 'grace', 'cancelled']))
     .execute();
 
-/** Those whose Pro ends by then, with nothing set to renew it, and who haven't been told. */
-export const listUnwarned = (db: Database, by: Date): Promise<{ id: string }[]> =>
+/** Users whose Pro expires by `cutoff`, with no renewing subscription and no warning yet. */
+export const listUsersToWarn = (db: Database, cutoff: Date): Promise<{ id: string }[]> =>
   db
     .selectFrom('users')
     .where('isPro', '=', true)
-    .where('proExpiresAt', '<=', by)
+    .where('proExpiresAt', '<=', cutoff)
     .where(hasNoSubscription(['active']))
     .leftJoin('proPeriods', (join) =>
       join.onRef('proPeriods.userId', '=', 'users.id').onRef('announcedEnd', '=', 'proExpiresAt'),

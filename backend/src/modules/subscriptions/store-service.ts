@@ -6,17 +6,17 @@ import type { Context } from '../../infrastructure/context';
 import { refuse } from '../../infrastructure/refusal';
 import type { Sweep } from '../../infrastructure/scheduler';
 import type { VerifiedReceipt } from '../../infrastructure/services';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { lockCaller, type UserRow } from '../users/repository';
 import * as periods from './period-repository';
 import { findGrant, syncPro, withLockedUser } from './pro-service';
 import * as subscriptions from './subscription-repository';
 
-// Finds a cancellation or a refund that the store never announced.
-const CHECK_EVERY_MS = HOUR_MS;
+// Polling detects a cancellation or refund for which the store sent no notification.
+const CHECK_INTERVAL_MS = HOUR_MS;
 const RETRY_MS = MINUTE_MS;
 
-const earlier = (a: Date, b: Date): Date => (a < b ? a : b);
+const getEarlierDate = (a: Date, b: Date): Date => (a < b ? a : b);
 
 const toSubscription = ({
   receipt,
@@ -27,15 +27,15 @@ const toSubscription = ({
   expiresAt: row.expiresAt.toISOString(),
 });
 
-async function record(
-  work: Work,
+async function storeVerification(
+  work: UnitOfWork,
   user: UserRow,
   receipt: string,
   { storeTransactionId, plan, status, expiresAt }: VerifiedReceipt,
 ): Promise<Subscription> {
   const { db, now } = work;
   const hasEnded = status === 'expired' || expiresAt <= now;
-  const endsAt = hasEnded ? earlier(expiresAt, now) : expiresAt;
+  const endsAt = hasEnded ? getEarlierDate(expiresAt, now) : expiresAt;
   const before = await subscriptions.findByTransaction(db, storeTransactionId);
   const saved = await subscriptions.saveSubscription(db, {
     storeTransactionId,
@@ -44,14 +44,17 @@ async function record(
     plan,
     status: hasEnded ? 'expired' : status,
     expiresAt: endsAt,
-    checkAt: hasEnded ? null : earlier(expiresAt, addMilliseconds(now, CHECK_EVERY_MS)),
+    checkAt: hasEnded ? null : getEarlierDate(expiresAt, addMilliseconds(now, CHECK_INTERVAL_MS)),
   });
   if (!saved) refuse('RECEIPT_IN_USE');
 
-  const past = before && before.status !== 'expired' ? await periods.listPeriods(db, user.id) : [];
-  const running = past.find((period) => period.storeTransactionId === storeTransactionId);
-  if (running) {
-    await periods.updatePeriod(db, running.id, { endsAt });
+  const userPeriods =
+    before && before.status !== 'expired' ? await periods.listPeriods(db, user.id) : [];
+  const currentPeriod = userPeriods.find(
+    (period) => period.storeTransactionId === storeTransactionId,
+  );
+  if (currentPeriod) {
+    await periods.updatePeriod(db, currentPeriod.id, { endsAt });
   } else if (!hasEnded) {
     const period = { userId: user.id, storeTransactionId, startsAt: now, endsAt };
     await periods.insertPeriod(db, { ...period, source: 'store' });
@@ -67,31 +70,34 @@ export async function redeemReceipt(
 ): Promise<Subscription> {
   const verifier = context.verifier ?? refuse('BILLING_UNAVAILABLE');
   const verified = await verifier.verify(receipt).catch((err: unknown) => {
-    context.log.error({ err }, 'the store could not be asked');
+    context.log.error({ err }, 'receipt verification failed');
     return refuse('UNAVAILABLE');
   });
   if (!verified) refuse('INVALID_RECEIPT');
   return transact(context, async (work) =>
-    record(work, await lockCaller(work.db, userId), receipt, verified),
+    storeVerification(work, await lockCaller(work.db, userId), receipt, verified),
   );
 }
 
-/** Call this when the store says that a subscription changed, so that it takes effect at once. */
+/** Call this from the store's webhook, so that a change takes effect before the next poll. */
 export async function recheckReceipt(context: Context, receipt: string): Promise<void> {
   const verified = await context.verifier?.verify(receipt);
   if (!verified) return;
-  const known = await subscriptions.findByTransaction(context.db, verified.storeTransactionId);
-  if (!known) return;
-  await withLockedUser(context, known.userId, (work, user) =>
-    record(work, user, receipt, verified),
+  const stored = await subscriptions.findByTransaction(context.db, verified.storeTransactionId);
+  if (!stored) return;
+  await withLockedUser(context, stored.userId, (work, user) =>
+    storeVerification(work, user, receipt, verified),
   );
 }
 
-async function checkAgain(context: Context, known: subscriptions.SubscriptionRow): Promise<void> {
-  // Where billing has been taken out, what was paid for runs to its end.
-  const verified = context.verifier ? await context.verifier.verify(known.receipt) : known;
-  await withLockedUser(context, known.userId, (work, user) =>
-    record(work, user, known.receipt, verified ?? { ...known, status: 'expired' }),
+async function recheckSubscription(
+  context: Context,
+  stored: subscriptions.SubscriptionRow,
+): Promise<void> {
+  // Without a verifier, a stored subscription runs until its `expiresAt`.
+  const verified = context.verifier ? await context.verifier.verify(stored.receipt) : stored;
+  await withLockedUser(context, stored.userId, (work, user) =>
+    storeVerification(work, user, stored.receipt, verified ?? { ...stored, status: 'expired' }),
   );
 }
 
@@ -107,13 +113,13 @@ export const checkSubscriptions: Sweep = {
         addMilliseconds(now, RETRY_MS),
       );
       if (!due) return;
-      await checkAgain(context, due);
+      await recheckSubscription(context, due);
     }
   },
 };
 
 export async function readProStatus({ db, clock }: Context, userId: string): Promise<ProStatus> {
-  const subscription = await subscriptions.findCurrent(db, userId);
+  const subscription = await subscriptions.findCurrentSubscription(db, userId);
   const grant = await findGrant({ db, now: clock.now() }, userId);
   return {
     subscription: subscription ? toSubscription(subscription) : null,

@@ -11,8 +11,11 @@ export const findByTransaction = (db: Database, id: string): Promise<Subscriptio
     .where('storeTransactionId', '=', id)
     .executeTakeFirst();
 
-/** The one that lasts longest, or else the last to have ended. */
-export const findCurrent = (db: Database, userId: string): Promise<SubscriptionRow | undefined> =>
+/** The unexpired subscription with the latest `expiresAt`, or else the latest expired one. */
+export const findCurrentSubscription = (
+  db: Database,
+  userId: string,
+): Promise<SubscriptionRow | undefined> =>
   db
     .selectFrom('subscriptions')
     .selectAll()
@@ -22,7 +25,7 @@ export const findCurrent = (db: Database, userId: string): Promise<SubscriptionR
     .limit(1)
     .executeTakeFirst();
 
-/** Gives nothing when the store transaction is another account's. */
+/** Returns undefined if the store transaction belongs to another user. */
 export const saveSubscription = (
   db: Database,
   row: SubscriptionRow,
@@ -39,7 +42,7 @@ export const saveSubscription = (
     .returningAll()
     .executeTakeFirst();
 
-/** Takes one subscription that is due a check, putting its next check off in case this one fails. */
+/** Claims one due subscription by moving its `checkAt` to `retryAt`, in case the check fails. */
 export const claimDueCheck = (
   db: Database,
   now: Date,

@@ -1,4 +1,4 @@
-// Reads a phone number or an e-mail address as people type it, so that each has one stored form.
+// Normalizes a typed phone number or e-mail address to its one stored form.
 
 import type { FieldProblem } from '@tuleruta/contract/errors';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
@@ -48,11 +48,11 @@ export function readContact(typed: string): Contact {
   return text.includes('@') ? readEmail(text) : readPhone(text);
 }
 
-export const displayContact = ({ channel, value }: Contact): string =>
+export const formatContact = ({ channel, value }: Contact): string =>
   (channel === 'sms' && parsePhoneNumberFromString(value)?.formatNational()) || value;
 
-/** E-mail first: it costs the operator nothing. */
-export function contactsOf(user: { email: string | null; phone: string | null }): Contact[] {
+/** E-mail first, since it is cheaper to send than SMS. */
+export function listContacts(user: { email: string | null; phone: string | null }): Contact[] {
   const contacts: Contact[] = [];
   if (user.email) contacts.push({ channel: 'email', value: user.email });
   if (user.phone) contacts.push({ channel: 'sms', value: user.phone });

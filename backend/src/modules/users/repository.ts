@@ -7,14 +7,14 @@ import type { Contact } from './contact';
 export type UserRow = Selectable<Users>;
 export type PersonRow = Pick<UserRow, 'id' | 'displayName' | 'photoId'>;
 
-const COLUMN_OF = { email: 'email', sms: 'phone' } as const;
+const COLUMN_BY_CHANNEL = { email: 'email', sms: 'phone' } as const;
 
-export const asColumns = ({ channel, value }: Contact): Updateable<Users> => ({
-  [COLUMN_OF[channel]]: value,
+export const toContactColumns = ({ channel, value }: Contact): Updateable<Users> => ({
+  [COLUMN_BY_CHANNEL[channel]]: value,
 });
 
 /** A column for any query: what `toPerson` needs of the user whose id is in `idColumn`. */
-export const personWithId = (idColumn: string): RawBuilder<PersonRow | null> => sql`(
+export const selectPerson = (idColumn: string): RawBuilder<PersonRow | null> => sql`(
   SELECT json_build_object('id', person.id, 'displayName', display_name, 'photoId', photo_id)
   FROM users AS person WHERE person.id = ${sql.ref(idColumn)}
 )`;
@@ -26,10 +26,10 @@ export const findUserByContact = (db: Database, contact: Contact): Promise<UserR
   db
     .selectFrom('users')
     .selectAll()
-    .where(COLUMN_OF[contact.channel], '=', contact.value)
+    .where(COLUMN_BY_CHANNEL[contact.channel], '=', contact.value)
     .executeTakeFirst();
 
-/** The first locks that a transaction takes, all in one call. Deleted accounts are left out. */
+/** Call once, before any other row lock. Locks in id order, and omits deleted accounts. */
 export const lockUsers = (db: Database, ids: string[]): Promise<UserRow[]> =>
   db
     .selectFrom('users')
@@ -39,13 +39,13 @@ export const lockUsers = (db: Database, ids: string[]): Promise<UserRow[]> =>
     .forNoKeyUpdate()
     .execute();
 
-/** Locks the caller, and any others, refusing a caller deleted or suspended since authentication. */
+/** Locks the caller and `otherIds`. Refuses a caller deleted or suspended since authentication. */
 export async function lockCaller(
   db: Database,
   id: string,
-  others: string[] = [],
+  otherIds: string[] = [],
 ): Promise<UserRow> {
-  const users = await lockUsers(db, [id, ...others]);
+  const users = await lockUsers(db, [id, ...otherIds]);
   const caller = users.find((user) => user.id === id) ?? refuse('UNAUTHENTICATED');
   return caller.suspendedAt ? refuse('SUSPENDED') : caller;
 }
@@ -57,7 +57,7 @@ export const insertUser = (
 ): Promise<UserRow> =>
   db
     .insertInto('users')
-    .values({ ...asColumns(contact), ...fields })
+    .values({ ...toContactColumns(contact), ...fields })
     .returningAll()
     .executeTakeFirstOrThrow();
 
@@ -74,7 +74,7 @@ export const updateUser = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-/** Gives the new photo's id. Each photo has its own, so that caches can keep it for ever. */
+/** Returns the new photo's id. Each upload gets a new id, so that its URL is immutable. */
 export async function replacePhoto(
   db: Database,
   userId: string,
@@ -104,7 +104,7 @@ export async function findPhotoAsDataUrl(db: Database, id: string | null): Promi
   return image ? `data:image/webp;base64,${image.toString('base64')}` : null;
 }
 
-/** Foreign keys take the person's own rows with it, and unlink those shared with others. */
+/** Foreign keys cascade to the user's own rows, and set references in shared rows to null. */
 export async function deleteUser(db: Database, id: string): Promise<void> {
   await db.deleteFrom('users').where('id', '=', id).execute();
 }

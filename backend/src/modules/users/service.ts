@@ -2,19 +2,19 @@ import type { ProfileChanges, User } from '@tuleruta/contract/schemas/users';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Users } from '../../infrastructure/database/schema';
-import { transact, type Work } from '../../infrastructure/transaction';
+import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { toAvatar } from './avatar';
 import { lockCaller, replacePhoto, updateUser } from './repository';
-import { refuseSlurs } from './slurs';
+import { requireNoSlurs } from './slurs';
 import { toUser } from './views';
 
-/** How every module changes a locked user, so that the person's other devices hear of it. */
+/** Updates a locked user, and invalidates the profile on their devices. */
 export async function changeUser(
-  work: Work,
+  work: UnitOfWork,
   id: string,
   changes: Updateable<Users>,
 ): Promise<User> {
-  work.changed([id], 'me');
+  work.invalidate([id], 'me');
   return toUser(await updateUser(work.db, id, changes));
 }
 
@@ -23,9 +23,9 @@ export function updateProfile(
   id: string,
   changes: ProfileChanges,
 ): Promise<User> {
-  const { acceptTerms, confirmDriver, notifications, car, ...plain } = changes;
-  refuseSlurs({
-    displayName: plain.displayName,
+  const { acceptTerms, confirmDriver, notifications, car, ...fields } = changes;
+  requireNoSlurs({
+    displayName: fields.displayName,
     'car.make': car?.make,
     'car.model': car?.model,
     'car.color': car?.color,
@@ -33,7 +33,7 @@ export function updateProfile(
   return transact(context, async (work) => {
     const user = await lockCaller(work.db, id);
     return changeUser(work, id, {
-      ...plain,
+      ...fields,
       car: car && { ...car, plate: car.plate?.toUpperCase() ?? null },
       termsAcceptedAt: user.termsAcceptedAt ?? (acceptTerms && work.now),
       driverConfirmedAt: user.driverConfirmedAt ?? (confirmDriver && work.now),

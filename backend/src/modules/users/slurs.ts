@@ -7,8 +7,8 @@ import {
 } from 'obscenity';
 import { refuseField } from '../../infrastructure/refusal';
 
-// In the library's list, but also names and everyday words here: Kike is Enrique, "carro negro".
-const ORDINARY = new Set([
+// In the library's dataset, but also names or common words: Kike is Enrique, "carro negro".
+const ALLOWED_WORDS = new Set([
   'abo',
   'abeed',
   'anal',
@@ -24,7 +24,7 @@ const ORDINARY = new Set([
   'tit',
 ]);
 // Slurs heard in California that the list lacks, as the library's transformers spell them.
-const ADDED = [
+const EXTRA_SLURS = [
   'wetback',
   'beaner',
   'spic',
@@ -37,26 +37,37 @@ const ADDED = [
   'puto',
 ];
 // Names that its looser patterns take for a misspelt slur.
-const LOOKALIKES = ['bich', 'bích', 'spicer', 'spices', 'spiced', 'nigar', 'negar', 'niger', 'fuk'];
-const ENDINGS = /^(s|z|h|es|ed|er|ers|ing|got|gots)?(?![\p{L}\p{M}])/iu;
+const FALSE_POSITIVES = [
+  'bich',
+  'bích',
+  'spicer',
+  'spices',
+  'spiced',
+  'nigar',
+  'negar',
+  'niger',
+  'fuk',
+];
+const SUFFIX = /^(s|z|h|es|ed|er|ers|ing|got|gots)?(?![\p{L}\p{M}])/iu;
 
 const dataset = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)
-  .removePhrasesIf(({ metadata }) => ORDINARY.has(metadata?.originalWord ?? ''));
-for (const word of ADDED) dataset.addPhrase((phrase) => phrase.addPattern(parseRawPattern(word)));
+  .removePhrasesIf(({ metadata }) => ALLOWED_WORDS.has(metadata?.originalWord ?? ''));
+for (const word of EXTRA_SLURS)
+  dataset.addPhrase((phrase) => phrase.addPattern(parseRawPattern(word)));
 
 const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTransformers });
 
 /** Only whole words count, since the library also finds them inside Fagundes and Yamashita. */
 const hasSlur = (text: string): boolean =>
   matcher.getAllMatches(text).some(({ startIndex, endIndex }) => {
-    const ending = ENDINGS.exec(text.slice(endIndex + 1))?.[0];
-    if (ending === undefined || /\p{L}$/u.test(text.slice(0, startIndex))) return false;
-    return !LOOKALIKES.includes((text.slice(startIndex, endIndex + 1) + ending).toLowerCase());
+    const suffix = SUFFIX.exec(text.slice(endIndex + 1))?.[0];
+    if (suffix === undefined || /\p{L}$/u.test(text.slice(0, startIndex))) return false;
+    return !FALSE_POSITIVES.includes((text.slice(startIndex, endIndex + 1) + suffix).toLowerCase());
   });
 
 /** Screens text that strangers will read, given as field name to value. */
-export function refuseSlurs(fields: Record<string, string | undefined>): void {
+export function requireNoSlurs(fields: Record<string, string | undefined>): void {
   for (const [field, text] of Object.entries(fields)) {
     if (text && hasSlur(text)) refuseField(field, 'OFFENSIVE');
   }

@@ -1,4 +1,4 @@
-// What the API shows of a user's row: to that person, and to everybody else.
+// Maps a user row to API responses: `User` for its owner, and `Person` for other users.
 
 import type { Car, NotificationSettings, Person, User } from '@tuleruta/contract/schemas/users';
 import type { PersonRow, UserRow } from './repository';
@@ -33,9 +33,8 @@ export function toCar(stored: UserRow['car'], { withPlate }: { withPlate: boolea
   return car && { ...car, plate: (withPlate && car.plate) || null };
 }
 
-export const hasFinishedProfile = (
-  row: Pick<UserRow, 'displayName' | 'termsAcceptedAt'>,
-): boolean => row.displayName !== '' && row.termsAcceptedAt !== null;
+export const isProfileComplete = (row: Pick<UserRow, 'displayName' | 'termsAcceptedAt'>): boolean =>
+  row.displayName !== '' && row.termsAcceptedAt !== null;
 
 export const toUser = (row: UserRow): User => ({
   ...toPerson(row),
@@ -48,7 +47,7 @@ export const toUser = (row: UserRow): User => ({
   points: row.points,
   ridesCompleted: row.ridesCompleted,
   createdAt: row.createdAt.toISOString(),
-  profileComplete: hasFinishedProfile(row),
+  profileComplete: isProfileComplete(row),
   driverConfirmed: row.driverConfirmedAt !== null,
   mustChooseRoutes: row.mustChooseRoutes,
   isStaff: row.isStaff,

@@ -4,7 +4,7 @@ import { LOCALES, type Language } from '@tuleruta/contract/language';
 const MAX_LISTED_DATES = 3;
 
 interface DateGrammar {
-  nameDate(date: string): string;
+  formatDateName(date: string): string;
   onDates(names: string[]): string;
   onDateRange(count: number, first: string, last: string): string;
   onWeekdays(names: string[]): string;
@@ -18,7 +18,7 @@ const pluralize = (name: string): string => (name.endsWith('s') ? name : `${name
 
 const GRAMMARS: Record<Language, DateGrammar> = {
   en: {
-    nameDate: (date) => formatDate(date, 'en'),
+    formatDateName: (date) => formatDate(date, 'en'),
     onDates: (names) => `on ${formatList(names, 'en')}`,
     onDateRange: (count, first, last) => `on ${count} dates, ${first} to ${last}`,
     onWeekdays: (names) => `on ${formatList(names.map(pluralize), 'en')}`,
@@ -26,7 +26,7 @@ const GRAMMARS: Record<Language, DateGrammar> = {
   },
   es: {
     // In full, because "mar" abbreviates both martes and marzo.
-    nameDate: (date) => formatDate(date, 'es', 'long').replace(',', ''),
+    formatDateName: (date) => formatDate(date, 'es', 'long').replace(',', ''),
     onDates: (names) =>
       formatList(
         names.map((name) => `el ${name}`),
@@ -41,7 +41,7 @@ const GRAMMARS: Record<Language, DateGrammar> = {
 /** An adverbial phrase, such as "el martes 2 de marzo". Many dates give their count and ends. */
 export function formatOnDates(dates: string[], language: Language): string {
   const grammar = GRAMMARS[language];
-  const names = dates.toSorted().map(grammar.nameDate);
+  const names = dates.toSorted().map(grammar.formatDateName);
   return names.length > MAX_LISTED_DATES
     ? grammar.onDateRange(names.length, names[0] ?? '', names.at(-1) ?? '')
     : grammar.onDates(names);

@@ -1,9 +1,9 @@
 import { formatTime } from '@tuleruta/contract/format';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { formatOnDates, formatOnWeekdays } from './dates';
-import type { Phrasebook } from './phrasebook';
+import type { MessageCatalog } from './catalog';
 
-export const en: Phrasebook = {
+export const en: MessageCatalog = {
   notices: {
     request_created: ({ name, to }, { days }) => ({
       title: `${name} asked for a seat`,
@@ -72,11 +72,11 @@ export const en: Phrasebook = {
       title: 'A ride matches your alert',
       body: `From ${from} to ${to}. Ask for a seat before it fills`,
     }),
-    pro_ending: (_scene, { date }) => ({
+    pro_ending: (_params, { date }) => ({
       title: `Your Pro ends ${formatOnDates([date], 'en')}`,
       body: `After that, only ${FREE_ROUTES} of your routes can stay active. Renew to keep them all`,
     }),
-    pro_ended: (_scene, { pausedRoutes }) => ({
+    pro_ended: (_params, { pausedRoutes }) => ({
       title: 'Your Pro has ended',
       body:
         pausedRoutes === 0
@@ -84,7 +84,7 @@ export const en: Phrasebook = {
           : `We paused ${pausedRoutes} of your routes. Choose which ${FREE_ROUTES} to keep active`,
     }),
   },
-  nameless: { rider: 'Your driver', driver: 'A rider' },
+  fallbackName: { rider: 'Your driver', driver: 'A rider' },
   reason: 'Reason',
   fields: {
     originLabel: 'Pickup area',
@@ -103,6 +103,6 @@ export const en: Phrasebook = {
   }),
   mail: {
     open: 'Open TuleRuta',
-    why: "We wrote because a notification couldn't reach your phone. Choose what we send",
+    footer: "We wrote because a notification couldn't reach your phone. Choose what we send",
   },
 };

@@ -1,14 +1,14 @@
 import { formatTime } from '@tuleruta/contract/format';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { formatOnDates, formatOnWeekdays } from './dates';
-import type { Phrasebook } from './phrasebook';
+import type { MessageCatalog } from './catalog';
 
-function atTime(time: string): string {
+function formatAtTime(time: string): string {
   const hour = formatTime(time, 'es');
   return `${hour.startsWith('1:') ? 'a la' : 'a las'} ${hour}`;
 }
 
-export const es: Phrasebook = {
+export const es: MessageCatalog = {
   notices: {
     request_created: ({ name, to }, { days }) => ({
       title: `${name} te pidió un lugar`,
@@ -40,7 +40,7 @@ export const es: Phrasebook = {
     }),
     pickup_changed: ({ name, from }, { place, time }) => ({
       title: `${name} actualizó dónde y cuándo pasa por ti`,
-      body: `Se ven en ${place || from} ${time ? atTime(time) : 'a la hora de siempre'}`,
+      body: `Se ven en ${place || from} ${time ? formatAtTime(time) : 'a la hora de siempre'}`,
     }),
     route_edited: ({ name, to }) => ({
       title: `${name} cambió la ruta`,
@@ -70,18 +70,18 @@ export const es: Phrasebook = {
       body: `El raite a ${to} sigue en pie ${formatOnDates(dates, 'es')}`,
     }),
     ride_reminder: ({ role, from, to }, { date, time, place }) => ({
-      title: `${role === 'rider' ? 'Tu raite es' : 'Das raite'} ${formatOnDates([date], 'es')} ${atTime(time)}`,
+      title: `${role === 'rider' ? 'Tu raite es' : 'Das raite'} ${formatOnDates([date], 'es')} ${formatAtTime(time)}`,
       body: `De ${place || from} a ${to}. ¿No puedes ir? Avisa desde ahora`,
     }),
     alert_matched: ({ from, to }) => ({
       title: 'Hay un raite como el que buscas',
       body: `De ${from} a ${to}. Pide tu lugar antes de que se llene`,
     }),
-    pro_ending: (_scene, { date }) => ({
+    pro_ending: (_params, { date }) => ({
       title: `Tu Pro termina ${formatOnDates([date], 'es')}`,
       body: `Después solo podrás tener ${FREE_ROUTES} rutas activas. Renueva para conservarlas todas`,
     }),
-    pro_ended: (_scene, { pausedRoutes }) => ({
+    pro_ended: (_params, { pausedRoutes }) => ({
       title: 'Tu Pro terminó',
       body:
         pausedRoutes === 0
@@ -89,7 +89,7 @@ export const es: Phrasebook = {
           : `Pusimos en pausa ${pausedRoutes} de tus rutas. Elige cuáles ${FREE_ROUTES} quieres dejar activas`,
     }),
   },
-  nameless: { rider: 'Quien maneja', driver: 'Una persona' },
+  fallbackName: { rider: 'Quien maneja', driver: 'Una persona' },
   reason: 'Motivo',
   fields: {
     originLabel: 'Zona de encuentro',
@@ -108,6 +108,7 @@ export const es: Phrasebook = {
   }),
   mail: {
     open: 'Abre TuleRuta',
-    why: 'Te escribimos porque no pudimos mandar una notificación a tu celular. Elige qué te enviamos',
+    footer:
+      'Te escribimos porque no pudimos mandar una notificación a tu celular. Elige qué te enviamos',
   },
 };

@@ -1,4 +1,4 @@
-// Puts notices into words, so that the bell, the push and the e-mail say the same.
+// Renders the text of a notice, which the notice list, the push and the e-mail share.
 
 import type { Language } from '@tuleruta/contract/language';
 import type { NoticeKind } from '@tuleruta/contract/schemas/notices';
@@ -8,49 +8,49 @@ import type { UnreadThread } from '../unread-repository';
 import { formatList } from './dates';
 import { en } from './en';
 import { es } from './es';
-import type { Phrasebook, Scene, Words } from './phrasebook';
+import type { MessageCatalog, TemplateParams, NoticeText } from './catalog';
 import { describeChanges } from './route-changes';
 
-export const PHRASEBOOKS: Record<Language, Phrasebook> = { en, es };
+export const MESSAGE_CATALOGS: Record<Language, MessageCatalog> = { en, es };
 
-// "a.m." and "Main St." bring their own full stop.
-const asSentence = (text: string): string => (/[.”]$/.test(text) ? text : `${text}.`);
+// "a.m." and "Main St." already end in a period.
+const toSentence = (text: string): string => (/[.”]$/.test(text) ? text : `${text}.`);
 
-const phrase = <Kind extends NoticeKind>(
-  book: Phrasebook,
+const applyTemplate = <Kind extends NoticeKind>(
+  catalog: MessageCatalog,
   kind: Kind,
-  scene: Scene,
+  params: TemplateParams,
   details: NoticeDetails[Kind],
-): Words => book.notices[kind](scene, details);
+): NoticeText => catalog.notices[kind](params, details);
 
-type Wordable = Pick<
+type NoticeContent = Pick<
   NoticeRow,
   'kind' | 'role' | 'details' | 'actorName' | 'originLabel' | 'destLabel'
 >;
 
-export function wordNotice(row: Wordable, language: Language): Words {
-  const book = PHRASEBOOKS[language];
+export function formatNotice(row: NoticeContent, language: Language): NoticeText {
+  const catalog = MESSAGE_CATALOGS[language];
   const details = row.details as NoticeDetails[NoticeKind];
-  const scene = {
-    name: row.actorName || book.nameless[row.role],
+  const params = {
+    name: row.actorName || catalog.fallbackName[row.role],
     role: row.role,
     from: row.originLabel ?? '',
     to: row.destLabel ?? '',
   };
-  const { title, body } = phrase(book, row.kind, scene, details);
-  const changes = 'after' in details ? describeChanges(details, book, language) : [];
+  const { title, body } = applyTemplate(catalog, row.kind, params, details);
+  const changes = 'after' in details ? describeChanges(details, catalog, language) : [];
   const reason =
-    'reason' in details && details.reason ? [`${book.reason}: “${details.reason}”`] : [];
-  return { title, body: [...changes, body, ...reason].map(asSentence).join(' ') };
+    'reason' in details && details.reason ? [`${catalog.reason}: “${details.reason}”`] : [];
+  return { title, body: [...changes, body, ...reason].map(toSentence).join(' ') };
 }
 
-/** Names the senders, and never quotes them. */
-export function wordUnread(threads: UnreadThread[], language: Language): Words {
-  const book = PHRASEBOOKS[language];
+/** Includes the senders' names, but never the message text. */
+export function formatUnreadSummary(threads: UnreadThread[], language: Language): NoticeText {
+  const catalog = MESSAGE_CATALOGS[language];
   const count = threads.reduce((sum, { unread }) => sum + unread, 0);
   const names = threads.map(
-    ({ senderName, role }) => senderName ?? book.nameless[role].toLowerCase(),
+    ({ senderName, role }) => senderName ?? catalog.fallbackName[role].toLowerCase(),
   );
-  const { title, body } = book.unread(count, formatList([...new Set(names)].sort(), language));
-  return { title, body: asSentence(body) };
+  const { title, body } = catalog.unread(count, formatList([...new Set(names)].sort(), language));
+  return { title, body: toSentence(body) };
 }

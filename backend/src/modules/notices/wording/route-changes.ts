@@ -2,9 +2,9 @@ import { formatDays, formatPrice, formatTime } from '@tuleruta/contract/format';
 import type { Language } from '@tuleruta/contract/language';
 import type { RouteFields } from '@tuleruta/contract/schemas/routes';
 import type { NoticeDetails } from '../rules';
-import type { Phrasebook, ShownField } from './phrasebook';
+import type { MessageCatalog, ShownField } from './catalog';
 
-const POINT_OF: Partial<Record<ShownField, (keyof RouteFields)[]>> = {
+const COORDINATES_BY_FIELD: Partial<Record<ShownField, (keyof RouteFields)[]>> = {
   originLabel: ['originLat', 'originLng'],
   destLabel: ['destLat', 'destLng'],
 };
@@ -12,7 +12,7 @@ const POINT_OF: Partial<Record<ShownField, (keyof RouteFields)[]>> = {
 /** One sentence for each change, with the new value and the old; the most urgent first. */
 export function describeChanges(
   { before, after }: NoticeDetails['route_edited'],
-  book: Phrasebook,
+  catalog: MessageCatalog,
   language: Language,
 ): string[] {
   const formats: { [Field in ShownField]: (value: RouteFields[Field]) => string } = {
@@ -20,23 +20,25 @@ export function describeChanges(
     days: (days) => formatDays(days, language),
     originLabel: String,
     destLabel: String,
-    returnTime: (time) => (time ? formatTime(time, language) : book.oneWay),
+    returnTime: (time) => (time ? formatTime(time, language) : catalog.oneWay),
     pricePerSeat: (dollars) => formatPrice(dollars, language),
   };
 
-  function describe<Field extends ShownField>(
+  function describeChange<Field extends ShownField>(
     field: Field,
-    was: RouteFields[Field] | undefined,
-    now: RouteFields[Field] | undefined,
+    oldValue: RouteFields[Field] | undefined,
+    newValue: RouteFields[Field] | undefined,
   ): string | undefined {
-    if (was !== undefined && now !== undefined) {
-      return book.change(formats[field](was), formats[field](now));
+    if (oldValue !== undefined && newValue !== undefined) {
+      return catalog.change(formats[field](oldValue), formats[field](newValue));
     }
-    return POINT_OF[field]?.some((coordinate) => coordinate in after) ? book.movedOnMap : undefined;
+    return COORDINATES_BY_FIELD[field]?.some((coordinate) => coordinate in after)
+      ? catalog.movedOnMap
+      : undefined;
   }
 
   return (Object.keys(formats) as ShownField[]).flatMap((field) => {
-    const change = describe(field, before[field], after[field]);
-    return change ? [`${book.fields[field]}: ${change}`] : [];
+    const change = describeChange(field, before[field], after[field]);
+    return change ? [`${catalog.fields[field]}: ${change}`] : [];
   });
 }

@@ -1,13 +1,13 @@
 import type { ErrorCode, FieldProblem } from '@tuleruta/contract/errors';
 
 /** In any paragraph, `{support}` becomes a link to the support address. */
-export interface Article {
+interface Article {
   title: string;
   lead: string;
   sections: [heading: string, ...paragraphs: string[]][];
 }
 
-export type DeletionProblem = Extract<
+type DeletionProblem = Extract<
   ErrorCode | FieldProblem,
   | 'INVALID_INPUT'
   | 'FOREIGN_PHONE'

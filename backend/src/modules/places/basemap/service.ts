@@ -14,7 +14,7 @@ import { labelLandmarks, labelLines, labelTowns } from './labels';
 import { BASEMAP_FILES, readMapFeatures, type MapFeature } from './repository';
 
 /** A `Basemap`, serialized once because it never changes while the server runs. */
-export interface BasemapResponse {
+interface BasemapResponse {
   body: Buffer;
   etag: string;
 }

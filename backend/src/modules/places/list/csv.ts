@@ -57,7 +57,7 @@ function findHeader(file: string, text: string, requiredColumns: string[]): Head
 
 const hasText = (cell: string): boolean => cell.trim() !== '';
 
-const tidyCell = (cell = ''): string =>
+const normalizeCell = (cell = ''): string =>
   cell
     .trim()
     .replace(/\s{2,}|[^\S ]/g, ' ')
@@ -78,7 +78,8 @@ export async function readCsv<Schema extends z.ZodObject>(
       throw new CsvRowError(file, rowNumber, cause);
     }
     const record: Record<string, string> = {};
-    for (const [name, columnIndex] of columnIndexes) record[name] = tidyCell(cells[columnIndex]);
+    for (const [name, columnIndex] of columnIndexes)
+      record[name] = normalizeCell(cells[columnIndex]);
     const result = schema.safeParse(record);
     if (result.success) return result.data;
     const causes = result.error.issues.map(

@@ -81,7 +81,7 @@ export type StreetRow = z.infer<typeof streetRow>;
 export type AddressRow = z.infer<typeof addressRow>;
 export type IntersectionRow = z.infer<typeof intersectionRow>;
 export type PlaceRow = z.infer<typeof placeRow>;
-export type OutsideTownRow = z.infer<typeof outsideTownRow>;
+type OutsideTownRow = z.infer<typeof outsideTownRow>;
 
 export interface PlaceList {
   streets: StreetRow[];
