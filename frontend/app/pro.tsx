@@ -1,17 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CheckoutPage } from '@/components/pro/checkout-page';
 import { ManageSubscription } from '@/components/pro/manage-subscription';
-import { NotOnSaleBanner } from '@/components/pro/pro-banners';
 import { ProPage } from '@/components/pro/pro-page';
+import { Banner } from '@/components/shared/banner';
 import { QueryFallback } from '@/components/shared/query-fallback';
-import { useBilling } from '@/hooks/pro/use-billing';
+import { useServices } from '@/contexts/services';
 import { featuresQuery } from '@/services/api/account';
 import { proStatusQuery } from '@/services/api/subscription';
 import { isSubscribed } from '@/utils/pro-status';
 
 export default function ProScreen(): ReactNode {
-  const billing = useBilling();
+  const { t } = useTranslation();
+  const { billing } = useServices();
   const features = useQuery(featuresQuery);
   const proStatus = useQuery(proStatusQuery);
   const status = proStatus.data;
@@ -23,10 +25,18 @@ export default function ProScreen(): ReactNode {
       </ProPage>
     );
   }
-  if (billing && !isSubscribed(status)) return <CheckoutPage billing={billing} status={status} />;
+  if (isSubscribed(status)) {
+    return (
+      <ProPage status={status}>
+        <ManageSubscription />
+      </ProPage>
+    );
+  }
+  // A sale needs a store in this build, and a server that verifies its receipts.
+  if (billing && features.data.billing) return <CheckoutPage billing={billing} status={status} />;
   return (
     <ProPage status={status}>
-      {isSubscribed(status) ? <ManageSubscription /> : <NotOnSaleBanner />}
+      <Banner tone="neutral" message={t('pro.notOnSale')} />
     </ProPage>
   );
 }

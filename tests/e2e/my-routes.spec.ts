@@ -21,7 +21,7 @@ test('acceptance check 1: a free driver creates two routes, and a third shows th
   await page.getByRole('button', { name: 'Add route' }).click();
 
   const prompt = page.getByRole('dialog', { name: 'The free plan has 2 routes' });
-  await expect(prompt.getByRole('row', { name: 'Routes. Free: 2. Pro: Unlimited.' })).toBeVisible();
+  await expect(prompt.getByRole('button', { name: 'See Pro' })).toBeVisible();
   expect(await listOwnRoutes(driver)).toHaveLength(2);
 });
 

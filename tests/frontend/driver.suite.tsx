@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { postRoute, requestSeat, ROUTE } from '../backend/support/carpool';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
 
@@ -54,6 +54,52 @@ test('a price far above the fair share gets a remark and a one-tap correction', 
   await pressControl('Use $2');
 
   expect(screen.getByLabelText('Price per seat')).toHaveDisplayValue('2');
+});
+
+describe('the draft of a new route', () => {
+  async function restartIntoEditor() {
+    await cleanupAsync();
+    await renderApp(null, '/route/new');
+  }
+
+  beforeEach(async () => {
+    const driver = await createPerson({ displayName: 'Rosa', confirmDriver: true });
+    await renderApp(driver, `/route/new?${PREFILL}`);
+    await enterText('Price per seat', '4');
+  });
+
+  test('survives a restart', async () => {
+    await restartIntoEditor();
+
+    expect(await screen.findByLabelText('Price per seat')).toHaveDisplayValue('4');
+    expect(screen.getByText(ROUTE.destLabel)).toBeOnTheScreen();
+  });
+
+  test('is emptied by Start over', async () => {
+    await restartIntoEditor();
+
+    await pressControl('Start over');
+
+    expect(screen.getByLabelText('Price per seat')).toHaveDisplayValue('');
+  });
+
+  test('is deleted by Discard', async () => {
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    await restartIntoEditor();
+
+    expect(await screen.findByLabelText('Price per seat')).toHaveDisplayValue('');
+  });
+
+  test('is deleted once the route is saved', async () => {
+    await pressControl('Save route');
+    await screen.findByText('1 of 2 free routes');
+
+    await pressControl('Add route');
+
+    expect(await screen.findByLabelText('Price per seat')).toHaveDisplayValue('');
+  });
 });
 
 test('the editor reopens with the saved values', async () => {
@@ -144,6 +190,17 @@ test('a driver chooses which routes stay active', async () => {
   await pressControl('Keep these');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('a Pro driver is told of routes that are still paused', async () => {
+  const driver = await createDriver();
+  await postRoute(driver, { status: 'paused' });
+  const purchase = await driver.call('POST /dev/store/purchases', { body: { plan: 'monthly' } });
+  await driver.call('POST /api/subscription', { body: { receipt: purchase.receipt } });
+
+  await renderApp(driver, '/pro');
+
+  expect(await screen.findByText(/^1 route is paused/)).toBeOnTheScreen();
 });
 
 test('a build without billing describes Pro and does not sell it', async () => {

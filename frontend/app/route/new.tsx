@@ -1,29 +1,32 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RouteLimitBanner } from '@/components/pro/pro-banners';
-import { DriverConfirmationDialog } from '@/components/route-editor/driver-confirmation-dialog';
-import { RouteForm } from '@/components/route-editor/route-form';
-import { useRouteCreation } from '@/hooks/routes/use-route-creation';
-import { useRouteForm } from '@/hooks/routes/use-route-form';
+import { NewRouteForm } from '@/components/route-editor/new-route-form';
+import { Banner } from '@/components/shared/banner';
+import { Chip } from '@/components/shared/chip';
+import { clearRouteDraft, getRouteDraft } from '@/services/route-draft';
 import { createFormValues } from '@/utils/route-form';
 
 export default function NewRouteScreen(): ReactNode {
   const { t } = useTranslation();
   const prefillParams = useLocalSearchParams();
-  const form = useRouteForm(createFormValues(prefillParams));
-  const creation = useRouteCreation(form);
+  const [restoredDraft, setRestoredDraft] = useState(getRouteDraft);
 
+  function discardDraft(): void {
+    clearRouteDraft();
+    setRestoredDraft(null);
+  }
+
+  if (!restoredDraft) return <NewRouteForm defaultValues={createFormValues(prefillParams)} />;
   return (
-    <RouteForm
-      form={form}
-      title={t('routeEditor.newTitle')}
-      saveLabel={t('routeEditor.saveRoute')}
-      notice={creation.showsLimitNotice && <RouteLimitBanner />}
-      mutation={creation}
-      onSave={creation.saveRoute}
-    >
-      {creation.driverConfirmation && <DriverConfirmationDialog {...creation.driverConfirmation} />}
-    </RouteForm>
+    <NewRouteForm
+      key="restored-draft"
+      defaultValues={restoredDraft}
+      notice={
+        <Banner icon="create-outline" message={t('routeEditor.draft.restored')}>
+          <Chip label={t('routeEditor.draft.startOver')} onPress={discardDraft} />
+        </Banner>
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
 import { Badge } from '@/components/shared/badge';
-import { Column, Row } from '@/components/shared/layout';
+import { Column } from '@/components/shared/layout';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { PlanOffer } from '@/services/billing';
 import { getYearlySavingPercent } from '@/utils/pro-status';
@@ -29,21 +29,22 @@ export function PlanPicker({ offers, value, onChange }: PlanPickerProps): ReactN
         <ChoiceCard
           key={plan}
           role="radio"
+          header={
+            <>
+              <Column>
+                <AppText variant="section">{t(`pro.plans.${plan}.name`)}</AppText>
+                <AppText color="muted">
+                  {t(`pro.plans.${plan}.price`, { price: formatPrice(priceDollars) })}
+                </AppText>
+              </Column>
+              {plan === 'yearly' && percent > 0 && (
+                <Badge tone="positive" icon="pricetag" label={t('pro.saving', { percent })} />
+              )}
+            </>
+          }
           isSelected={plan === value}
           onPress={() => onChange(plan)}
-        >
-          <Row grow wrap spaceBetween>
-            <Column>
-              <AppText variant="section">{t(`pro.plans.${plan}.name`)}</AppText>
-              <AppText color="muted">
-                {t(`pro.plans.${plan}.price`, { price: formatPrice(priceDollars) })}
-              </AppText>
-            </Column>
-            {plan === 'yearly' && percent > 0 && (
-              <Badge tone="positive" icon="pricetag" label={t('pro.saving', { percent })} />
-            )}
-          </Row>
-        </ChoiceCard>
+        />
       ))}
     </Column>
   );

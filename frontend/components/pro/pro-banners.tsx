@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -7,12 +7,9 @@ import { Banner } from '@/components/shared/banner';
 import { Chip } from '@/components/shared/chip';
 import { useAccount } from '@/contexts/account';
 import { useFormatters } from '@/hooks/use-formatters';
+import { ownRoutesQuery } from '@/services/api/routes';
 import { proStatusQuery } from '@/services/api/subscription';
-
-export function NotOnSaleBanner(): ReactNode {
-  const { t } = useTranslation();
-  return <Banner tone="neutral" message={t('pro.notOnSale')} />;
-}
+import { openTabInRole } from '@/services/navigation';
 
 export function RouteLimitBanner(): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +48,20 @@ export function ChooseRoutesBanner(): ReactNode {
       message={t('pro.expired.banner', { limit: FREE_ROUTES })}
     >
       <Chip label={t('pro.keep.choose')} onPress={() => router.navigate('/keep-routes')} />
+    </Banner>
+  );
+}
+
+/** Renders nothing unless a Pro driver has paused routes. Regaining Pro does not resume them. */
+export function PausedRoutesBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { isPro } = useAccount();
+  const { data: routes = [] } = useInfiniteQuery(ownRoutesQuery);
+  const count = routes.filter((route) => route.status === 'paused').length;
+  if (!isPro || count === 0) return null;
+  return (
+    <Banner tone="warning" icon="pause-circle-outline" message={t('pro.pausedRoutes', { count })}>
+      <Chip label={t('pro.seeRoutes')} onPress={() => openTabInRole('/', 'driver')} />
     </Banner>
   );
 }

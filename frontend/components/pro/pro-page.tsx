@@ -11,18 +11,22 @@ import { PublicPageLinks } from '@/components/shared/public-page-links';
 import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { useAccount } from '@/contexts/account';
+import { useTheme } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { summarizeProStatus, type ProSummary } from '@/utils/pro-status';
 import { PlanComparison } from './plan-comparison';
-import { ChooseRoutesBanner, GraceBanner } from './pro-banners';
+import { ChooseRoutesBanner, GraceBanner, PausedRoutesBanner } from './pro-banners';
 
 function StatusCard({ source, state, date }: ProSummary): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { isLargeText } = useTheme();
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon="star" tone={state === 'ended' ? 'neutral' : 'pro'} size={48} />
+        {!isLargeText && (
+          <IconTile icon="star" tone={state === 'ended' ? 'neutral' : 'pro'} size={48} />
+        )}
         <Column grow>
           <AppText role="heading" variant="section">
             {t(`pro.sources.${source}`)}
@@ -62,6 +66,7 @@ export function ProPage({ status, footer, children }: ProPageProps): ReactNode {
         ))}
         <GraceBanner />
         <ChooseRoutesBanner />
+        <PausedRoutesBanner />
         <Card>
           <PlanComparison />
         </Card>

@@ -1,10 +1,11 @@
 import type { OwnRoute } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/app-text';
 import { Fact } from '@/components/shared/fact';
-import { Column, Row } from '@/components/shared/layout';
+import { Column } from '@/components/shared/layout';
 import { TripLine } from '@/components/shared/trip-line';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { ChoiceCard } from './choice-card';
 
 interface RouteChoiceProps {
@@ -15,19 +16,28 @@ interface RouteChoiceProps {
 
 export function RouteChoice({ route, isSelected, onChange }: RouteChoiceProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDays, formatTime } = useFormatters();
+  const { days, departTime } = useScheduleText(route);
   return (
-    <ChoiceCard role="checkbox" isSelected={isSelected} onPress={() => onChange(!isSelected)}>
-      <Column grow gap="sm">
+    <ChoiceCard
+      role="checkbox"
+      header={
+        <>
+          <AppText variant="title">{departTime}</AppText>
+          <AppText variant="label" color="primary">
+            {days}
+          </AppText>
+        </>
+      }
+      isSelected={isSelected}
+      onPress={() => onChange(!isSelected)}
+    >
+      <Column gap="sm">
         <TripLine trip={route} />
-        <Row wrap>
-          <Fact icon="calendar-outline" text={formatDays(route.days)} />
-          <Fact icon="time-outline" text={formatTime(route.departTime)} />
-          <Fact
-            icon="people-outline"
-            text={t('myRoutes.riderCount', { count: route.riderCount })}
-          />
-        </Row>
+        <Fact
+          gap="sm"
+          icon="people-outline"
+          text={t('myRoutes.riderCount', { count: route.riderCount })}
+        />
       </Column>
     </ChoiceCard>
   );

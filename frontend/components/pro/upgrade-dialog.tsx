@@ -1,21 +1,15 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/button';
 import { Dialog } from '@/components/shared/dialog';
-import { useBilling } from '@/hooks/pro/use-billing';
-import { featuresQuery } from '@/services/api/account';
 import { ownRoutesQuery } from '@/services/api/routes';
-import { PlanComparison } from './plan-comparison';
-import { NotOnSaleBanner } from './pro-banners';
 
 /** Explains the route limit of the free plan. */
 export function UpgradeDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const billing = useBilling();
-  const { data: features } = useQuery(featuresQuery);
   const { data: routes = [] } = useInfiniteQuery(ownRoutesQuery);
   // Only a driver whose Pro has ended has more routes than the limit.
   const canSwapRoutes = routes.length > FREE_ROUTES;
@@ -35,8 +29,6 @@ export function UpgradeDialog({ onClose }: { onClose: () => void }): ReactNode {
       cancelLabel={t('pro.notNow')}
       onClose={onClose}
     >
-      <PlanComparison />
-      {features && !billing && <NotOnSaleBanner />}
       {canSwapRoutes && (
         <Button
           variant="outlined"

@@ -29,6 +29,7 @@ interface RouteFormProps extends PropsWithChildren {
   notice?: ReactNode;
   mutation: { isPending: boolean; error: unknown };
   onSave: (fields: RouteFields) => void;
+  onDiscard?: () => void;
 }
 
 /** The editor's screen. `children` follow the fields. */
@@ -39,6 +40,7 @@ export function RouteForm({
   notice,
   mutation,
   onSave,
+  onDiscard,
   children,
 }: RouteFormProps): ReactNode {
   const { t } = useTranslation();
@@ -93,7 +95,7 @@ export function RouteForm({
         {children}
       </ScrollPage>
       {form.isUpgradePromptOpen && <UpgradeDialog onClose={form.closeUpgradePrompt} />}
-      <UnsavedChangesGuard hasChanges={isDirty} isSaved={form.isFinished} />
+      <UnsavedChangesGuard hasChanges={isDirty} isSaved={form.isFinished} onDiscard={onDiscard} />
     </Screen>
   );
 }

@@ -8,10 +8,15 @@ interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** Leaves the screen, without asking, when it becomes true. */
   isSaved: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before the back button or a swipe discards a form. */
-export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuardProps): ReactNode {
+export function UnsavedChangesGuard({
+  hasChanges,
+  isSaved,
+  onDiscard,
+}: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
@@ -27,6 +32,7 @@ export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuard
       <DiscardDialog
         onDiscard={() => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
         onClose={() => setBlockedAction(null)}

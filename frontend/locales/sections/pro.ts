@@ -21,8 +21,8 @@ export const pro = defineStrings({
     },
     upgrade: {
       title: 'The free plan has {{limit}} routes',
-      body: 'Paused routes count too. To add another, delete one or go Pro.',
-      swapBody: 'You can swap which ones are active at any time, or run them all with Pro.',
+      body: 'Paused routes count too. To add another, delete one, or go Pro for unlimited routes and double points.',
+      swapBody: 'You can swap which ones are active. With Pro you can run them all and add more.',
     },
     limitNotice:
       'You’ve used the {{limit}} routes of the free plan. To save this one, delete another or go Pro.',
@@ -67,6 +67,9 @@ export const pro = defineStrings({
     manageElsewhere: 'To change or cancel Pro, open the settings of the store where you bought it.',
     grace: 'Your last payment failed. Update your payment method by {{date}} to keep Pro.',
     fixPayment: 'Fix payment',
+    pausedRoutes_one: '1 route is paused. It has no rides until you resume it.',
+    pausedRoutes_other: '{{count}} routes are paused. They have no rides until you resume them.',
+    seeRoutes: 'See my routes',
     expired: {
       title: 'Your Pro has ended',
       body: 'The free plan has {{limit}} active routes, so we paused your newest ones. You choose which {{limit}} keep running.',
@@ -102,8 +105,8 @@ export const pro = defineStrings({
     },
     upgrade: {
       title: 'El plan gratis tiene {{limit}} rutas',
-      body: 'Las rutas en pausa también cuentan. Para agregar otra, elimina una o hazte Pro.',
-      swapBody: 'Puedes cambiar cuáles están activas cuando quieras, o usarlas todas con Pro.',
+      body: 'Las rutas en pausa también cuentan. Para agregar otra, elimina una o hazte Pro: rutas sin límite y puntos dobles.',
+      swapBody: 'Puedes cambiar cuáles están activas. Con Pro puedes usarlas todas y agregar más.',
     },
     limitNotice:
       'Ya usaste las {{limit}} rutas del plan gratis. Para guardar esta, elimina otra o hazte Pro.',
@@ -151,6 +154,9 @@ export const pro = defineStrings({
     grace:
       'Tu último pago no pasó. Actualiza tu forma de pago antes del {{date}} para seguir con Pro.',
     fixPayment: 'Arreglar el pago',
+    pausedRoutes_one: 'Tienes 1 ruta en pausa. No tiene viajes hasta que la reanudes.',
+    pausedRoutes_other: 'Tienes {{count}} rutas en pausa. No tienen viajes hasta que las reanudes.',
+    seeRoutes: 'Ver mis rutas',
     expired: {
       title: 'Tu Pro terminó',
       body: 'El plan gratis tiene {{limit}} rutas activas, así que pausamos las más nuevas. Tú eliges cuáles {{limit}} siguen.',

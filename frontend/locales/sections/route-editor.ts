@@ -19,6 +19,7 @@ export const routeEditor = defineStrings({
       notes: 'Notes (optional)',
       isActive: 'Active',
     },
+    draft: { restored: 'Here’s the route you started.', startOver: 'Start over' },
     invalidFields: 'Check: {{fields}}.',
     publicPlacesHint: 'Everyone sees these, so use a corner or a public place, not your home.',
     nextDay: 'The next day',
@@ -76,6 +77,7 @@ export const routeEditor = defineStrings({
       notes: 'Notas (opcional)',
       isActive: 'Activa',
     },
+    draft: { restored: 'Aquí está la ruta que empezaste.', startOver: 'Empezar de nuevo' },
     invalidFields: 'Revisa: {{fields}}.',
     publicPlacesHint:
       'Cualquiera puede verlos, así que usa una esquina o un sitio público, no tu casa.',

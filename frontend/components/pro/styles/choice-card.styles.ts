@@ -2,6 +2,6 @@ import { SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md, borderWidth: 2 },
+  card: { paddingVertical: SPACE.md, borderWidth: 2 },
   selected: { borderColor: colors.primary },
 }));
