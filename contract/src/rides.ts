@@ -74,9 +74,24 @@ export function getCurrentLeg(ride: Ride, now: Date): Leg | null {
   return isBeforeInstant(returnLeg, cutoff) ? null : returnLeg;
 }
 
-/** From today on, or from an earlier date with a leg still to travel, as on a night shift. */
-export const isUpcomingRide = (ride: Ride, now: Date): boolean =>
-  ride.date >= toStocktonDate(now) || (!ride.skipped && getCurrentLeg(ride, now) !== null);
+const isUnmarkedNightDrive = (ride: Ride): boolean =>
+  ride.role === 'driver' &&
+  ride.returnTime !== null &&
+  returnsNextDay(ride.departTime, ride.returnTime) &&
+  getAttendingSeats(ride).length > 0 &&
+  !isCompleted(ride);
+
+/**
+ * From today on, or from an earlier date with a leg still to travel, as on a night shift. Its
+ * driver keeps a night shift through the day of the return, until it is marked completed.
+ */
+export function isUpcomingRide(ride: Ride, now: Date): boolean {
+  const today = toStocktonDate(now);
+  if (ride.date >= today) return true;
+  if (ride.skipped) return false;
+  if (getCurrentLeg(ride, now)) return true;
+  return ride.date === addDays(today, -1) && isUnmarkedNightDrive(ride);
+}
 
 /** A driver who cancels on riders with less notice than this has it counted in their record. */
 export const LATE_SKIP_HOURS = 12;

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { conversationsQuery } from '@/services/api/chat';
 import { getNoticesQuery } from '@/services/api/notices';
 import { ownRequestsQuery } from '@/services/api/own-requests';
-import { inboxQuery } from '@/services/api/requests';
+import { acceptedRequestsQuery, inboxQuery } from '@/services/api/requests';
 import { skipsQuery, upcomingRidesQuery } from '@/services/api/rides';
 import { ownRoutesQuery } from '@/services/api/routes';
 import { alertsQuery } from '@/services/api/search';
@@ -27,5 +27,6 @@ export function useOfflineData(): void {
   useInfiniteQuery({ ...ownRoutesQuery, ...BACKGROUND_OPTIONS });
   useInfiniteQuery({ ...conversationsQuery, ...BACKGROUND_OPTIONS });
   useInfiniteQuery({ ...getNoticesQuery(useLanguage()), ...BACKGROUND_OPTIONS });
+  useQuery({ ...acceptedRequestsQuery, ...BACKGROUND_OPTIONS });
   useQuery({ ...alertsQuery, ...BACKGROUND_OPTIONS });
 }

@@ -11,6 +11,7 @@ import {
   type Meeting,
 } from '@tuleruta/contract/rides';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
+import type { Route } from '@tuleruta/contract/schemas/routes';
 
 export interface RideLeg {
   ride: Ride;
@@ -26,6 +27,16 @@ export type DayStatus = 'none' | 'scheduled' | 'skipped' | 'completed';
 
 export const getRideKey = ({ routeId, date }: Pick<Ride, 'routeId' | 'date'>): string =>
   `${routeId} ${date}`;
+
+export const toSchedule = ({
+  date,
+  departTime,
+  returnTime,
+}: Ride): Pick<Route, 'days' | 'departTime' | 'returnTime'> => ({
+  days: [getWeekday(date)],
+  departTime,
+  returnTime,
+});
 
 const getSortKey = ({ date, time }: Meeting): string => `${date} ${time}`;
 

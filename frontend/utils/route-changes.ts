@@ -8,7 +8,7 @@ import {
   type RouteFields,
 } from '@tuleruta/contract/schemas/routes';
 
-export type RiderEffect = 'closed' | 'daysDropped' | 'paused' | 'notified';
+type RiderEffect = 'closed' | 'daysDropped' | 'paused' | 'notified';
 
 export interface AffectedRider {
   request: SeatRequest;

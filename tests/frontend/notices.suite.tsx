@@ -11,7 +11,7 @@ import {
 } from '../backend/rides/support';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
 
-const createDailyCarpool = () => createCarpool({ person: createPerson }, { days: EVERY_DAY });
+const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
 const setAppActive = (isActive) => act(async () => focusManager.setFocused(isActive));
 
 let pushHandler;

@@ -3,7 +3,7 @@ import { deviceStorage } from '@/services/storage/device-storage';
 import { createCarpool, EVERY_DAY, removeRider } from '../backend/rides/support';
 import { createPerson, renderApp } from './support/app';
 
-const createDailyCarpool = () => createCarpool({ person: createPerson }, { days: EVERY_DAY });
+const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
 
 const waitUntilStored = (text) =>
   waitFor(() => expect(deviceStorage.getItem('account.queries')).toContain(text));

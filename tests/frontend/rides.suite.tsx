@@ -1,10 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
-import { createCarpool, EVERY_DAY, listRides, listSkippedDates } from '../backend/rides/support';
+import {
+  createCarpool,
+  EVERY_DAY,
+  listRides,
+  listSkippedDates,
+  setPickup,
+} from '../backend/rides/support';
 import { createPerson, pressControl, renderApp } from './support/app';
 
-const createDailyCarpool = () => createCarpool({ person: createPerson }, { days: EVERY_DAY });
+const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
+
+const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
 
 async function pickDate(fieldName, date) {
   const timestamp = new Date(`${date}T12:00:00`).getTime();
@@ -18,12 +26,17 @@ async function pickDate(fieldName, date) {
   await pressControl('Done');
 }
 
-test('a driver completes today from Home', async () => {
-  const { driver } = await createDailyCarpool();
+test('three taps from Home complete today without the rider who stayed home', async () => {
+  const { driver, rider, addRider } = await createDailyCarpool();
+  await addRider({}, { displayName: 'Sokha' });
   await renderApp(driver);
+
   await pressControl('Mark today completed');
+  await pressControl(/Sokha/, 'checkbox');
   await pressControl('Confirm 1 rider');
-  expect(await screen.findByText('Ride completed: +10 points')).toBeOnTheScreen();
+
+  await screen.findByText('Ride completed: +10 points');
+  expect((await driver.call('GET /api/completions')).items).toMatchObject([{ riderId: rider.id }]);
 });
 
 test("a range is skipped with the platform's date picker", async () => {
@@ -41,9 +54,16 @@ test("a range is skipped with the platform's date picker", async () => {
 
 test("a ride's details go to the system's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await renderApp((await createDailyCarpool()).rider, '/week');
+  const { driver, rider } = await createDailyCarpool();
+  await driver.call('PATCH /api/me', { body: { car: CAR } });
+  await setPickup(driver, rider, { place: 'The library', time: '07:20' });
+  await renderApp(rider, '/week');
+
   await pressControl('Share ride');
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Driver: Marta') });
+
+  expect(share.mock.lastCall[0].message).toMatch(
+    /7:20\sAM\nFrom The library to .*\nOne way\nDriver: Marta\nCar: .*8ABC123$/,
+  );
 });
 
 test('a phone without a webcal handler is told to copy the calendar link', async () => {

@@ -20,7 +20,7 @@ export const rideEndpoints = {
   'GET /api/rides': {
     summary: 'The next 14 days, as rider and as driver, soonest first',
     access: 'user',
-    /** `ongoing` adds a ride of yesterday whose pickup or return is still ahead. */
+    /** `ongoing` adds yesterday's ride with a leg still ahead, and a driver's unmarked night shift. */
     query: pageQuery.extend({ include: z.literal('ongoing').optional() }),
     response: pageOf(ride),
   },

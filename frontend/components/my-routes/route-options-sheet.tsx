@@ -6,13 +6,15 @@ import { ActivityIndicator } from 'react-native';
 import { UpgradeDialog } from '@/components/pro/upgrade-dialog';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
-import { Row } from '@/components/shared/layout';
+import { Fact } from '@/components/shared/fact';
+import { Column, Row } from '@/components/shared/layout';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { TripLine } from '@/components/shared/trip-line';
 import { useTheme } from '@/contexts/theme';
 import { useRouteDeletion } from '@/hooks/routes/use-route-deletion';
 import { useRouteUpdate } from '@/hooks/routes/use-route-update';
+import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getFailureCode } from '@/services/api/api-error';
 import { showToast } from '@/services/toast';
@@ -32,6 +34,7 @@ export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): R
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const { days, departTime } = useScheduleText(route);
   const [isUpgradePromptOpen, setIsUpgradePromptOpen] = useState(false);
   const { action, icon, nextStatus } = STATUS_TOGGLES[route.status];
   const deletion = useRouteDeletion(onClose);
@@ -44,17 +47,29 @@ export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): R
   });
   const isPending = update.isPending || deletion.isPending;
   const isDisabled = !isOnline || isPending;
+  const error = isPending ? null : (deletion.error ?? update.error);
 
   function openPreview(): void {
     onClose();
     router.navigate(`/route/${route.id}`);
   }
 
+  const footer = isOnline ? (
+    error && <ErrorBanner error={error} />
+  ) : (
+    <Banner tone="warning" icon="cloud-offline-outline" message={t('common.offline.action')} />
+  );
+
   return (
-    <BottomSheet title={t('myRoutes.options')} onClose={onClose}>
+    <BottomSheet title={t('myRoutes.options')} footer={footer} onClose={onClose}>
       <Row>
-        <TripLine trip={route} />
-        {isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+        <Column grow gap="sm">
+          <TripLine trip={route} />
+          <Fact gap="sm" icon="time-outline" text={`${days} · ${departTime}`} />
+        </Column>
+        {isPending && (
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
+        )}
       </Row>
       <MenuGroup>
         <MenuRow icon="eye-outline" label={t('myRoutes.preview')} onPress={openPreview} />
@@ -73,11 +88,6 @@ export function RouteOptionsSheet({ route, onClose }: RouteOptionsSheetProps): R
           onPress={() => deletion.submitChange(route.id)}
         />
       </MenuGroup>
-      {isOnline ? (
-        <ErrorBanner error={deletion.error ?? update.error} />
-      ) : (
-        <Banner tone="warning" icon="cloud-offline-outline" message={t('common.offline.action')} />
-      )}
       {update.warning && <RiderWarningDialog action="pause" {...update.warning} />}
       {deletion.warning && <RiderWarningDialog action="delete" {...deletion.warning} />}
       {isUpgradePromptOpen && <UpgradeDialog onClose={onClose} />}

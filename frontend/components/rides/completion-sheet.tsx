@@ -1,12 +1,14 @@
+import { getPickup, isBeforeInstant } from '@tuleruta/contract/rides';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/shared/avatar';
-import { ErrorBanner } from '@/components/shared/banner';
+import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { BottomSheet } from '@/components/shared/bottom-sheet';
 import { Button } from '@/components/shared/button';
 import { ChoiceRow } from '@/components/shared/choice-row';
 import { useCompletion } from '@/hooks/rides/use-completion';
+import { useNow } from '@/hooks/use-now';
 import { RideSummary } from './ride-summary';
 
 interface CompletionSheetProps {
@@ -17,6 +19,7 @@ interface CompletionSheetProps {
 export function CompletionSheet({ ride, onClose }: CompletionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { selectedIds, setSelected, mutation, submitCompletion } = useCompletion(ride, onClose);
+  const hasDeparted = isBeforeInstant(getPickup(ride), useNow());
 
   function describeSeat({ completed, skipped }: RideSeat): string | undefined {
     if (completed) return t('rides.completion.alreadyCompleted');
@@ -39,6 +42,13 @@ export function CompletionSheet({ ride, onClose }: CompletionSheetProps): ReactN
   return (
     <BottomSheet title={t('rides.completion.title')} footer={footer} onClose={onClose}>
       <RideSummary ride={ride} />
+      {!hasDeparted && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={t('rides.completion.beforeDeparture')}
+        />
+      )}
       {ride.seats.map((seat) => (
         <ChoiceRow
           key={seat.requestId}

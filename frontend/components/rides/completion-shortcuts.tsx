@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/button';
 import { useFormatters } from '@/hooks/use-formatters';
-import { getRideKey, listCompletableSeats } from '@/utils/rides';
+import { getRideKey, groupRidesByRoute, listCompletableSeats } from '@/utils/rides';
 import { CompletionSheet } from './completion-sheet';
 
 interface CompletionShortcutsProps {
@@ -12,7 +12,7 @@ interface CompletionShortcutsProps {
   today: string;
 }
 
-/** A button for each current drive on which no rider has been marked yet. */
+/** A button for each route's earliest current drive on which no rider has been marked yet. */
 export function CompletionShortcuts({ rides, today }: CompletionShortcutsProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -20,17 +20,18 @@ export function CompletionShortcuts({ rides, today }: CompletionShortcutsProps):
   const unmarkedRides = rides
     .filter((ride) => ride.role === 'driver' && ride.date <= today)
     .filter((ride) => !isCompleted(ride) && listCompletableSeats(ride).length > 0);
+  const offeredRides = groupRidesByRoute(unmarkedRides).map(({ firstRide }) => firstRide);
 
   function getLabel({ date, departTime }: Ride): string {
     const label = t(
       date === today ? 'rides.completion.markToday' : 'rides.completion.markYesterday',
     );
-    return unmarkedRides.length > 1 ? `${label} · ${formatTime(departTime)}` : label;
+    return offeredRides.length > 1 ? `${label} · ${formatTime(departTime)}` : label;
   }
 
   return (
     <>
-      {unmarkedRides.map((ride) => (
+      {offeredRides.map((ride) => (
         <Button
           key={getRideKey(ride)}
           compact

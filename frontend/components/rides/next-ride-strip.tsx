@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/shared/card';
 import { useUpcomingRides } from '@/hooks/rides/use-upcoming-rides';
 import { findNextLeg, groupRidesByRoute, isUnseenCancellation } from '@/utils/rides';
@@ -12,6 +13,7 @@ import { WeekLink } from './week-link';
 
 /** Leads Home for both roles. A person without rides gets no card. */
 export function NextRideStrip({ isCollapsed }: { isCollapsed?: boolean }): ReactNode {
+  const { t } = useTranslation();
   const { query, rides, now, today } = useUpcomingRides();
   const nextLeg = findNextLeg(rides, now);
 
@@ -22,7 +24,7 @@ export function NextRideStrip({ isCollapsed }: { isCollapsed?: boolean }): React
         <CancellationBanner key={route.firstRide.routeId} {...route} />
       ))}
       {rides.length === 0 ? (
-        <RetryBanner query={query} />
+        <RetryBanner query={query} message={t('rides.loadFailed')} />
       ) : (
         <Card testID="next-ride">
           <WeekLink nextLeg={nextLeg} />

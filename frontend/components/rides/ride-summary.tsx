@@ -5,6 +5,7 @@ import { Fact } from '@/components/shared/fact';
 import { Column } from '@/components/shared/layout';
 import { useFormatters } from '@/hooks/use-formatters';
 import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 
 /** Identifies the ride that a sheet acts on. */
 export function RideSummary({ ride }: { ride: Ride }): ReactNode {
@@ -17,7 +18,7 @@ export function RideSummary({ ride }: { ride: Ride }): ReactNode {
         icon="calendar-outline"
         text={`${capitalizeFirstLetter(formatDate(date, 'long'))} · ${formatTime(time)}`}
       />
-      <Fact gap="sm" icon="location-outline" text={ride.destLabel} />
+      <Fact gap="sm" icon="location-outline" text={shortenPlaceLabel(ride.destLabel)} />
     </Column>
   );
 }

@@ -3,20 +3,21 @@ import { getWallClock } from '@tuleruta/contract/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/banner';
+import { Chip } from '@/components/shared/chip';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsRefreshOverdue } from '@/hooks/use-is-refresh-overdue';
 import { toServerTime } from '@/services/server-clock';
 
 interface StaleRidesWarningProps {
-  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'isError' | 'isFetching'>;
+  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'isError' | 'isFetching' | 'refetch'>;
 }
 
 /** Gives the age of rides that the server has not confirmed, since one may have been cancelled. */
 export function StaleRidesWarning({ query }: StaleRidesWarningProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const { dataUpdatedAt, isError, isFetching } = query;
+  const { dataUpdatedAt, isError, isFetching, refetch } = query;
   const isOnline = useIsOnline();
   const isOverdue = useIsRefreshOverdue(isFetching);
   if (isOnline && !isError && !isOverdue) return null;
@@ -27,6 +28,8 @@ export function StaleRidesWarning({ query }: StaleRidesWarningProps): ReactNode 
       tone="warning"
       icon="time-outline"
       message={t('rides.lastUpdated', { date: formatDate(date), time: formatTime(time) })}
-    />
+    >
+      {isOnline && !isFetching && <Chip label={t('common.retry')} onPress={() => refetch()} />}
+    </Banner>
   );
 }

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/shared/layout';
 import { PersonRow } from '@/components/shared/person-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 
 interface RiderCardProps {
   request: SeatRequest;
@@ -41,7 +42,10 @@ export function RiderCard({
       <Row>
         <Column grow gap="xs">
           <Fact icon="time-outline" text={formatTime(pickup.time ?? route.departTime)} />
-          <Fact icon="location-outline" text={pickup.place || route.originLabel} />
+          <Fact
+            icon="location-outline"
+            text={pickup.place || shortenPlaceLabel(route.originLabel)}
+          />
         </Column>
         <SafetyButton onPress={onOpenSafety} />
       </Row>

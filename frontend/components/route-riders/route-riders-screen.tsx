@@ -7,17 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { CompletionSheet } from '@/components/rides/completion-sheet';
 import { RetryBanner } from '@/components/rides/retry-banner';
 import { SafetySheet } from '@/components/safety/safety-sheet';
-import { AppText } from '@/components/shared/app-text';
 import { Banner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
-import { EmptyState } from '@/components/shared/empty-state';
 import { IconButton } from '@/components/shared/icon-button';
-import { PagedList } from '@/components/shared/paged-list';
+import { Column } from '@/components/shared/layout';
+import { QueryFallback } from '@/components/shared/query-fallback';
 import { Screen } from '@/components/shared/screen';
+import { ScrollPage } from '@/components/shared/scroll-page';
 import { TopBar } from '@/components/shared/top-bar';
 import { useRouteRiders } from '@/hooks/rides/use-route-riders';
-import { openTabInRole } from '@/services/navigation';
+import { useFormatters } from '@/hooks/use-formatters';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 import { CatchUpCard } from './catch-up-card';
+import { NoRiders } from './no-riders';
 import { PickupSheet } from './pickup-sheet';
 import { RemoveRiderSheet } from './remove-rider-sheet';
 import { RiderCard } from './rider-card';
@@ -29,6 +31,7 @@ type OpenSheet =
 
 export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const { ridersQuery, recentRidesQuery, isTodayCompleted, completableToday, completableEarlier } =
     useRouteRiders(route.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -36,24 +39,6 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
   const openCompletion = (ride: Ride): void => setSheet({ kind: 'completion', ride });
   const acceptedRequests = ridersQuery.data ?? [];
 
-  const header = acceptedRequests.length > 0 && (
-    <>
-      {route.status === 'paused' && (
-        <Banner tone="warning" icon="pause-circle-outline" message={t('routeRiders.paused')} />
-      )}
-      {isTodayCompleted && (
-        <Banner icon="checkmark-circle" message={t('routeRiders.todayCompleted')} />
-      )}
-      <RetryBanner query={recentRidesQuery} />
-      {completableEarlier.length > 0 && (
-        <CatchUpCard rides={completableEarlier} onSelect={openCompletion} />
-      )}
-      <SeatsByDayCard route={route} acceptedRequests={acceptedRequests} />
-      <AppText role="heading" variant="section">
-        {t('routeRiders.listTitle')}
-      </AppText>
-    </>
-  );
   const footer = completableToday && (
     <Button
       icon="checkmark-done"
@@ -67,7 +52,7 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
     <Screen footer={footer}>
       <TopBar
         title={t('routeRiders.title')}
-        subtitle={t('rides.toDestination', { destination: route.destLabel })}
+        subtitle={`${formatTime(route.departTime)} · ${shortenPlaceLabel(route.destLabel)}`}
         actions={
           <IconButton
             variant="header"
@@ -77,32 +62,42 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
           />
         }
       />
-      <PagedList
-        query={ridersQuery}
-        items={ridersQuery.data}
-        getKey={(request) => request.id}
-        header={header}
-        renderItem={(request) => (
-          <RiderCard
-            request={request}
-            onEditPickup={() => setSheet({ kind: 'pickup', request })}
-            onRemove={() => setSheet({ kind: 'remove', request })}
-            onOpenSafety={() => setSheet({ kind: 'safety', request })}
-          />
+      <ScrollPage>
+        {ridersQuery.data ? (
+          <RetryBanner query={ridersQuery} message={t('routeRiders.refreshFailed')} />
+        ) : (
+          <QueryFallback query={ridersQuery} />
         )}
-        empty={
-          <EmptyState
-            subject="requests"
-            title={t('routeRiders.empty.title')}
-            message={t('routeRiders.empty.body')}
-          >
-            <Button
-              label={t('routeRiders.empty.action')}
-              onPress={() => openTabInRole('/requests', 'driver')}
-            />
-          </EmptyState>
-        }
-      />
+        {ridersQuery.data?.length === 0 && <NoRiders route={route} />}
+        {acceptedRequests.length > 0 && (
+          <Column gap="md">
+            {route.status === 'paused' && (
+              <Banner
+                tone="warning"
+                icon="pause-circle-outline"
+                message={t('routeRiders.paused')}
+              />
+            )}
+            {isTodayCompleted && (
+              <Banner icon="checkmark-circle" message={t('routeRiders.todayCompleted')} />
+            )}
+            <RetryBanner query={recentRidesQuery} message={t('routeRiders.catchUp.loadFailed')} />
+            {completableEarlier.length > 0 && (
+              <CatchUpCard rides={completableEarlier} onSelect={openCompletion} />
+            )}
+            {acceptedRequests.map((request) => (
+              <RiderCard
+                key={request.id}
+                request={request}
+                onEditPickup={() => setSheet({ kind: 'pickup', request })}
+                onRemove={() => setSheet({ kind: 'remove', request })}
+                onOpenSafety={() => setSheet({ kind: 'safety', request })}
+              />
+            ))}
+            <SeatsByDayCard route={route} acceptedRequests={acceptedRequests} />
+          </Column>
+        )}
+      </ScrollPage>
       {sheet?.kind === 'completion' && <CompletionSheet ride={sheet.ride} onClose={closeSheet} />}
       {sheet?.kind === 'pickup' && <PickupSheet request={sheet.request} onClose={closeSheet} />}
       {sheet?.kind === 'remove' && (

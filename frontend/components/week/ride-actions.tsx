@@ -66,7 +66,7 @@ export function RideActions({ ride, today, onSkip }: RideActionsProps): ReactNod
       {ride.role === 'driver' && (
         <Button
           compact
-          variant="tinted"
+          variant="outlined"
           icon="people-outline"
           label={t('routeRiders.title')}
           onPress={() => router.push(`/route/${routeId}/riders`)}

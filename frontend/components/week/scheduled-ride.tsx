@@ -3,6 +3,7 @@ import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CancellationBanner } from '@/components/rides/cancellation-banner';
+import { CompletionShortcuts } from '@/components/rides/completion-shortcuts';
 import { DriverRow } from '@/components/rides/driver-row';
 import { RideFacts } from '@/components/rides/ride-facts';
 import { AppText } from '@/components/shared/app-text';
@@ -12,8 +13,9 @@ import { Fact } from '@/components/shared/fact';
 import { Column, Divider, Row } from '@/components/shared/layout';
 import { TripLine } from '@/components/shared/trip-line';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
+import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { useFormatters } from '@/hooks/use-formatters';
-import { isSharedRide, isUnseenCancellation } from '@/utils/rides';
+import { isSharedRide, isUnseenCancellation, toSchedule } from '@/utils/rides';
 import { RideActions } from './ride-actions';
 import { SeatRows } from './seat-rows';
 import { useStyles } from './styles/scheduled-ride.styles';
@@ -42,10 +44,10 @@ export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const { formatRelativeDate, formatReturn } = useRideFormatters();
+  const { formatRelativeDate } = useRideFormatters();
+  const { returnTrip } = useScheduleText(toSchedule(ride));
   const meeting = getMeeting(ride);
   const status = getRideStatus(ride);
-  const returnText = formatReturn(ride);
   const listedDate = ride.date < today ? today : ride.date;
 
   return (
@@ -63,14 +65,13 @@ export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): Reac
       </Row>
       <Column gap="sm">
         <TripLine trip={{ originLabel: meeting.place, destLabel: ride.destLabel }} />
-        {!ride.skipped && returnText !== null && (
-          <Fact gap="sm" icon="return-down-back" text={returnText} />
-        )}
+        {!ride.skipped && <Fact gap="sm" icon="return-down-back" text={returnTrip} />}
         {isSharedRide(ride) && <RideFacts ride={ride} />}
       </Column>
       <Divider />
       {ride.role === 'rider' ? <DriverRow ride={ride} /> : <SeatRows ride={ride} />}
       {isUnseenCancellation(ride) && <CancellationBanner firstRide={ride} dates={[ride.date]} />}
+      <CompletionShortcuts rides={[ride]} today={today} />
       <RideActions ride={ride} today={today} onSkip={onSkip} />
     </Card>
   );

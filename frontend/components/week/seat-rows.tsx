@@ -7,6 +7,7 @@ import { AppText } from '@/components/shared/app-text';
 import { PersonRow } from '@/components/shared/person-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import { sortSeatsByPickup } from '@/utils/rides';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 
 /** A driver's riders on one date, in pickup order. */
 export function SeatRows({ ride }: { ride: Ride }): ReactNode {
@@ -19,7 +20,7 @@ export function SeatRows({ ride }: { ride: Ride }): ReactNode {
     if (seat.completed) return t('week.status.completed');
     if (ride.skipped) return t(seat.sawSkip ? 'week.seat.seen' : 'week.seat.unseen');
     const { time, place } = getPickup(ride, seat);
-    return `${formatTime(time)} · ${place}`;
+    return `${formatTime(time)} · ${shortenPlaceLabel(place)}`;
   }
 
   return sortSeatsByPickup(ride).map((seat) => (

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Skip } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RetryBanner } from '@/components/rides/retry-banner';
 import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
@@ -12,12 +13,14 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { skipsQuery } from '@/services/api/rides';
 import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
 import { getRideKey } from '@/utils/rides';
+import { shortenPlaceLabel } from '@/utils/shorten-place-label';
 
 /** Every skipped range ahead, including those beyond the two weeks on screen. */
 export function SkippedDates(): ReactNode {
   const { t } = useTranslation();
-  const { data: skips = [], error } = useInfiniteQuery(skipsQuery);
-  if (skips.length === 0) return <ErrorBanner error={error} />;
+  const query = useInfiniteQuery(skipsQuery);
+  const skips = query.data ?? [];
+  if (skips.length === 0) return <RetryBanner query={query} message={t('week.skips.loadFailed')} />;
   return (
     <Card testID="skipped-dates">
       <AppText role="heading" variant="section">
@@ -47,7 +50,8 @@ function SkipRow({ skip }: { skip: Skip }): ReactNode {
         <Column grow wideForLargeText>
           <AppText variant="row">{dates}</AppText>
           <AppText variant="caption" color="muted">
-            {t(isOwn ? 'week.status.ownSkip' : 'week.status.driverSkip')} · {destLabel}
+            {t(isOwn ? 'week.status.ownSkip' : 'week.status.driverSkip')} ·{' '}
+            {shortenPlaceLabel(destLabel)}
           </AppText>
         </Column>
         {isOwn && (

@@ -3,7 +3,6 @@ import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RetryBanner } from '@/components/rides/retry-banner';
 import { StaleRidesWarning } from '@/components/rides/stale-rides-warning';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
@@ -64,7 +63,6 @@ export function WeekContent(): ReactNode {
         )}
         {hasRides && (
           <Column gap="md">
-            <RetryBanner query={query} />
             <StaleRidesWarning query={query} />
             {isLinkedDateBeyondDays && <SkippedDates />}
             <AppText role="heading" variant="section">

@@ -1,4 +1,4 @@
-import { countDaysBetween, returnsNextDay } from '@tuleruta/contract/calendar';
+import { countDaysBetween } from '@tuleruta/contract/calendar';
 import { getAttendingSeats } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { Car } from '@tuleruta/contract/schemas/users';
@@ -12,13 +12,11 @@ interface RideFormatters {
   formatRelativeDate(date: string): string;
   formatCar(car: Car): string;
   formatCash(ride: Ride): string;
-  /** Null for a one-way ride. */
-  formatReturn(ride: Ride): string | null;
 }
 
 export function useRideFormatters(): RideFormatters {
   const { t } = useTranslation();
-  const { formatDate, formatPrice, formatTime } = useFormatters();
+  const { formatDate, formatPrice } = useFormatters();
   const today = useToday();
 
   return {
@@ -38,13 +36,6 @@ export function useRideFormatters(): RideFormatters {
       return total === 0
         ? t('rides.noCharge')
         : t(`rides.cash.${ride.role}`, { price: formatPrice(total) });
-    },
-    formatReturn({ departTime, returnTime }) {
-      if (!returnTime) return null;
-      const key = returnsNextDay(departTime, returnTime)
-        ? 'rides.returnTimeNextDay'
-        : 'rides.returnTime';
-      return t(key, { time: formatTime(returnTime) });
     },
   };
 }

@@ -1,19 +1,14 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isCompleted } from '@tuleruta/contract/rides';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { useToday } from '@/hooks/use-now';
-import { getRequestsQuery } from '@/services/api/requests';
+import { acceptedRequestsQuery } from '@/services/api/requests';
 import { getRecentRidesQuery } from '@/services/api/rides';
 import { listCompletableSeats } from '@/utils/rides';
 
 interface RouteRiders {
-  ridersQuery: UseInfiniteQueryResult<SeatRequest[]>;
+  ridersQuery: UseQueryResult<SeatRequest[]>;
   recentRidesQuery: UseQueryResult;
   isTodayCompleted: boolean;
   /** Today's ride, while it has a rider left to complete. */
@@ -24,9 +19,10 @@ interface RouteRiders {
 
 export function useRouteRiders(routeId: string): RouteRiders {
   const today = useToday();
-  const ridersQuery = useInfiniteQuery(
-    getRequestsQuery({ as: 'driver', routeId, status: 'accepted' }),
-  );
+  const ridersQuery = useQuery({
+    ...acceptedRequestsQuery,
+    select: (requests) => requests.filter((request) => request.routeId === routeId),
+  });
   const recentRidesQuery = useQuery(getRecentRidesQuery(routeId));
   const recentRides = recentRidesQuery.data?.items ?? [];
   const completableRides = recentRides.filter((ride) => listCompletableSeats(ride).length > 0);

@@ -9,12 +9,13 @@ export const routeRiders = defineStrings({
       title: 'Catch up',
       body: 'Drove on one of these dates? Tap it to mark who rode.',
       action: 'Mark completed: {{date}}',
+      loadFailed: 'We couldn’t load the rides to mark completed.',
     },
     seats: {
       title: 'Seats by day',
       nobody: 'No riders',
     },
-    listTitle: 'Your riders',
+    refreshFailed: 'We couldn’t update your riders.',
     empty: {
       title: 'No riders yet',
       body: 'People whose requests you accept show here.',
@@ -51,12 +52,13 @@ export const routeRiders = defineStrings({
       title: 'Ponte al día',
       body: '¿Manejaste uno de estos días? Tócalo para marcar quién viajó.',
       action: 'Completar el viaje: {{date}}',
+      loadFailed: 'No pudimos cargar los viajes por completar.',
     },
     seats: {
       title: 'Lugares por día',
       nobody: 'Sin pasajeros',
     },
-    listTitle: 'Tus pasajeros',
+    refreshFailed: 'No pudimos actualizar tus pasajeros.',
     empty: {
       title: 'Aún no hay pasajeros',
       body: 'Aquí verás a las personas que aceptes.',

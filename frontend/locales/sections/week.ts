@@ -50,7 +50,7 @@ export const week = defineStrings({
       chooseRoute: 'Choose at least one ride.',
       confirm: 'Skip these days',
     },
-    skips: { title: 'Skipped dates' },
+    skips: { title: 'Skipped dates', loadFailed: 'We couldn’t load your skipped dates.' },
     calendar: {
       title: 'Add to calendar',
       description: 'Your rides in your own calendar app',
@@ -128,7 +128,7 @@ export const week = defineStrings({
       chooseRoute: 'Elige al menos un raite.',
       confirm: 'Cancelar estos días',
     },
-    skips: { title: 'Días cancelados' },
+    skips: { title: 'Días cancelados', loadFailed: 'No pudimos cargar tus días cancelados.' },
     calendar: {
       title: 'Agregar al calendario',
       description: 'Tus viajes en tu propio calendario',

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
 import {
+  completeRide,
   createCarpool,
   editRoute,
   EVERY_DAY,
@@ -121,5 +122,15 @@ describe('with the server in another time zone', () => {
     expect((await listDates(rider))[0]).toBe('2027-03-02');
     world.clock.set(new Date('2027-03-02T07:05:00-08:00'));
     expect(await getFirstOngoingDate(rider)).toBe('2027-03-02');
+  });
+
+  test('a night shift stays listed for its driver until it is marked completed', async () => {
+    const nightShift = { departTime: '22:00', returnTime: '06:30' };
+    const { driver, rider, route } = await createCarpool(world, nightShift);
+
+    world.clock.set(new Date('2027-03-02T14:00:00-08:00'));
+    expect(await getFirstOngoingDate(driver)).toBe('2027-03-01');
+    await completeRide(driver, route, '2027-03-01', [rider]);
+    expect(await getFirstOngoingDate(driver)).toBe('2027-03-02');
   });
 });

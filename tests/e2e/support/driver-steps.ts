@@ -35,7 +35,7 @@ export const getRouteCard = (page: Page, destination = '') =>
 export const getInboxCard = (page: Page, riderName: string) =>
   page.getByRole('group', { name: `Request from ${riderName}` });
 
-export async function fillRouteEditor(page: Page, values: Partial<typeof EDITOR_VALUES> = {}) {
+async function fillRouteEditor(page: Page, values: Partial<typeof EDITOR_VALUES> = {}) {
   const { origin, destination, days, departTime, price } = { ...EDITOR_VALUES, ...values };
   await choosePlace(page, 'From', origin);
   await choosePlace(page, 'To', destination);
@@ -44,7 +44,7 @@ export async function fillRouteEditor(page: Page, values: Partial<typeof EDITOR_
   await page.getByRole('textbox', { name: 'Price per seat' }).fill(price);
 }
 
-export async function confirmDriverStatements(page: Page) {
+async function confirmDriverStatements(page: Page) {
   const dialog = page.getByRole('dialog', { name: 'Before your first route' });
   for (const name of ['license', 'insured', 'this trip anyway']) {
     await dialog.getByRole('checkbox', { name }).click();

@@ -17,7 +17,8 @@ export default function EditRouteScreen(): ReactNode {
   const query = useQuery(getRouteSnapshotQuery(id));
   const route = query.data;
 
-  if (route?.driverId === account.id) return <EditRouteForm key={route.id} route={route} />;
+  if (route?.driverId === account.id && !route.deleted)
+    return <EditRouteForm key={route.id} route={route} />;
   if (route) return <Redirect href={`/route/${id}`} />;
   return (
     <Screen>

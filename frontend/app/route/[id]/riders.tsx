@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +8,16 @@ import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { TopBar } from '@/components/shared/top-bar';
 import { useAccount } from '@/contexts/account';
-import { getRouteQuery } from '@/services/api/routes';
+import { getRouteQuery, ownRoutesQuery } from '@/services/api/routes';
 
 export default function RidersScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const account = useAccount();
-  const routeQuery = useQuery(getRouteQuery(id));
-  const route = routeQuery.data;
+  // The list is always stored on the device, but only as far as its loaded pages.
+  const listedRoute = useInfiniteQuery(ownRoutesQuery).data?.find((route) => route.id === id);
+  const routeQuery = useQuery({ ...getRouteQuery(id), enabled: !listedRoute });
+  const route = listedRoute ?? routeQuery.data;
 
   if (!route) {
     return (
@@ -27,6 +29,6 @@ export default function RidersScreen(): ReactNode {
       </Screen>
     );
   }
-  if (route.driverId !== account.id) return <Redirect href={`/route/${id}`} />;
+  if (route.driverId !== account.id || route.deleted) return <Redirect href={`/route/${id}`} />;
   return <RouteRidersScreen route={route} />;
 }
