@@ -104,7 +104,7 @@ export const es: MessageCatalog = {
   movedOnMap: 'cambió en el mapa',
   unread: (count, names) => ({
     title: `${count === 1 ? 'Mensaje nuevo' : `${count} mensajes nuevos`} de ${names}`,
-    body: `Abre el chat para ${count === 1 ? 'leerlo' : 'leerlos'}`,
+    body: `Abre la conversación para ${count === 1 ? 'leerlo' : 'leerlos'}`,
   }),
   mail: {
     open: 'Abre TuleRuta',

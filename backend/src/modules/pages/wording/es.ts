@@ -27,7 +27,7 @@ export const es: PageText = {
       [
         'Cómo nos tratamos',
         'Avisa con tiempo cuando no puedas ir. No toleramos el acoso, las amenazas, el odio, el contenido sexual, las estafas ni manejar bajo los efectos del alcohol o las drogas.',
-        'Puedes bloquear o reportar a cualquier persona desde una ruta, una solicitud o un chat. Nuestro personal lee cada reporte y puede suspender una cuenta y retirar sus rutas.',
+        'Puedes bloquear o reportar a cualquier persona desde una ruta, una solicitud o una conversación. Nuestro equipo lee cada reporte y puede suspender una cuenta y retirar sus rutas.',
       ],
       [
         'Pro',
@@ -38,6 +38,10 @@ export const es: PageText = {
         'De qué respondemos',
         'Ponemos a la gente en contacto; no damos transporte ni empleamos a quienes manejan. No podemos prometer que un viaje se haga ni que el servicio funcione siempre. Hasta donde la ley lo permite, no somos responsables de lo que las personas hagan o dejen de hacer. Estos términos se rigen por las leyes de California.',
       ],
+      [
+        'Cambios',
+        'Estos términos están vigentes desde el 8 de enero de 2027. Publicamos aquí cualquier cambio, con su fecha.',
+      ],
       ['Preguntas', 'Escribe a {support}.'],
     ],
   },
@@ -47,17 +51,17 @@ export const es: PageText = {
     sections: [
       [
         'Datos de contacto',
-        'Guardamos tu celular o tu correo para que puedas entrar y para avisarte de tus viajes. Quienes viajan o manejan nunca lo ven. Nuestro personal puede buscar tu cuenta con ese dato. Nuestros proveedores de correo y de mensajes de texto lo reciben para entregar lo que te enviamos.',
+        'Guardamos tu celular o tu correo para que puedas entrar y para avisarte de tus viajes. Quienes viajan o manejan nunca lo ven. Nuestro equipo puede buscar tu cuenta con ese dato. Nuestros proveedores de correo y de mensajes de texto lo reciben para entregar lo que te enviamos.',
       ],
       [
         'Ubicación',
-        'La app lee tu posición solo cuando tocas "Usar mi ubicación", nunca en segundo plano. Usamos los lugares de una búsqueda para responderla y los guardamos solo si creas una alerta. Ninguna otra persona los ve. Tus lugares recientes se quedan en tu celular.',
+        'La app lee tu posición solo cuando tocas “Usar mi ubicación”, nunca en segundo plano. Usamos los sitios de una búsqueda para responderla y los guardamos solo si creas una alerta. Ninguna otra persona los ve. Tus sitios recientes se quedan en tu celular.',
         'Cualquier persona con cuenta puede ver el origen y el destino de una ruta que publiques. Por eso la app te pide elegir una esquina o un lugar público en vez de una casa.',
       ],
       [
         'Lo que tú creas',
         'Las personas con cuenta pueden ver tu nombre, foto, rutas, puntos y carro, desde cuándo eres miembro, cuántos viajes completaste y cuántas fechas cancelaste tarde al manejar. Solo las personas que aceptas ven tus placas.',
-        'Las solicitudes, las notas de encuentro y los chats se muestran solo a las dos personas involucradas. Se guardan en nuestro servidor, sin cifrado de extremo a extremo. Nuestro personal ve un mensaje o la nota de una solicitud solo en un reporte sobre quien lo escribió. A las fotos les quitamos los datos ocultos, como el lugar donde se tomaron.',
+        'Las solicitudes, las notas de encuentro y las conversaciones se muestran solo a las dos personas involucradas. Se guardan en nuestro servidor, sin cifrado de extremo a extremo. Nuestro equipo ve un mensaje o la nota de una solicitud solo en un reporte sobre quien lo escribió. A las fotos les quitamos los datos ocultos, como el lugar donde se tomaron.',
         'Quien tenga la dirección de tu calendario puede ver tus viajes. Puedes desactivarla cuando quieras.',
       ],
       [
@@ -66,16 +70,25 @@ export const es: PageText = {
       ],
       [
         'Datos de uso',
-        'Guardamos cuándo usó la app por última vez cada uno de tus dispositivos, su clave para notificaciones y qué avisos y mensajes has visto. Contamos las búsquedas por día, sin quién buscó ni dónde. Para frenar abusos guardamos una huella cifrada de tu dirección IP por un día, más o menos. Nuestros registros no contienen datos de contacto, ubicaciones ni mensajes.',
+        'Guardamos cuándo usó la app por última vez cada uno de tus dispositivos, su clave para notificaciones y qué avisos y mensajes has visto. Contamos las búsquedas por día, sin quién buscó ni dónde. Para frenar abusos guardamos una versión codificada de tu dirección IP por un día, más o menos. Nuestros registros no contienen datos de contacto, ubicaciones ni mensajes.',
       ],
       [
         'Tus opciones',
-        'En Configuración puedes descargar tus datos, cambiar tus datos de contacto, apagar las notificaciones, cerrar sesión en todas partes y eliminar tu cuenta.',
+        'En Configuración puedes descargar tus datos, cambiar tus datos de contacto, apagar las notificaciones, cerrar todas las sesiones y eliminar tu cuenta.',
       ],
       [
         'Lo que queda cuando eliminas tu cuenta',
-        'Los mensajes que enviaste se quedan en el chat de la otra persona como "Usuario eliminado", con los teléfonos y correos ocultos. Las demás personas conservan su propio historial de solicitudes y viajes, con el origen y el destino de tus rutas, pero sin tu nombre. Los reportes que hiciste y las notas de nuestro personal se quedan sin vínculo contigo y con esos mismos datos ocultos.',
-        'Por seguridad, dos cosas se quedan un año: la copia de cualquier contenido tuyo que se haya reportado y, si te suspendieron o te bloquearon, una huella cifrada de tus datos de contacto. Por eso, registrarte de nuevo no quita una suspensión ni un bloqueo. Los respaldos conservan datos anteriores hasta que se reemplazan.',
+        'Los mensajes que enviaste se quedan en la conversación de la otra persona como “Cuenta eliminada”, con los teléfonos y correos ocultos. Las demás personas conservan su propio historial de solicitudes y viajes, con el origen y el destino de tus rutas, pero sin tu nombre. Los reportes que hiciste y las notas de nuestro equipo se quedan sin vínculo contigo y con esos mismos datos ocultos.',
+        'Por seguridad, dos cosas se quedan un año: la copia de cualquier contenido tuyo que se haya reportado y, si te suspendieron o te bloquearon, una versión codificada de tus datos de contacto. Por eso, registrarte de nuevo no quita una suspensión ni un bloqueo. Los respaldos conservan datos anteriores hasta que se reemplazan.',
+      ],
+      [
+        'Menores de 18 años',
+        'TuleRuta es para personas adultas. Si alguien menor de 18 años tiene una cuenta, escribe a {support}.',
+        'Si entraste pero nunca aceptaste los términos, borramos tu celular o correo cuando la cuenta cumple 30 días y no tiene ninguna sesión abierta. Para hacerlo ahora, usa el enlace de abajo para eliminar tu cuenta.',
+      ],
+      [
+        'Cambios',
+        'Esta política está vigente desde el 8 de enero de 2027. Publicamos aquí cualquier cambio, con su fecha.',
       ],
       [
         'Preguntas',
@@ -89,19 +102,24 @@ export const es: PageText = {
     sections: [
       [
         'No me llegó el código',
-        'Revisa el correo no deseado, espera un minuto y pide otro. Un código sirve por diez minutos, aunque venga otro en camino.',
+        'Si esperas un correo, revisa el correo no deseado. Si esperas un texto, revisa el número y tu señal: puede tardar unos minutos y solo llega a números de Estados Unidos.',
+        'Después de un minuto puedes pedir otro. Un código sirve por diez minutos, aunque venga otro en camino.',
+      ],
+      [
+        'Perdí o cambié mi número',
+        'Si tu cuenta también tiene un correo, entra con él y cambia tu número en Configuración. Si no, regístrate con el número nuevo y escribe a {support} para que suspendamos la cuenta anterior.',
       ],
       [
         'Un día no puedo ir',
-        'Abre Mi semana desde Inicio y toca "No puedo ir". Les avisamos al momento y tu lugar sigue siendo tuyo.',
+        'Abre Mi semana desde Inicio y toca “No puedo ir”. Les avisamos al momento y tu lugar sigue siendo tuyo.',
       ],
       [
         'No hay raites para mí',
-        'Amplía el horario, o toca "Avísame" y te diremos cuando haya una ruta que te sirva.',
+        'Amplía el horario, o toca “Avísame” y te diremos cuando haya una ruta que te sirva.',
       ],
       [
         'Alguien me incomodó',
-        'Bloquea o reporta a esa persona desde la ruta, la solicitud o el chat. No le decimos que lo hiciste. Recuerda que en TuleRuta no se revisan los antecedentes de nadie.',
+        'Bloquea o reporta a esa persona desde la ruta, la solicitud o la conversación. No le decimos que lo hiciste. Recuerda que en TuleRuta no se revisan los antecedentes de nadie.',
       ],
       ['Quiero cancelar Pro', 'Cancélalo en las suscripciones de tu tienda de apps.'],
     ],
