@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@tuleruta/contract/calendar';
+import { findUser } from '@tuleruta/backend/modules/users/repository';
+import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat, SEARCH, seatRider, subscribe } from '../support/carpool';
@@ -137,4 +138,18 @@ test("signing in with a deleted user's contact creates an empty account", async 
   const newUser = await world.signIn(driver.contact);
   expect(newUser.id).not.toBe(driver.id);
   expect(await listItems(newUser, 'GET /api/conversations')).toEqual([]);
+});
+
+test('after 30 days, only a signed-out account that never accepted the terms is deleted', async () => {
+  const abandoned = await world.createUser({ termsAcceptedAt: null });
+  const signedIn = await world.createUser({ termsAcceptedAt: null });
+  const member = await world.createUser();
+  for (const user of [abandoned, member]) await user.call('DELETE /api/auth/session');
+
+  await world.advanceClock(29 * DAY_MS);
+  expect(await findUser(world.db, abandoned.id)).toBeDefined();
+  await world.advanceClock(2 * DAY_MS);
+
+  expect(await findUser(world.db, abandoned.id)).toBeUndefined();
+  for (const { id } of [signedIn, member]) expect(await findUser(world.db, id)).toBeDefined();
 });

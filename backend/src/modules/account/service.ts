@@ -1,6 +1,8 @@
+import { addMilliseconds, DAY_MS } from '@tuleruta/contract/calendar';
 import type { CodeSent } from '@tuleruta/contract/schemas/auth';
 import type { Language } from '@tuleruta/contract/language';
 import type { Context } from '../../infrastructure/context';
+import type { Sweep } from '../../infrastructure/scheduler';
 import { transact, transactExclusively } from '../../infrastructure/transaction';
 import { checkCode, sendCode, spendCode, type Challenge } from '../auth/code-service';
 import { endSessions } from '../auth/session-service';
@@ -12,6 +14,9 @@ import { retainSafetyRecord } from '../safety/retention-service';
 import { anonymizeStaffNotes } from '../staff/service';
 import { readContact } from '../users/contact';
 import { deleteUser, findUser, findUserByContact } from '../users/repository';
+import { listAbandonedAccounts } from './repository';
+
+const ABANDONED_AFTER_MS = 30 * DAY_MS;
 
 export const deleteAccount = (context: Context, userId: string): Promise<void> =>
   transactExclusively(context, async (work) => {
@@ -26,6 +31,17 @@ export const deleteAccount = (context: Context, userId: string): Promise<void> =
     await endSessions(work, userId);
     await deleteUser(work.db, userId);
   });
+
+export const deleteAbandonedAccounts: Sweep = {
+  name: 'delete abandoned accounts',
+  everySeconds: 3600,
+  async run(context) {
+    const createdBefore = addMilliseconds(context.clock.now(), -ABANDONED_AFTER_MS);
+    for (const { id } of await listAbandonedAccounts(context.db, createdBefore)) {
+      await deleteAccount(context, id);
+    }
+  },
+};
 
 /** An unauthenticated user, who may have lost their device or be suspended. */
 interface DeletionRequester {
