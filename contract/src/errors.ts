@@ -58,6 +58,7 @@ export const FIELD_PROBLEMS = [
   'NOT_AN_EMAIL',
   'NOT_A_PHONE',
   'FOREIGN_PHONE',
+  'SAME_CONTACT',
   'NOT_A_CODE',
   'NOT_A_PRICE',
   'PRICE_OUT_OF_RANGE',

@@ -47,3 +47,11 @@ test("another account's contact is refused only after its code was entered", asy
   const codes = await codesFor(person, other.contact);
   await expect(confirm(person, codes)).rejects.toMatchObject({ code: 'CONTACT_TAKEN' });
 });
+
+test("the account's current contact is refused as the new one", async () => {
+  const person = await world.createUser();
+
+  await expect(codesFor(person, person.contact)).rejects.toMatchObject({
+    fields: { contact: 'SAME_CONTACT' },
+  });
+});

@@ -59,7 +59,15 @@ describe('codes', () => {
     for (let n = 0; n < 4; n++) codes.push(await freshCode(contact));
     expect(await enter(contact, codes[0])).toMatchObject({ status: 401, code: 'WRONG_CODE' });
     expect(await enter(contact, codes[1])).toMatchObject({ status: 200 });
-    expect(await enter(contact, codes[3])).toMatchObject({ status: 401, code: 'WRONG_CODE' });
+    expect(await enter(contact, codes[3])).toMatchObject({ status: 401, code: 'EXPIRED_CODE' });
+  });
+
+  test('retrying a spent code does not count as a wrong try', async () => {
+    const contact = '+12095550105';
+    const code = await freshCode(contact);
+    for (let count = 0; count < 6; count++) await enter(contact, code);
+
+    expect(await enter(contact, await freshCode(contact))).toMatchObject({ status: 200 });
   });
 
   test('a code lasts ten minutes', async () => {

@@ -20,6 +20,7 @@ export interface Attempt {
 
 export interface IssuedCode extends Attempt {
   purposeHash: string;
+  codeHash: string;
   spent: boolean;
 }
 
@@ -35,8 +36,18 @@ export const listUsableCodes = <Code extends IssuedCode>(
     .filter((code) => code.purposeHash === purposeHash && !code.spent)
     .slice(0, MAX_USABLE_CODES);
 
-export const hasExpired = (code: Attempt, now: Date): boolean =>
-  getAgeMs(code, now) > CODE_MINUTES * MINUTE_MS;
+/** Includes spent codes, so that a retry after a lost response does not count as a wrong try. */
+export const findMatchingCode = <Code extends IssuedCode>(
+  codes: Code[],
+  purposeHash: string,
+  codeHash: string,
+): Code | undefined =>
+  [...listUsableCodes(codes, purposeHash), ...codes.filter(({ spent }) => spent)].find(
+    (code) => code.codeHash === codeHash,
+  );
+
+export const hasExpired = (code: IssuedCode, now: Date): boolean =>
+  code.spent || getAgeMs(code, now) > CODE_MINUTES * MINUTE_MS;
 
 export const getResendDelaySeconds = (newest: Attempt | undefined, now: Date): number =>
   newest ? Math.max(0, Math.ceil(RESEND_SECONDS - Math.abs(getAgeMs(newest, now)) / 1000)) : 0;

@@ -96,9 +96,7 @@ export async function checkCode(
     const wrongTries = await repository.listWrongTries(db, contactHash, getHistoryStart(work));
     if (!rules.canAttemptCode(wrongTries, ipHash, now)) refuse('TOO_MANY_TRIES');
     const codes = await repository.listCodes(db, contactHash, getHistoryStart(work));
-    const found = rules
-      .listUsableCodes(codes, purposeHash)
-      .find((row) => row.codeHash === codeHash);
+    const found = rules.findMatchingCode(codes, purposeHash, codeHash);
     if (!found) await repository.insertWrongTry(db, { contactHash, ipHash, createdAt: now });
     return found;
   });

@@ -3,7 +3,7 @@
 import type { Output, ParsedInput } from '@tuleruta/contract/api';
 import type { User } from '@tuleruta/contract/schemas/users';
 import type { Context } from '../../infrastructure/context';
-import { Refusal, refuse } from '../../infrastructure/refusal';
+import { Refusal, refuse, refuseField } from '../../infrastructure/refusal';
 import { transact, type UnitOfWork } from '../../infrastructure/transaction';
 import { listContacts, readContact, type Contact } from '../users/contact';
 import * as users from '../users/repository';
@@ -59,7 +59,7 @@ async function createContactChallenges(
   const next = readContact(contact);
   const user = (await users.findUser(context.db, userId)) ?? refuse('UNAUTHENTICATED');
   const contacts = listContacts(user);
-  if (contacts.some(({ value }) => value === next.value)) refuse('CONTACT_TAKEN');
+  if (contacts.some(({ value }) => value === next.value)) refuseField('contact', 'SAME_CONTACT');
   const current =
     contacts.find(({ channel }) => !via || channel === via) ?? refuse('INVALID_INPUT');
   const common = { ip, use: 'changeContact', scope: `${userId} ${next.value}` } as const;
