@@ -32,6 +32,7 @@ export default function RootLayout(): ReactNode {
 
   return (
     <>
+      {/* Overrides the StatusBar that expo-router mounts after the root's. */}
       <StatusBar style="light" />
       <Stack
         screenOptions={{

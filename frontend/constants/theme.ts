@@ -114,11 +114,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Headings grow less than body text, so that their words still fit a narrow screen. */
+/** Headings and row titles grow less than body text, so that their words still fit a narrow screen. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.15,
   title: 1.5,
   section: 1.75,
+  row: 1.75,
 };
 
 /** Background and foreground pairs for badges and banners. */

@@ -8,7 +8,7 @@ export function useShare(): (message: string) => void {
   return (message) => {
     shareText(message).then(
       ({ isCopied }) => isCopied && showToast(t('sharing.copied')),
-      () => showToast(t('sharing.failed')),
+      () => showToast(t('sharing.failed'), 'info'),
     );
   };
 }

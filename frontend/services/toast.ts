@@ -1,10 +1,15 @@
 import { create } from 'zustand';
 
-export const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+interface Toast {
+  message: string;
+  kind: 'success' | 'info';
+}
 
-/** Confirms a finished action. Errors belong beside their cause, in an `ErrorBanner`. */
-export function showToast(message: string): void {
-  useToastStore.setState({ toast: { message } });
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Reports an action's outcome. Errors belong beside their cause, in an `ErrorBanner`. */
+export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
+  useToastStore.setState({ toast: { message, kind } });
 }
 
 export function hideToast(): void {

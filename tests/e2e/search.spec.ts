@@ -81,9 +81,9 @@ test('a search without places or days shows each error beside its field', async 
   await page.getByRole('button', { name: 'Search', exact: true }).click();
 
   await expect(page.getByRole('alert')).toHaveText([
-    'This is required.',
-    'This is required.',
-    'Choose at least one day.',
+    'From: This is required.',
+    'To: This is required.',
+    'Days: Choose at least one day.',
   ]);
 });
 

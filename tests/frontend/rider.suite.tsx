@@ -35,8 +35,9 @@ test('a rider searches, requests a seat, and sees the driver accept', async () =
   await driver.call('POST /api/requests/:id/accept', { params: { id: request.id } });
 
   expect(await screen.findByText('Your seats')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     expect.stringMatching(/^\d+ rides? found$/),
+    { queue: true },
   );
 });
 

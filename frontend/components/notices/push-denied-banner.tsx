@@ -18,7 +18,7 @@ export function PushDeniedBanner(): ReactNode {
   async function enableNotifications(): Promise<void> {
     if (await requestPermission()) return;
     // After a denial, the system no longer shows its prompt.
-    if (Platform.OS === 'web') showToast(t('notices.pushDenied.browserHelp'));
+    if (Platform.OS === 'web') showToast(t('notices.pushDenied.browserHelp'), 'info');
     else await Linking.openSettings();
   }
 

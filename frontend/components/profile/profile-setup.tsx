@@ -8,6 +8,7 @@ import { Field } from '@/components/shared/field';
 import { LanguagePicker } from '@/components/shared/language-picker';
 import { Column } from '@/components/shared/layout';
 import { PublicPageLinks } from '@/components/shared/public-page-links';
+import { ScreenTitle } from '@/components/shared/screen-title';
 import { WelcomeLayout } from '@/components/sign-in/welcome-layout';
 import { useProfileForm } from '@/hooks/account/use-profile-form';
 import { setLanguage, useLanguage } from '@/services/language';
@@ -20,9 +21,9 @@ export function ProfileSetup(): ReactNode {
   const form = useProfileForm();
   return (
     <WelcomeLayout>
-      <AppText role="heading" variant="title">
-        {t('profile.setupTitle')}
-      </AppText>
+      <ScreenTitle>
+        <AppText variant="title">{t('profile.setupTitle')}</AppText>
+      </ScreenTitle>
       <ProfileFields form={form} />
       <Field label={t('common.language')}>
         <LanguagePicker value={language} onChange={setLanguage} />

@@ -7,7 +7,7 @@ import { CancellationBanner } from './cancellation-banner';
 import { CompletionShortcuts } from './completion-shortcuts';
 import { EndedRidesBanners } from './ended-rides-banners';
 import { NextRideDetails } from './next-ride-details';
-import { RetryBanner } from './retry-banner';
+import { RetryBanner } from '@/components/shared/retry-banner';
 import { StaleRidesWarning } from './stale-rides-warning';
 import { WeekLink } from './week-link';
 

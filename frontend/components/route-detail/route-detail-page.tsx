@@ -2,16 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Banner, ErrorBanner } from '@/components/shared/banner';
-import { Button } from '@/components/shared/button';
+import { Banner } from '@/components/shared/banner';
 import { Deferred } from '@/components/shared/deferred';
+import { RetryBanner } from '@/components/shared/retry-banner';
 import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { UnsavedChangesGuard } from '@/components/shared/unsaved-changes-guard';
 import { useAccount } from '@/contexts/account';
 import type { DisplayedRoute } from '@/hooks/route-detail/use-route-detail';
 import { useSeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { isOpenStatus } from '@/utils/request-status';
 import { DriverCard } from './driver-card';
 import { RouteDetailHeader } from './route-detail-header';
@@ -34,7 +33,6 @@ export function RouteDetailPage({
 }: RouteDetailPageProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const isOnline = useIsOnline();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToForm = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   const form = useSeatRequestForm(route, preferredDays);
@@ -62,14 +60,7 @@ export function RouteDetailPage({
         {isPaused && (
           <Banner tone="warning" icon="pause-circle-outline" message={t('routeDetail.paused')} />
         )}
-        <ErrorBanner error={isOnline && query.error}>
-          <Button
-            compact
-            variant="dangerOutlined"
-            label={t('common.retry')}
-            onPress={query.refetch}
-          />
-        </ErrorBanner>
+        <RetryBanner query={query} />
         <RouteFactsCard route={route} />
         <Deferred>
           <DriverCard route={route} />

@@ -1,12 +1,12 @@
 import type { Route } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
 import type { IconName } from '@/components/shared/icon';
 import { IconTile } from '@/components/shared/icon-tile';
 import { Column, Divider, Row } from '@/components/shared/layout';
+import { ScreenTitle } from '@/components/shared/screen-title';
 import { TripLine } from '@/components/shared/trip-line';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -22,13 +22,11 @@ export function RouteFactsCard({ route }: { route: Route }): ReactNode {
   const schedule = useScheduleText(route);
   return (
     <Card>
-      <View
-        accessible
-        role="heading"
+      <ScreenTitle
         aria-label={t('common.trip', { origin: route.originLabel, destination: route.destLabel })}
       >
         <TripLine trip={route} />
-      </View>
+      </ScreenTitle>
       <Divider />
       <Row wrap gap="md" style={styles.grid}>
         <FactCell

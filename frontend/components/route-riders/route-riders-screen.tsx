@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompletionSheet } from '@/components/rides/completion-sheet';
-import { RetryBanner } from '@/components/rides/retry-banner';
+import { RetryBanner } from '@/components/shared/retry-banner';
 import { SafetySheet } from '@/components/safety/safety-sheet';
 import { Banner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';

@@ -21,6 +21,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Level 1 is `ScreenTitle`.
+      aria-level={textProps.role === 'heading' ? 2 : undefined}
       {...textProps}
       style={[styles.base, styles[variant], colorStyles[color], centered && styles.centered, style]}
     />

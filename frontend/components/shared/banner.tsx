@@ -40,12 +40,7 @@ export function Banner({
 }
 
 /** Renders nothing when there is no error. */
-export function ErrorBanner({ error, children }: PropsWithChildren<{ error: unknown }>): ReactNode {
+export function ErrorBanner({ error }: { error: unknown }): ReactNode {
   const message = useErrorMessage(error);
-  if (!message) return null;
-  return (
-    <Banner tone="error" message={message}>
-      {children}
-    </Banner>
-  );
+  return message ? <Banner tone="error" message={message} /> : null;
 }

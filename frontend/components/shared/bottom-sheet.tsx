@@ -35,7 +35,7 @@ export function BottomSheet({
   const requestClose = (): void => (hasUnsavedChanges ? setIsConfirmingClose(true) : onClose());
 
   return (
-    <Overlay label={title} position="bottom" onClose={requestClose} closesOnBackdropPress>
+    <Overlay label={title} position="bottom" onClose={requestClose}>
       <View
         style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
       >

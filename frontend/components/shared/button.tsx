@@ -55,9 +55,10 @@ export function Button({
       <Touchable
         aria-label={accessibleLabel}
         aria-busy={loading}
-        disabled={disabled || loading || isBlockedOffline}
-        onPress={() => onPress()}
-        style={[styles.base, styles[variant], compact && styles.compact]}
+        disabled={disabled || isBlockedOffline}
+        // A loading button stays enabled, because a browser takes the focus from a disabled one.
+        onPress={() => !loading && onPress()}
+        style={[styles.base, styles[variant], compact && styles.compact, loading && styles.loading]}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
         {icon && !loading && <Icon name={icon} size={compact ? 18 : 20} color={color} />}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTheme } from '@/contexts/theme';
 import type { FieldProps } from '@/hooks/use-form-field';
 import { AppText } from './app-text';
+import { FieldError } from './field-error';
 import { Icon } from './icon';
 import { Column } from './layout';
-import { LiveText } from './live-text';
 import { useStyles } from './styles/choice-row.styles';
 import { Touchable } from './touchable';
 
@@ -16,7 +17,7 @@ interface ChoiceRowProps extends FieldProps<boolean> {
   role: keyof typeof CHOICE_ICONS;
   label: string;
   description?: string;
-  /** Shown before the label, such as an avatar. */
+  /** Decoration before the label, such as an avatar. It gives way to large text. */
   leading?: ReactNode;
   disabled?: boolean;
 }
@@ -32,6 +33,7 @@ export function ChoiceRow({
   disabled,
 }: ChoiceRowProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Column gap="xs">
       <Touchable
@@ -42,7 +44,7 @@ export function ChoiceRow({
         style={[styles.row, value && styles.selected]}
       >
         <Icon name={CHOICE_ICONS[role][value ? 'on' : 'off']} size={24} />
-        {leading}
+        {!isLargeText && leading}
         <Column grow>
           <AppText>{label}</AppText>
           {description !== undefined && (
@@ -52,9 +54,7 @@ export function ChoiceRow({
           )}
         </Column>
       </Touchable>
-      <LiveText role="alert" variant="label" color="error">
-        {error}
-      </LiveText>
+      {error ? <FieldError label={label} message={error} /> : null}
     </Column>
   );
 }

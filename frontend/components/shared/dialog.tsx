@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { ErrorBanner } from './banner';
 import { Button, type ButtonProps } from './button';
@@ -35,30 +36,38 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
-    <Overlay label={title} position="center" onClose={onClose} closesOnBackdropPress={false}>
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Column gap="sm" centered>
-          <IconTile icon={icon} tone={tone} size={64} />
-          <AppText role="heading" variant="title" centered>
-            {title}
-          </AppText>
-          <AppText color="muted" centered>
-            {message}
-          </AppText>
-        </Column>
-        {children}
-        <ErrorBanner error={error} />
-        <Column gap="xs">
-          <Button variant={tone === 'error' ? 'danger' : 'primary'} {...confirmButton} />
-          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-        </Column>
-      </ScrollView>
+    <Overlay label={title} position="center" onClose={onClose}>
+      <View style={styles.dialog}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+        >
+          <Column gap="sm" centered>
+            {!isLargeText && <IconTile icon={icon} tone={tone} size={64} />}
+            <AppText role="heading" variant="title" centered>
+              {title}
+            </AppText>
+            {/* Takes a browser's initial focus, which would otherwise land on the confirm button. */}
+            <View tabIndex={-1} style={styles.message}>
+              <AppText color="muted" centered>
+                {message}
+              </AppText>
+            </View>
+          </Column>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>
+          <ErrorBanner error={error} />
+          <Column gap="xs">
+            <Button variant={tone === 'error' ? 'danger' : 'primary'} {...confirmButton} />
+            <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+          </Column>
+        </View>
+      </View>
     </Overlay>
   );
 }

@@ -3,6 +3,7 @@ import { EmptyDrawing, type EmptySubject } from '@/components/artwork/empty-draw
 import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { Column } from './layout';
+import { LiveText } from './live-text';
 import { useStyles } from './styles/empty-state.styles';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -15,6 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ subject, title, message, children }: EmptyStateProps): ReactNode {
   const { scheme } = useTheme();
   const styles = useStyles();
+  const MessageText = subject === 'error' ? LiveText : AppText;
   return (
     <Column gap="md" style={styles.container}>
       <Column gap="sm" centered>
@@ -23,9 +25,9 @@ export function EmptyState({ subject, title, message, children }: EmptyStateProp
           {title}
         </AppText>
         {message !== undefined && (
-          <AppText color="muted" centered>
+          <MessageText color="muted" centered>
             {message}
-          </AppText>
+          </MessageText>
         )}
       </Column>
       {children}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { AppText } from './app-text';
+import { FieldError } from './field-error';
 import { Column, Row } from './layout';
-import { LiveText } from './live-text';
 
 interface FieldFrameProps extends PropsWithChildren {
   label: string;
@@ -9,10 +9,19 @@ interface FieldFrameProps extends PropsWithChildren {
   hint?: string;
   /** Shown opposite the label, such as a character count. */
   annotation?: ReactNode;
+  /** The id of the hint or error, for the control's `aria-describedby`. */
+  descriptionId?: string;
 }
 
 /** A label above a control, and its hint or error below. */
-export function Field({ label, error, hint, annotation, children }: FieldFrameProps): ReactNode {
+export function Field({
+  label,
+  error,
+  hint,
+  annotation,
+  descriptionId,
+  children,
+}: FieldFrameProps): ReactNode {
   return (
     <Column gap="xs">
       <Row spaceBetween>
@@ -20,11 +29,9 @@ export function Field({ label, error, hint, annotation, children }: FieldFramePr
         {annotation}
       </Row>
       {children}
-      <LiveText role="alert" variant="label" color="error">
-        {error}
-      </LiveText>
+      {error ? <FieldError id={descriptionId} label={label} message={error} /> : null}
       {hint !== undefined && !error && (
-        <AppText variant="caption" color="muted">
+        <AppText id={descriptionId} variant="caption" color="muted">
           {hint}
         </AppText>
       )}

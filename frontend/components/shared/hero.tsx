@@ -4,6 +4,7 @@ import { DeltaScene } from '@/components/artwork/delta-scene';
 import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { Column, Row } from './layout';
+import { ScreenTitle } from './screen-title';
 import { useStyles } from './styles/hero.styles';
 
 export interface HeroProps extends PropsWithChildren {
@@ -34,14 +35,15 @@ export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps)
             >
               {eyebrow}
             </AppText>
-            <AppText
-              role="heading"
-              variant="hero"
-              color="onHeader"
-              style={Boolean(leading) && styles.indentedTitle}
-            >
-              {title}
-            </AppText>
+            <ScreenTitle>
+              <AppText
+                variant="hero"
+                color="onHeader"
+                style={Boolean(leading) && styles.indentedTitle}
+              >
+                {title}
+              </AppText>
+            </ScreenTitle>
           </Column>
           {trailing}
         </Row>

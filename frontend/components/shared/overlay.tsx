@@ -17,10 +17,10 @@ import { useStyles } from './styles/overlay.styles';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
+  /** At the bottom, a press on the backdrop also closes it. */
   position: 'center' | 'bottom';
   /** Android's back button, VoiceOver's escape gesture, or the Escape key. */
   onClose: () => void;
-  closesOnBackdropPress: boolean;
 }
 
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
@@ -33,13 +33,7 @@ function useCoveredInputBlur(): void {
   useEffect(() => coveredInput?.blur(), [coveredInput]);
 }
 
-export function Overlay({
-  label,
-  position,
-  onClose,
-  closesOnBackdropPress,
-  children,
-}: OverlayProps): ReactNode {
+export function Overlay({ label, position, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isCovered, setIsCovered] = useState(false);
@@ -57,9 +51,7 @@ export function Overlay({
   if (!isScreenFocused) return null;
   return (
     <ModalLayer label={label} isCovered={isCovered} onClose={onClose}>
-      {/* Takes a browser's initial focus, which could otherwise land on a destructive button. */}
       <FadeIn
-        tabIndex={-1}
         onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}
       >
@@ -68,7 +60,9 @@ export function Overlay({
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.content, styles[position]]}
         >
-          {closesOnBackdropPress && (
+          <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+          {/* After `children`, because a browser focuses the first element that it can. */}
+          {position === 'bottom' && (
             <Pressable
               aria-hidden
               tabIndex={-1}
@@ -76,7 +70,6 @@ export function Overlay({
               style={StyleSheet.absoluteFill}
             />
           )}
-          <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
         </KeyboardAvoidingView>
       </FadeIn>
     </ModalLayer>

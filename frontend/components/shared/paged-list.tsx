@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { QueryFallback } from './query-fallback';
+import { RetryBanner } from './retry-banner';
 import { Skeleton } from './skeleton';
 import { useStyles } from './styles/page.styles';
 
@@ -63,14 +64,6 @@ export function PagedList<Item>({
     if (canLoadNextPage) void fetchNextPage();
   }
 
-  const errorBanner = (
-    <View style={styles.block}>
-      <ErrorBanner error={error}>
-        <Button compact variant="dangerOutlined" label={t('common.retry')} onPress={refreshItems} />
-      </ErrorBanner>
-    </View>
-  );
-
   return (
     <FlashList
       data={items ?? []}
@@ -81,7 +74,11 @@ export function PagedList<Item>({
         <>
           {hero ?? <View style={styles.topSpacer} />}
           {header && <View style={styles.block}>{header}</View>}
-          {isRefetchError && isOnline && errorBanner}
+          {isRefetchError && isOnline && (
+            <View style={styles.block}>
+              <RetryBanner query={{ error, refetch: refreshItems }} />
+            </View>
+          )}
         </>
       }
       ListEmptyComponent={

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './app-text';
 import { Field } from './field';
@@ -28,11 +28,13 @@ export function PickerField({
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const descriptionId = useId();
   const text = displayValue || placeholder || t('common.choose');
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} descriptionId={descriptionId}>
       <Touchable
         aria-label={`${label}: ${text}`}
+        aria-describedby={descriptionId}
         onPress={onPress}
         style={[styles.box, Boolean(error) && styles.invalidBox]}
       >

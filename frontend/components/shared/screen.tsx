@@ -27,10 +27,11 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
   return (
     // The keyboard covers the bottom inset.
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       enabled={isFocused}
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, !isFocused && styles.unfocused]}
+      style={styles.screen}
     >
       <View style={[styles.statusBar, { height: insets.top }]} />
       {!isOnline && (
@@ -41,9 +42,7 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
           style={styles.offlineBanner}
         />
       )}
-      <View role="main" style={styles.screen}>
-        {children}
-      </View>
+      <View style={styles.screen}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
       <View style={[Boolean(footer) && styles.footerInset, { height: bottomInset }]} />
     </KeyboardAvoidingView>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
-import { Column } from './layout';
 import { useStyles } from './styles/menu.styles';
 
 interface SwitchRowProps {
@@ -29,14 +28,21 @@ export function SwitchRow({
   return (
     <View style={[styles.row, isLargeText && styles.stackedRow]}>
       {icon && !isLargeText && <IconTile icon={icon} />}
-      <Column grow={!isLargeText}>
+      {/* The switch alone is a small target. Keyboards and screen readers use only the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}
+      >
         <AppText variant="row">{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="muted">
             {description}
           </AppText>
         )}
-      </Column>
+      </Pressable>
       <Switch
         // The native Switch ignores `aria-label`.
         accessibilityLabel={label}

@@ -1,5 +1,5 @@
 import { countCharacters } from '@tuleruta/contract/text';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import type { FieldProps } from '@/hooks/use-form-field';
@@ -29,6 +29,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(value);
   const counter = characterLimit !== undefined && (
@@ -42,7 +43,13 @@ export function TextField({
   );
 
   return (
-    <Field label={label} hint={hint} error={error} annotation={counter}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      annotation={counter}
+      descriptionId={descriptionId}
+    >
       <View
         style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
       >
@@ -50,6 +57,8 @@ export function TextField({
         <TextInput
           {...inputProps}
           aria-label={label}
+          aria-describedby={descriptionId}
+          aria-invalid={Boolean(error)}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

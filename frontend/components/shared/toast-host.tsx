@@ -5,7 +5,9 @@ import { Banner } from './banner';
 import { FadeIn } from './fade-in';
 import { useStyles } from './styles/toast-host.styles';
 
-const TOAST_DURATION_MS = 4000;
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 90;
+const ICONS = { success: 'checkmark-circle', info: 'information-circle' } as const;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
@@ -14,14 +16,15 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   return (
     <FadeIn style={[styles.container, { marginBottom: insets.bottom }]}>
-      <Banner tone="inverse" icon="checkmark-circle" message={toast.message} />
+      <Banner tone="inverse" icon={ICONS[toast.kind]} message={toast.message} />
     </FadeIn>
   );
 }

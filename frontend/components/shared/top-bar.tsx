@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { AppText } from './app-text';
 import { BackButton } from './back-button';
 import { Column, Row } from './layout';
+import { ScreenTitle } from './screen-title';
 import { useStyles } from './styles/top-bar.styles';
 
 interface TopBarProps extends PropsWithChildren {
@@ -18,15 +19,16 @@ export function TopBar({ title, subtitle, actions, children }: TopBarProps): Rea
       <Row gap="md">
         <BackButton />
         <Column grow>
-          <AppText
-            role="heading"
-            variant={subtitle ? 'section' : 'title'}
-            color="onHeader"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
-            {title}
-          </AppText>
+          <ScreenTitle>
+            <AppText
+              variant={subtitle ? 'section' : 'title'}
+              color="onHeader"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </AppText>
+          </ScreenTitle>
           {subtitle !== undefined && (
             <AppText
               variant="caption"

@@ -1,8 +1,9 @@
 import { reloadAppAsync } from 'expo';
+import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
 import { useStyles } from './styles/crash-boundary.styles';
@@ -11,11 +12,12 @@ function CrashScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
+    <ScrollView role="main" contentContainerStyle={styles.content}>
+      <StatusBar style="auto" />
       <EmptyState subject="error" title={t('common.loadFailed')} message={t('common.crashed')}>
         <Button icon="refresh" label={t('common.retry')} onPress={reloadAppAsync} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 

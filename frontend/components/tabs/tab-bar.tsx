@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { CountBadge } from '@/components/shared/badge';
 import { Icon } from '@/components/shared/icon';
@@ -31,14 +31,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, icon, label, count }) => {
+      {tabs.map(({ name, icon, label, count }, index) => {
         const isSelected = state.routes[state.index]?.name === name;
+        const position = t('common.tabs.position', { position: index + 1, total: tabs.length });
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? t('common.tabs.withCount', { label, count }) : label}
+            // React Native gives the role `tab` no trait on iOS, so VoiceOver would read plain text.
+            aria-valuetext={Platform.select({ ios: position })}
             onPress={() => selectTab(name)}
             style={styles.tab}
           >

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Skip } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RetryBanner } from '@/components/rides/retry-banner';
+import { RetryBanner } from '@/components/shared/retry-banner';
 import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';

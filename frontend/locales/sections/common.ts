@@ -24,6 +24,7 @@ export const common = defineStrings({
       chat: 'Chat',
       profile: 'Profile',
       withCount: '{{label}}, {{count}} new',
+      position: 'Tab {{position}} of {{total}}',
     },
     pages: {
       terms: 'Terms',
@@ -31,7 +32,7 @@ export const common = defineStrings({
       support: 'Support',
     },
     offline: {
-      banner: 'You’re offline. Showing what’s saved on this phone.',
+      banner: 'You’re offline. Showing saved data.',
       title: 'You’re offline',
       body: 'This will load when your signal is back.',
       action: 'You need a connection to do this.',
@@ -73,6 +74,7 @@ export const common = defineStrings({
       chat: 'Mensajes',
       profile: 'Perfil',
       withCount: '{{label}}, {{count}} sin ver',
+      position: 'Pestaña {{position}} de {{total}}',
     },
     pages: {
       terms: 'Términos',

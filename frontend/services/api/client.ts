@@ -40,9 +40,7 @@ async function sendRequest<Body>(
 export function callApi<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<Output<E>> {
   const parts: { params?: unknown; query?: unknown; body?: unknown } = input ?? {};
   const { method, path } = resolveEndpoint(endpoint, parts.params as Record<string, unknown>);
-  // axios would otherwise default a POST or PUT without a body to a form, which the API refuses.
-  const headers = { 'Content-Type': 'application/json' };
-  return sendRequest({ method, url: path, params: parts.query, data: parts.body, headers });
+  return sendRequest({ method, url: path, params: parts.query, data: parts.body });
 }
 
 export function uploadForm<E extends Endpoint>(endpoint: E, form: FormData): Promise<Output<E>> {

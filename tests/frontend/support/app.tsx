@@ -68,7 +68,7 @@ export async function renderApp(person, path = '/', services = {}) {
 }
 
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
   await act(async () => fireEvent.press(control));
 }
 

@@ -1,6 +1,6 @@
 // For the web fields only. A browser's own date and time inputs ignore the app's language.
 
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TEXT_VARIANTS } from '@/constants/theme';
@@ -39,9 +39,10 @@ export function BrowserSelect({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} descriptionId={descriptionId}>
       <View
         style={[
           styles.box,
@@ -52,6 +53,8 @@ export function BrowserSelect({
         <Icon name={icon} />
         <select
           aria-label={fieldProps.label}
+          aria-describedby={descriptionId}
+          aria-invalid={Boolean(fieldProps.error)}
           value={value ?? ''}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setIsFocused(true)}

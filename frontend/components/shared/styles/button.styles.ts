@@ -14,6 +14,7 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   compactContainer: { flexGrow: 1, maxWidth: '100%' },
   compact: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingHorizontal: SPACE.md },
+  loading: { pointerEvents: 'none' },
   primary: { backgroundColor: colors.primary },
   tinted: { backgroundColor: colors.tint },
   outlined: { borderWidth: 1, borderColor: colors.primary },

@@ -1,9 +1,11 @@
 import { RADIUS, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
+import { NO_OUTLINE } from '@/styles/no-outline';
 
 export const useStyles = createStyles(({ colors, pageMargin }) => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: 380,
     marginBottom: SPACE.xl * 2,
@@ -13,4 +15,13 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: SPACE.lg, padding: pageMargin, paddingTop: SPACE.xl, paddingBottom: SPACE.lg },
+  message: { ...NO_OUTLINE, alignSelf: 'stretch' },
+  footer: {
+    gap: SPACE.md,
+    paddingHorizontal: pageMargin,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
 }));

@@ -1,5 +1,6 @@
 import { RADIUS, SPACE, TEXT_VARIANTS } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
+import { NO_OUTLINE } from '@/styles/no-outline';
 
 export const useStyles = createStyles(({ colors }) => ({
   box: {
@@ -30,9 +31,9 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingVertical: SPACE.md,
     color: colors.text,
     includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
+  visuallyHidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   counter: { flexShrink: 0 },
   multilineInput: { minHeight: 88, textAlignVertical: 'top' },
   value: { flex: 1, paddingVertical: SPACE.sm },

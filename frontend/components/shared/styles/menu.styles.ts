@@ -1,7 +1,7 @@
-import { SPACE } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(() => ({
+export const useStyles = createStyles(({ isLargeText }) => ({
   group: { gap: 0, padding: 0 },
   row: {
     minHeight: 60,
@@ -12,4 +12,9 @@ export const useStyles = createStyles(() => ({
     paddingVertical: 10,
   },
   stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
+  switchLabel: {
+    flex: isLargeText ? undefined : 1,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
 }));

@@ -1,10 +1,10 @@
 import { SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
-export const useStyles = createStyles(({ colors }) => ({
+export const useStyles = createStyles(({ colors, isLargeText }) => ({
   container: { flexGrow: 1, flexShrink: 1 },
   stop: { flexDirection: 'row', gap: SPACE.sm },
-  marker: { alignItems: 'center', paddingTop: 3 },
+  marker: { alignItems: 'center', paddingTop: isLargeText ? 10 : 3 },
   line: {
     flex: 1,
     width: 2,

@@ -1,5 +1,5 @@
 import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ pageMargin }) => ({
-  screen: { flex: 1, justifyContent: 'center', padding: pageMargin },
+  content: { flexGrow: 1, justifyContent: 'center', padding: pageMargin },
 }));

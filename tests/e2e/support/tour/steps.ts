@@ -31,7 +31,9 @@ const getControl = ({ activeLayer, getPattern }: TourContext, role: Role, label:
 /** Presses Space on the first matching control, which must be in the tab order. */
 export function pressControl(label: Label, role: Role = 'button'): Step {
   return (context) =>
-    getControl(context, role, label).and(context.page.locator('[tabindex="0"]')).press('Space');
+    getControl(context, role, label)
+      .and(context.page.locator('[tabindex="0"]:not([aria-busy="true"])'))
+      .press('Space');
 }
 
 export const openTab = (name: string) => pressControl(`common.tabs.${name}`, 'tab');
