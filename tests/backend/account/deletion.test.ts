@@ -6,6 +6,7 @@ import { postRoute, requestSeat, SEARCH, seatRider, subscribe } from '../support
 import { findTablesContaining } from '../support/database-scan';
 import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
+import { completeRide, skipDate } from '../rides/support';
 import { setUpSharedWorld } from '../support/shared-world';
 
 // The production rate limiter, because it writes user ids to a table.
@@ -16,18 +17,6 @@ const world = setUpSharedWorld({
 
 const listItems = async (user, endpoint, input?) => (await user.call(endpoint, input)).items;
 
-const completeRide = (driver, rider, route) =>
-  driver.call('POST /api/routes/:id/completions', {
-    params: { id: route.id },
-    body: { date: '2027-03-01', riderIds: [rider.id] },
-  });
-
-const skipRide = (user, route, reason) =>
-  user.call('PUT /api/routes/:id/skips/:date', {
-    params: { id: route.id, date: '2027-03-03' },
-    body: { reason },
-  });
-
 async function useDriverFeatures(driver, rider, text) {
   const route = await postRoute(driver, { notes: text });
   const request = await seatRider(driver, rider, route);
@@ -36,8 +25,8 @@ async function useDriverFeatures(driver, rider, text) {
     body: { place: text, time: null },
   });
   await sendSingleMessage(driver, request.conversationId, text);
-  await completeRide(driver, rider, route);
-  await skipRide(driver, route, text);
+  await completeRide(driver, route, '2027-03-01', [rider]);
+  await skipDate(driver, route, '2027-03-03', { reason: text });
   const { id } = await requestSeat(await world.createUser(), route);
   await driver.call('POST /api/requests/:id/decline', { params: { id }, body: { reason: text } });
   await subscribe(driver);
@@ -49,8 +38,8 @@ async function useRiderFeatures(rider, driver, text) {
   const { id, conversationId } = await seatRider(driver, rider, route, { note: text });
   await sendSingleMessage(rider, conversationId, text);
   await sendSingleMessage(driver, conversationId, 'See you there');
-  await completeRide(driver, rider, route);
-  await skipRide(rider, route, text);
+  await completeRide(driver, route, '2027-03-01', [rider]);
+  await skipDate(rider, route, '2027-03-03', { reason: text });
   await rider.call('POST /api/requests/:id/cancel', { params: { id }, body: { reason: text } });
   await rider.call('POST /api/reports', {
     body: { userId: driver.id, reason: 'other', details: text },
@@ -115,7 +104,7 @@ test('deleting a rider frees the seat and notifies the driver', async () => {
 
 test("a driver keeps the points from a deleted rider's rides", async () => {
   const { driver, rider, route } = await createScenario(world);
-  await completeRide(driver, rider, route);
+  await completeRide(driver, route, '2027-03-01', [rider]);
   await rider.call('DELETE /api/me');
 
   expect((await driver.call('GET /api/me')).points).toBe(10);

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { subscribe } from '../support/carpool';
 import { createBlankImage, uploadPhoto } from '../support/photos';
-import { decideRequest } from '../support/route-api';
+import { blockUser, decideRequest } from '../support/route-api';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
+import { completeRide } from '../rides/support';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
@@ -13,7 +14,7 @@ test("a rider's export holds their profile and what they wrote", async () => {
   await rider.call('POST /api/reports', {
     body: { userId: driver.id, reason: 'other', details: 'Speeding' },
   });
-  await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
+  await blockUser(rider, driver);
 
   expect(await rider.call('GET /api/me/export')).toMatchObject({
     profile: { email: rider.contact, photoUrl: expect.stringMatching(/^data:image\/webp/) },
@@ -30,10 +31,7 @@ test("a rider's export holds their profile and what they wrote", async () => {
 test("a driver's export holds their routes, rides and purchases", async () => {
   const { driver, rider, route } = await createScenario(world);
   await subscribe(driver);
-  await driver.call('POST /api/routes/:id/completions', {
-    params: { id: route.id },
-    body: { date: '2027-03-01', riderIds: [rider.id] },
-  });
+  await completeRide(driver, route, '2027-03-01', [rider]);
   await driver.call('PUT /api/routes/:id/skips/:date', {
     params: { id: route.id, date: '2027-03-03' },
   });
@@ -61,7 +59,7 @@ test("an export holds no credential and none of another user's private data", as
 test('an export does not reveal who blocked or reported the user', async () => {
   const [user, reporter] = [await world.createUser(), await world.createUser()];
   await reporter.call('POST /api/reports', { body: { userId: user.id, reason: 'scam' } });
-  await reporter.call('PUT /api/blocks/:userId', { params: { userId: user.id } });
+  await blockUser(reporter, user);
   expect(JSON.stringify(await user.call('GET /api/me/export'))).not.toContain(reporter.id);
 });
 
@@ -70,7 +68,7 @@ test("a blocked rider's export shows their request as an ordinary removal", asyn
   await decideRequest(driver, 'remove', request);
   const { requestsSent } = await rider.call('GET /api/me/export');
 
-  await driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } });
+  await blockUser(driver, rider);
 
   expect((await rider.call('GET /api/me/export')).requestsSent).toEqual(requestsSent);
 });

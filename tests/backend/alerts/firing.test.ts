@@ -10,7 +10,7 @@ import {
   subscribe,
   TRIP,
 } from '../support/carpool';
-import { decideRequest, editRoute, listNotices } from '../support/route-api';
+import { blockUser, decideRequest, editRoute, listNotices } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 import { removeAlert, saveAlert } from './support';
 
@@ -155,7 +155,7 @@ describe('an alert does not fire', () => {
 
   test.each(['rider', 'driver'])('after a block by the %s', async (role) => {
     const [blocker, blocked] = role === 'rider' ? [rider, driver] : [driver, rider];
-    await blocker.call('PUT /api/blocks/:userId', { params: { userId: blocked.id } });
+    await blockUser(blocker, blocked);
     await saveAlert(rider);
     await postRoute(driver);
     expect(await getAlertedRouteIds(rider)).toEqual([]);

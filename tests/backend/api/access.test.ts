@@ -4,6 +4,7 @@ import { endpoints } from '@tuleruta/contract/api';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { seatRider } from '../support/carpool';
 import { buildValidInput, createScenario, ENDPOINTS, PRIVATE_TEXT } from '../support/scenario';
+import { blockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
@@ -75,7 +76,7 @@ test.each(listByAccess('member'))('%s refuses an incomplete profile', async (end
 async function createBlockedRider() {
   const rider = await world.createUser();
   await seatRider(scenario.driver, rider, scenario.route);
-  await scenario.driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } });
+  await blockUser(scenario.driver, rider);
   return rider;
 }
 

@@ -7,6 +7,7 @@ import {
   getConversation,
   getReceivedBodies,
 } from '../support/conversation';
+import { blockUser, unblockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket, createConnectedConversation, pingServer, waitForError } from './support';
 
@@ -95,7 +96,7 @@ describe('a block', () => {
   async function createBlockedConversation() {
     const chat = await createConnectedConversation(world);
     await chat.riderSocket.sendMessage(chat.id, 'before');
-    await chat.driver.call('PUT /api/blocks/:userId', { params: { userId: chat.rider.id } });
+    await blockUser(chat.driver, chat.rider);
     return chat;
   }
 
@@ -114,7 +115,7 @@ describe('a block', () => {
 
   test('ends when it is lifted', async () => {
     const { id, driver, rider, riderSocket } = await createBlockedConversation();
-    await driver.call('DELETE /api/blocks/:userId', { params: { userId: rider.id } });
+    await unblockUser(driver, rider);
     expect(await riderSocket.sendMessage(id, 'after')).toMatchObject({ seq: 2 });
   });
 });

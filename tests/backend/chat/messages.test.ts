@@ -8,6 +8,7 @@ import {
   getReceivedBodies,
   sendAll,
 } from '../support/conversation';
+import { blockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 import { connectSocket, createConnectedConversation } from './support';
 
@@ -107,7 +108,7 @@ describe('a resent clientId', () => {
   test('is still acknowledged after the conversation has closed', async () => {
     const { id, driver, rider, riderSocket } = await createConnectedConversation(world);
     const message = await riderSocket.sendMessage(id, 'hello');
-    await driver.call('PUT /api/blocks/:userId', { params: { userId: rider.id } });
+    await blockUser(driver, rider);
     expect(await riderSocket.sendMessage(id, 'hello', { clientId: message.clientId })).toEqual(
       message,
     );

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { allowPush, mailTo } from '../notices/support';
+import { allowPush, listMailTo } from '../notices/support';
 import { createBodies, getConversation, sendAll } from '../support/conversation';
 import { setUpSharedWorld } from '../support/shared-world';
 import { createConnectedConversation } from './support';
@@ -76,9 +76,11 @@ describe('without push', () => {
     const { id, rider, driverSocket } = await createConnectedConversation(world);
     await driverSocket.sendMessage(id, 'The gate code is zebra');
     await world.advanceClock(MINUTE_MS);
-    expect(mailTo(world, rider)).toEqual([]);
+    expect(listMailTo(world, rider)).toEqual([]);
     await world.advanceClock(MINUTE_MS);
-    expect(mailTo(world, rider)).toMatchObject([{ text: expect.not.stringContaining('zebra') }]);
+    expect(listMailTo(world, rider)).toMatchObject([
+      { text: expect.not.stringContaining('zebra') },
+    ]);
   });
 
   test('e-mails are at least an hour apart', async () => {
@@ -87,9 +89,9 @@ describe('without push', () => {
       await driverSocket.sendMessage(id, body);
       await world.advanceClock(5 * MINUTE_MS);
     }
-    expect(mailTo(world, rider)).toHaveLength(1);
+    expect(listMailTo(world, rider)).toHaveLength(1);
     await world.advanceClock(HOUR_MS);
-    expect(mailTo(world, rider)).toHaveLength(2);
+    expect(listMailTo(world, rider)).toHaveLength(2);
   });
 
   test('no e-mail is sent for a message that has been read', async () => {
@@ -97,6 +99,6 @@ describe('without push', () => {
     await driverSocket.sendMessage(id, 'hello');
     await riderSocket.markRead(id);
     await world.advanceClock(5 * MINUTE_MS);
-    expect(mailTo(world, rider)).toEqual([]);
+    expect(listMailTo(world, rider)).toEqual([]);
   });
 });

@@ -10,13 +10,13 @@ import {
 } from '../rides/support';
 import { retryFailedJobs } from '../support/jobs';
 import { setUpSharedWorld } from '../support/shared-world';
-import { allowPush, mailTo, setSwitches } from './support';
+import { allowPush, listMailTo, setNotificationSettings } from './support';
 
 const DATE = '2027-03-02';
 const world = setUpSharedWorld();
 
 const listSubjects = (person, pattern: RegExp) =>
-  mailTo(world, person)
+  listMailTo(world, person)
     .map(({ subject }) => subject)
     .filter((subject) => pattern.test(subject));
 
@@ -93,7 +93,7 @@ describe('a notice that a ride is on', () => {
 
   test('is not mailed as a reminder for a date that has just been skipped', async () => {
     const { driver, rider, route } = await createCarpool(world);
-    await setSwitches(rider, { remindersByMail: true });
+    await setNotificationSettings(rider, { remindersByMail: true });
     await world.advanceClock(13 * HOUR_MS);
     expect(await listNotices(rider, 'ride_reminder')).toMatchObject([{ date: DATE }]);
     await skipDate(driver, route, DATE);

@@ -4,16 +4,22 @@ import { HOUR_MS } from '@tuleruta/contract/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
 import { setUpSharedWorld } from '../support/shared-world';
-import { allowPush, carpool, PAUSE, REMINDER, setSwitches } from './support';
+import {
+  allowPush,
+  createNoticeFixture,
+  PAUSE,
+  REMINDER,
+  setNotificationSettings,
+} from './support';
 
 const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
-const tokensReached = (person) => world.push.listSent(person.id).map(({ token }) => token);
+const listPushedTokens = (person) => world.push.listSent(person.id).map(({ token }) => token);
 afterEach(() => void vi.restoreAllMocks());
 
 test("a notice is pushed in the reader's language, with where it leads", async () => {
-  const { rider, route, tell } = await carpool(world, { language: 'es' });
+  const { rider, route, notifyRider } = await createNoticeFixture(world, { language: 'es' });
   await allowPush(rider);
-  await tell(PAUSE);
+  await notifyRider(PAUSE);
   await world.runDueWork();
   const [notice] = (await rider.call('GET /api/notices')).items;
   expect(world.push.listSent(rider.id)).toMatchObject([
@@ -26,7 +32,7 @@ test("a notice is pushed in the reader's language, with where it leads", async (
 });
 
 test('each device gets a push once, even when one of them needs another try', async () => {
-  const { rider, tell } = await carpool(world);
+  const { rider, notifyRider } = await createNoticeFixture(world);
   await allowPush(rider, 'phone');
   await allowPush(await world.signIn(rider.contact), 'tablet');
   const send = world.push.send.bind(world.push);
@@ -35,20 +41,20 @@ test('each device gets a push once, even when one of them needs another try', as
     .mockImplementation((userId, payload) =>
       payload.token === 'tablet' ? Promise.reject(new Error('Unreachable')) : send(userId, payload),
     );
-  await tell(PAUSE);
+  await notifyRider(PAUSE);
   await world.runDueWork();
-  expect(tokensReached(rider)).toEqual(['phone']);
+  expect(listPushedTokens(rider)).toEqual(['phone']);
 
   outage.mockRestore();
   await retryFailedJobs(world);
-  expect(tokensReached(rider)).toEqual(['tablet', 'phone']);
+  expect(listPushedTokens(rider)).toEqual(['tablet', 'phone']);
 });
 
 test('a switch stops the push of its kind, and the notice stays under the bell', async () => {
-  const { rider, tell } = await carpool(world);
+  const { rider, notifyRider } = await createNoticeFixture(world);
   await allowPush(rider);
-  await setSwitches(rider, { routeChanges: false });
-  await tell(PAUSE, REMINDER);
+  await setNotificationSettings(rider, { routeChanges: false });
+  await notifyRider(PAUSE, REMINDER);
   await world.runDueWork();
   expect(world.push.listSent(rider.id).map(({ data }) => data.kind)).toEqual(['ride_reminder']);
   expect((await rider.call('GET /api/badges')).notices).toBe(2);
@@ -57,29 +63,29 @@ test('a switch stops the push of its kind, and the notice stays under the bell',
 test('a cause that is undone leaves no notice and no push', async () => {
   const person = await world.createUser();
   await allowPush(person);
-  const undone = transact(world.context, async (work) => {
+  const rolledBack = transact(world.context, async (work) => {
     await notify(work, [
       { userId: person.id, role: 'driver', kind: 'pro_ended', details: { pausedRoutes: 0 } },
     ]);
     throw new Error('Refused');
   });
-  await expect(undone).rejects.toThrow('Refused');
+  await expect(rolledBack).rejects.toThrow('Refused');
   await world.runDueWork();
-  expect(tokensReached(person)).toEqual([]);
+  expect(listPushedTokens(person)).toEqual([]);
   expect((await person.call('GET /api/badges')).notices).toBe(0);
 });
 
 test('a delayed push is dropped once the phone has changed hands or the ride has left', async () => {
-  const [sold, late] = [await carpool(world), await carpool(world)];
-  await allowPush(sold.rider, 'second-hand');
+  const [transferred, late] = [await createNoticeFixture(world), await createNoticeFixture(world)];
+  await allowPush(transferred.rider, 'second-hand');
   await allowPush(late.rider);
   world.push.isDown = true;
-  await sold.tell(PAUSE);
-  await late.tell(REMINDER);
+  await transferred.notifyRider(PAUSE);
+  await late.notifyRider(REMINDER);
   await world.advanceClock(2 * HOUR_MS);
   await allowPush(await world.createUser(), 'second-hand');
 
   world.push.isDown = false;
   await retryFailedJobs(world);
-  expect([...tokensReached(sold.rider), ...tokensReached(late.rider)]).toEqual([]);
+  expect([...listPushedTokens(transferred.rider), ...listPushedTokens(late.rider)]).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { postRoute, seatRider } from '../support/carpool';
 import type { TestUser, World } from '../support/world';
 
 /** Marta drives Luis, who has already seen that she accepted. */
-export async function carpool(world: World, riderFields = {}) {
+export async function createNoticeFixture(world: World, riderFields = {}) {
   const driver = await world.createUser({ displayName: 'Marta' });
   const rider = await world.createUser({ displayName: 'Luis', ...riderFields });
   const route = await postRoute(driver);
@@ -12,23 +12,23 @@ export async function carpool(world: World, riderFields = {}) {
   await rider.call('POST /api/notices/request-updates/seen');
   await world.runDueWork();
   const base = { userId: rider.id, role: 'rider', actorId: driver.id, routeId: route.id };
-  const tell = (...notices) =>
+  const notifyRider = (...notices) =>
     transact(world.context, (work) =>
       notify(
         work,
         notices.map((notice) => ({ ...base, ...notice })),
       ),
     );
-  return { driver, rider, route, request, tell };
+  return { driver, rider, route, request, notifyRider };
 }
 
 export const allowPush = (person: TestUser, token = `phone-${person.id}`) =>
   person.call('PUT /api/me/push-token', { body: { token } });
 
-export const setSwitches = (person: TestUser, notifications) =>
+export const setNotificationSettings = (person: TestUser, notifications) =>
   person.call('PATCH /api/me', { body: { notifications } });
 
-export const mailTo = (world: World, person: TestUser) =>
+export const listMailTo = (world: World, person: TestUser) =>
   world.outbox.items.filter(({ to }) => to === person.contact);
 
 export const PAUSE = { kind: 'route_paused' };

@@ -16,15 +16,15 @@ const DETAILS: Partial<NoticeDetails> = {
   pro_ended: { pausedRoutes: 2 },
 };
 
-function word(kind, language, fields = {}) {
-  const scene = {
+function renderNotice(kind, language, fields = {}) {
+  const params = {
     role: 'rider' as const,
     actorName: 'Marta',
     originLabel: 'Lodi',
     destLabel: 'Tracy',
   };
   const { title, body } = formatNotice(
-    { ...scene, kind, details: DETAILS[kind] ?? {}, ...fields },
+    { ...params, kind, details: DETAILS[kind] ?? {}, ...fields },
     language,
   );
   return `${title} | ${body}`.replace(/\s/g, ' ');
@@ -33,7 +33,7 @@ function word(kind, language, fields = {}) {
 test.each(noticeKind.options)('%s is worded in full in each language and role', (kind) => {
   for (const role of ['rider', 'driver']) {
     const [english, spanish] = ['en', 'es'].map((language) =>
-      word(kind, language, { role, actorName: null }),
+      renderNotice(kind, language, { role, actorName: null }),
     );
     expect(spanish).not.toBe(english);
     for (const text of [english, spanish]) {
@@ -48,25 +48,30 @@ test('an edit gives each new value and the old one', () => {
     before: { pricePerSeat: 3, departTime: '07:30', returnTime: '16:00', originLat: 38 },
     after: { pricePerSeat: 3.5, departTime: '06:45', returnTime: null, originLat: 38.01 },
   };
-  expect(word('route_edited', 'en', { details })).toContain(
+  expect(renderNotice('route_edited', 'en', { details })).toContain(
     'Departure: now 6:45 AM (was 7:30 AM). Pickup area: moved on the map. ' +
       'Return: now one way (was 4:00 PM). Price: now $3.50 (was $3).',
   );
-  expect(word('route_edited', 'es', { details })).toContain('Precio: ahora $3.50 (antes $3).');
+  expect(renderNotice('route_edited', 'es', { details })).toContain(
+    'Precio: ahora $3.50 (antes $3).',
+  );
 });
 
 test('a long skip is told by its ends, with its reason', () => {
   const dates = ['2027-03-05', '2027-03-02', '2027-03-03', '2027-03-04'];
-  expect(word('ride_skipped', 'en', { details: { dates, reason: 'Car in the shop' } })).toBe(
+  expect(
+    renderNotice('ride_skipped', 'en', { details: { dates, reason: 'Car in the shop' } }),
+  ).toBe(
     "Marta can't drive on 4 dates, Tue, Mar 2 to Fri, Mar 5 | " +
       "You'll need another way to Tracy. You keep your seat. Reason: “Car in the shop”",
   );
 });
 
 test('Spanish says "a la" for one o\'clock only', () => {
-  const at = (time) => word('ride_reminder', 'es', { details: { ...DETAILS.ride_reminder, time } });
-  expect(at('13:15')).toContain('a la 1:15');
-  expect(at('11:15')).toContain('a las 11:15');
+  const renderReminderAt = (time) =>
+    renderNotice('ride_reminder', 'es', { details: { ...DETAILS.ride_reminder, time } });
+  expect(renderReminderAt('13:15')).toContain('a la 1:15');
+  expect(renderReminderAt('11:15')).toContain('a las 11:15');
 });
 
 test.each([
@@ -75,10 +80,16 @@ test.each([
   [[1, 3, 5], 'on Mondays, Wednesdays, and Fridays', 'los lunes, miércoles y viernes'],
   [[1, 2, 3, 4, 5], 'from Monday to Friday', 'de lunes a viernes'],
 ])('weekdays %j read "%s" and "%s"', (days, english, spanish) => {
-  expect(word('request_created', 'en', { details: { days } })).toContain(`To ride ${english} on`);
-  expect(word('request_created', 'es', { details: { days } })).toContain(`Para ir ${spanish} en`);
+  expect(renderNotice('request_created', 'en', { details: { days } })).toContain(
+    `To ride ${english} on`,
+  );
+  expect(renderNotice('request_created', 'es', { details: { days } })).toContain(
+    `Para ir ${spanish} en`,
+  );
 });
 
 test('a Spanish date is written in full', () => {
-  expect(word('ride_skipped', 'es')).toContain('Marta no puede manejar el martes 2 de marzo |');
+  expect(renderNotice('ride_skipped', 'es')).toContain(
+    'Marta no puede manejar el martes 2 de marzo |',
+  );
 });

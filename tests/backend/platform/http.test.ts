@@ -7,7 +7,7 @@ import { startDevServer } from '../../../dev/server/dev-server';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const METRICS_TOKEN = 'sixteen-characters';
-const AS_IN_PRODUCTION = {
+const PRODUCTION_SERVICES = {
   rateLimiter: undefined,
   sms: undefined,
   push: undefined,
@@ -15,7 +15,7 @@ const AS_IN_PRODUCTION = {
 };
 
 describe('with no optional service', () => {
-  const world = setUpSharedWorld({ services: AS_IN_PRODUCTION, environment: { METRICS_TOKEN } });
+  const world = setUpSharedWorld({ services: PRODUCTION_SERVICES, environment: { METRICS_TOKEN } });
 
   test('the app is told so, and nothing falls back to a stand-in', async () => {
     const person = await world.createUser();
@@ -35,16 +35,16 @@ describe('with no optional service', () => {
   test('a rate limit holds across two servers, for that account alone', async () => {
     const second = await startDevServer({
       databaseUrl: world.databaseUrl,
-      services: AS_IN_PRODUCTION,
+      services: PRODUCTION_SERVICES,
     });
     onTestFinished(second.stop);
     second.clock.set(world.clock.now());
     const person = await world.createUser();
     const clients = [person, new ApiClient(second.url, person.token)];
-    const answers = await Promise.all(
+    const responses = await Promise.all(
       Array.from({ length: 14 }, (_, n) => clients[n % 2].send('GET /api/me/export')),
     );
-    expect(answers.filter(({ status }) => status === 429)).toHaveLength(4);
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(4);
     expect((await (await world.createUser()).send('GET /api/me/export')).status).toBe(200);
   });
 
@@ -88,28 +88,29 @@ describe('with no optional service', () => {
     ['over 64 KB', JSON.stringify({ contact: 'a'.repeat(70_000) }), 413, 'TOO_LARGE'],
   ])('a body of %s is refused', async (_, payload, status, code) => {
     const headers = { 'content-type': 'application/json' };
-    const answer = await world.app.inject({
+    const response = await world.app.inject({
       method: 'POST',
       url: '/api/auth/code',
       headers,
       payload,
     });
-    expect([answer.statusCode, answer.json()]).toEqual([status, { code }]);
+    expect([response.statusCode, response.json()]).toEqual([status, { code }]);
   });
 });
 
 describe('with an e-mail-to-SMS gateway', () => {
   const world = setUpSharedWorld({
-    services: AS_IN_PRODUCTION,
+    services: PRODUCTION_SERVICES,
     environment: { SMS_GATEWAY_ADDRESS: '{number}@sms.example.org', SMS_CODES_PER_DAY: '1' },
   });
-  const ask = (contact) => world.anonymous.send('POST /api/auth/code', { body: { contact } });
+  const requestCode = (contact) =>
+    world.anonymous.send('POST /api/auth/code', { body: { contact } });
 
   test('texts go to it by SMTP, up to the daily cap', async () => {
-    await ask('(209) 555-0142');
+    await requestCode('(209) 555-0142');
     expect(world.outbox.items).toMatchObject([{ to: '2095550142@sms.example.org' }]);
-    expect((await ask('(209) 555-0143')).status).toBe(429);
-    expect((await ask('still@example.org')).status).toBe(200);
+    expect((await requestCode('(209) 555-0143')).status).toBe(429);
+    expect((await requestCode('still@example.org')).status).toBe(200);
   });
 });
 

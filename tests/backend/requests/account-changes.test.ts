@@ -4,6 +4,7 @@ import { postRoute, requestSeat, ROUTE } from '../support/carpool';
 import { findTablesContaining } from '../support/database-scan';
 import {
   addRider,
+  blockUser,
   createAcceptedRequest,
   createPendingRequest,
   editRoute,
@@ -11,13 +12,11 @@ import {
   getRoute,
   listRequests,
   setPickup,
+  unblockUser,
 } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
-
-const blockUser = (user, { id }) =>
-  user.call('PUT /api/blocks/:userId', { params: { userId: id } });
 
 async function suspendUser({ id }) {
   const staff = await world.createUser({ isStaff: true });
@@ -49,8 +48,8 @@ describe('a block', () => {
     await blockUser(rider, driver);
     expect(await listRequests(rider)).toMatchObject([{ route: ROUTE }]);
 
-    await driver.call('DELETE /api/blocks/:userId', { params: { userId: rider.id } });
-    await rider.call('DELETE /api/blocks/:userId', { params: { userId: driver.id } });
+    await unblockUser(driver, rider);
+    await unblockUser(rider, driver);
     expect(await listRequests(rider)).toMatchObject([{ route: changes }]);
   });
 });

@@ -1,6 +1,6 @@
 import { sendReminders } from '@tuleruta/backend/modules/rides/reminder-service';
 import { describe, expect, test } from 'vitest';
-import { allowPush, mailTo, setSwitches } from '../notices/support';
+import { allowPush, listMailTo, setNotificationSettings } from '../notices/support';
 import { postRoute, requestSeat } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
 import {
@@ -97,7 +97,7 @@ describe('suppression', () => {
 
 describe('delivery', () => {
   const listReminderMail = (person) =>
-    mailTo(world, person).filter(({ subject }) => subject.startsWith('Your ride is'));
+    listMailTo(world, person).filter(({ subject }) => subject.startsWith('Your ride is'));
 
   test('a reminder gives the agreed pickup', async () => {
     const { driver, rider } = await createTuesdayCarpool();
@@ -121,7 +121,7 @@ describe('delivery', () => {
   test('a reminder is mailed only to a person who opted in', async () => {
     const { rider, addRider } = await createTuesdayCarpool();
     const optedInRider = await addRider();
-    await setSwitches(optedInRider, { remindersByMail: true });
+    await setNotificationSettings(optedInRider, { remindersByMail: true });
     await world.setClock(MONDAY_EVENING);
     await world.advanceClock(5 * 60_000);
     expect([listReminderMail(rider).length, listReminderMail(optedInRider).length]).toEqual([0, 1]);

@@ -5,6 +5,7 @@ import { createConversation, getBodies } from '../support/conversation';
 import { retryFailedJobs } from '../support/jobs';
 import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario } from '../support/scenario';
+import { blockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
@@ -85,7 +86,7 @@ test("a message from someone else's conversation cannot be reported", async () =
 
 test('a user who has been blocked can still report the blocker', async () => {
   const { driver, rider, message } = await createScenario(world);
-  await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
+  await blockUser(rider, driver);
   const report = await fileReport(driver, rider, { messageId: message.id });
   expect(await findReport(report)).toMatchObject({ subject: { id: rider.id } });
 });

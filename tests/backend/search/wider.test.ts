@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { offsetLatitude, postRoute, TRIP } from '../support/carpool';
+import { blockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 import { clearSearchIndex, widenSearch } from './support';
 
@@ -45,6 +46,6 @@ test('the count is zero when no route is near enough', async () => {
 
 test("the count excludes a blocked driver's routes", async () => {
   await postRoute(driver, { departTime: '08:30' });
-  await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
+  await blockUser(rider, driver);
   expect(await widenSearch(rider)).toMatchObject({ count: 0 });
 });

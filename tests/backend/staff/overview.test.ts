@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { postRoute, SEARCH, seatRider } from '../support/carpool';
+import { completeRide } from '../rides/support';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
@@ -9,10 +10,7 @@ test('the overview counts routes, seats, rides and searches that found nothing',
   const [driver, rider] = [await world.createUser(), await world.createUser()];
   const route = await postRoute(driver);
   await seatRider(driver, rider, route, { days: [1, 2, 3] });
-  await driver.call('POST /api/routes/:id/completions', {
-    params: { id: route.id },
-    body: { date: '2027-03-01', riderIds: [rider.id] },
-  });
+  await completeRide(driver, route, '2027-03-01', [rider]);
   await rider.call('POST /api/routes/search', { body: SEARCH });
   await rider.call('POST /api/routes/search', { body: { ...SEARCH, days: [0] } });
   await world.runDueWork();

@@ -1,4 +1,4 @@
-// Short ways to set a scene through the API.
+// Fixtures that are created through the API.
 
 import { KM_PER_DEGREE_LAT } from '@tuleruta/contract/geo';
 import type { ApiClient } from '../../../dev/server/api-client';
@@ -40,7 +40,7 @@ export async function seatRider(driver: ApiClient, rider: ApiClient, route, fiel
   return driver.call('POST /api/requests/:id/accept', { params: { id } });
 }
 
-/** Buys Pro from the local store, and gives the receipt. */
+/** Buys Pro from the local store, and returns the receipt. */
 export async function subscribe(person: ApiClient, plan = 'monthly') {
   const purchase = await person.send('POST /dev/store/purchases', { body: { plan } });
   const { receipt } = purchase.body as { receipt: string };

@@ -4,12 +4,12 @@ export async function findTablesContaining(world, text: string) {
   const { rows: tables } = await pool.query(`
     SELECT format('%I.%I', schemaname, tablename) AS name, tablename FROM pg_tables
     WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY tablename`);
-  const holding = [];
+  const tableNames = [];
   for (const { name, tablename } of tables) {
     const found = await pool.query(`SELECT FROM ${name} t WHERE strpos(t::text, $1) > 0 LIMIT 1`, [
       text,
     ]);
-    if (found.rowCount) holding.push(tablename);
+    if (found.rowCount) tableNames.push(tablename);
   }
-  return holding;
+  return tableNames;
 }

@@ -40,6 +40,12 @@ export const keepDays = (rider, { id }, days) =>
 export const setPickup = (driver, { id }, body) =>
   driver.call('PUT /api/requests/:id/pickup', { params: { id }, body });
 
+export const blockUser = (user, { id }) =>
+  user.call('PUT /api/blocks/:userId', { params: { userId: id } });
+
+export const unblockUser = (user, { id }) =>
+  user.call('DELETE /api/blocks/:userId', { params: { userId: id } });
+
 export const listRequests = async (user, as = 'rider', filter = {}) =>
   (await user.call('GET /api/requests', { query: { as, ...filter } })).items;
 

@@ -1,4 +1,4 @@
-// A server of its own on a fresh database, and the people who use it.
+// A dev server on a fresh database, with helpers that create users and move its clock.
 
 import assert from 'node:assert';
 import { endpoints } from '@tuleruta/contract/api';
@@ -8,14 +8,14 @@ import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer, type DevServerOptions } from '../../../dev/server/dev-server';
 import { runDueWork } from '../../../dev/server/due-work';
 
-/** Holds every answer to its schema exactly, so that a leaked field fails whichever test sees it. */
+/** Checks each response strictly against its schema, so that a leaked field fails any test. */
 export class CheckedClient extends ApiClient {
   async send(endpoint, input?) {
-    const answer = await super.send(endpoint, input);
+    const response = await super.send(endpoint, input);
     const schema = endpoints[endpoint]?.response;
-    if (schema && answer.status < 300)
-      assert.deepStrictEqual(answer.body, schema.parse(answer.body));
-    return answer;
+    if (schema && response.status < 300)
+      assert.deepStrictEqual(response.body, schema.parse(response.body));
+    return response;
   }
 }
 
@@ -28,10 +28,10 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
   const database = await createTestDatabase();
   const server = await startDevServer({ databaseUrl: database.url, ...options });
   const anonymous = new CheckedClient(server.url);
-  let people = 0;
+  let userCount = 0;
   server.clock.set(new Date(START_TIME));
 
-  /** Moves the clock, and waits for the timed work that is then due. */
+  /** Sets the clock, and waits for the sweeps and jobs that are then due. */
   async function setClock(now: string | Date) {
     const { status } = await anonymous.send('POST /dev/clock', { body: { now } });
     assert.equal(status, 200);
@@ -47,7 +47,7 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
     runDueWork: () => runDueWork(server.context),
 
     async createUser({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
-      const number = ++people;
+      const number = ++userCount;
       const profile = { displayName: `Person ${number}`, ...fields };
       const address = contact ?? `person${number}@example.org`;
       const { id, token } = await createAccount(server.context, address, profile);
@@ -55,7 +55,7 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
       return Object.assign(new CheckedClient(server.url, token), identity);
     },
 
-    /** The long way in, by a delivered code. `contact` must be in its stored form. */
+    /** Signs in with a delivered code. `contact` must be in its stored form. */
     async signIn(contact: string) {
       await anonymous.call('POST /api/auth/code', { body: { contact } });
       const body = { contact, code: server.outbox.getLatestCode(contact) };

@@ -5,14 +5,14 @@ import { createBlankImage, uploadPhoto } from '../support/photos';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
-const patch = (person, body) => person.call('PATCH /api/me', { body });
+const updateProfile = (person, body) => person.call('PATCH /api/me', { body });
 
 describe('profile', () => {
   test("an account can't post until it has a name and has accepted the terms", async () => {
     const person = await world.signIn('new@example.org');
-    await patch(person, { displayName: '  María   José ' });
+    await updateProfile(person, { displayName: '  María   José ' });
     await expect(postRoute(person)).rejects.toMatchObject({ code: 'PROFILE_INCOMPLETE' });
-    await patch(person, { acceptTerms: true });
+    await updateProfile(person, { acceptTerms: true });
     expect((await postRoute(person)).driver.displayName).toBe('María José');
   });
 
@@ -24,7 +24,7 @@ describe('profile', () => {
     ['a\ud800b', 'BAD_CHARACTERS'],
   ])('the name %j is refused as %s, and nothing changes', async (displayName, problem) => {
     const person = await world.createUser();
-    await expect(patch(person, { displayName, language: 'es' })).rejects.toMatchObject({
+    await expect(updateProfile(person, { displayName, language: 'es' })).rejects.toMatchObject({
       status: 400,
       fields: { displayName: problem },
     });
@@ -32,24 +32,32 @@ describe('profile', () => {
   });
 
   test('a direction override is dropped from a name', async () => {
-    const user = await patch(await world.createUser(), { displayName: 'Ana\u202e' });
+    const user = await updateProfile(await world.createUser(), { displayName: 'Ana\u202e' });
     expect(user.displayName).toBe('Ana');
   });
 
   test('forty emoji are forty characters', async () => {
     const displayName = '🚗'.repeat(40);
-    expect(await patch(await world.createUser(), { displayName })).toMatchObject({ displayName });
+    expect(await updateProfile(await world.createUser(), { displayName })).toMatchObject({
+      displayName,
+    });
   });
 
   test("a client can't give itself Pro, points or staff rights", async () => {
-    const user = await patch(await world.createUser(), { isPro: true, points: 900, isStaff: true });
+    const user = await updateProfile(await world.createUser(), {
+      isPro: true,
+      points: 900,
+      isStaff: true,
+    });
     expect(user).toMatchObject({ isPro: false, points: 0, isStaff: false });
   });
 
   test('changing one switch leaves the others', async () => {
     const person = await world.createUser();
-    await patch(person, { notifications: { alerts: false } });
-    const { notifications } = await patch(person, { notifications: { remindersByMail: true } });
+    await updateProfile(person, { notifications: { alerts: false } });
+    const { notifications } = await updateProfile(person, {
+      notifications: { remindersByMail: true },
+    });
     expect(notifications).toMatchObject({ alerts: false, remindersByMail: true, messages: true });
   });
 });
