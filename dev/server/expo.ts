@@ -1,7 +1,8 @@
-import { execSync, spawn, type ChildProcess } from 'node:child_process';
+import { exec, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const ROOT = path.join(import.meta.dirname, '..', '..');
@@ -31,8 +32,8 @@ export async function exportWebApp(
 }
 
 /** Runs `npm run build`, for a web app that is served by the server that it calls. */
-export function buildForProduction(): void {
-  execSync('npm run build', {
+export async function buildForProduction(): Promise<void> {
+  await promisify(exec)('npm run build', {
     cwd: ROOT,
     env: { ...process.env, ...OFFLINE_SETTINGS, API_URL: '' },
   });

@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../../dev/server/chromium';
 
 export default defineConfig({
-  globalSetup: './support/export-apps.ts',
+  globalSetup: ['../backend/support/global-setup.ts', './support/export-apps.ts'],
   outputDir: '../../test-results',
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
+import { findViolations, WCAG_AA_TAGS } from './support/tour/accessibility';
 
 const PAGES = ['/terms', '/privacy', '/support', '/delete-account'];
 
@@ -13,8 +13,7 @@ for (const [locale, colorScheme] of [
     const page = await openApp(null, '/terms', { locale, colorScheme });
     for (const path of PAGES) {
       await page.goto(path);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations, path).toEqual([]);
+      expect(await findViolations(page, [...WCAG_AA_TAGS, 'best-practice']), path).toEqual([]);
     }
   });
 }

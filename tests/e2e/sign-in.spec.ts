@@ -6,6 +6,7 @@ import {
   signInThroughScreens,
 } from './support/account-steps';
 import { expect, test } from './support/fixtures';
+import { setOffline } from './support/offline-steps';
 
 test('a new driver signs up by phone, with a photo', async ({ world, openApp }) => {
   const page = await openApp(null);
@@ -73,11 +74,11 @@ test('an offline sign-out revokes the token once the connection returns', async 
   const page = await openApp(person, '/profile');
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await page.evaluate(() => document.fonts.ready);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await pressAndConfirm(page, 'Sign out');
   await expect(page.getByText('Sign in or join')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await setOffline(page, false);
 
   await expect.poll(() => person.send('GET /api/me')).toMatchObject({ status: 401 });
 });

@@ -8,6 +8,5 @@ export const DEV_APP = process.env.WEB_BUILD ?? path.join(ROOT_DIRECTORY, 'dev/d
 
 export default async function exportApps() {
   if (process.env.WEB_BUILD) return;
-  await exportWebApp('dev', DEV_APP);
-  buildForProduction();
+  await Promise.all([exportWebApp('dev', DEV_APP), buildForProduction()]);
 }

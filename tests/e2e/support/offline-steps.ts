@@ -11,5 +11,11 @@ export async function disconnectFromServer(page: Page) {
   return { reconnect: () => (isReachable = true) };
 }
 
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  // NetInfo listens for this event, which Chromium's headless shell does not emit.
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
 export const waitUntilStored = (page: Page, text: string) =>
   expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);

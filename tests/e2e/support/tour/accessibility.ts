@@ -3,7 +3,7 @@ import axe from 'axe-core';
 
 export const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** `runOnly` holds axe's tags or rule ids. Unlike AxeBuilder, this injects axe once per page. */
+/** `runOnly` holds axe's tags or rule ids. */
 export async function findViolations(page: Page, runOnly: string[]): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async (runOnly) => {
