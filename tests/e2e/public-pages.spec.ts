@@ -26,7 +26,7 @@ test('an account is deleted from a browser without JavaScript', async ({ world, 
 
   await page.getByLabel('six-digit code').fill('12');
   await page.getByRole('button', { name: 'Delete my account' }).click();
-  await expect(page.getByRole('alert')).toContainText("That code isn't right");
+  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
 
   await page.getByLabel('six-digit code').fill(world.outbox.getLatestCode(user.contact));
   await page.getByRole('button', { name: 'Delete my account' }).click();
