@@ -3,7 +3,7 @@
 import { CITY_CENTER, KM_PER_DEGREE_LAT, toRadians, type Point } from '@tuleruta/contract/geo';
 import type { Route, TripEnds } from '@tuleruta/contract/schemas/routes';
 
-export type MapResult = TripEnds & Pick<Route, 'id' | 'pickupRadiusKm'>;
+type MapResult = TripEnds & Pick<Route, 'id' | 'pickupRadiusKm'>;
 
 export interface MapContent {
   origin?: Point | null;
@@ -39,6 +39,8 @@ export interface MapOverlays {
 
 const CITY_VIEW_RADIUS_KM = 6;
 const MIN_VIEW_RADIUS_KM = 0.6;
+/** More results than this overlap at the scale of the trip, so the map fits only their origins. */
+const MAX_TRIP_VIEW_RESULT_COUNT = 8;
 const ARC_SEGMENT_COUNT = 10;
 /** The arc's height as a fraction of its chord. */
 const ARC_BEND = 0.12;
@@ -120,6 +122,21 @@ function createTripShapes({
   };
 }
 
+function getPointsToFit(content: MapContent): Point[] {
+  const { origin, destination, results = [] } = content;
+  const origins = [...(origin ? [origin] : []), ...results.map(getOrigin)];
+  if (results.length > MAX_TRIP_VIEW_RESULT_COUNT) return origins;
+
+  const { line, circle } = createTripShapes(content);
+  return [
+    ...origins,
+    ...(destination ? [destination] : []),
+    ...results.map(getDestination),
+    ...line,
+    ...(circle ? getCircleCorners(circle.center, circle.radiusKm) : []),
+  ];
+}
+
 export function createOverlays(content: MapContent): MapOverlays {
   const { origin, destination, results = [], selectedId } = content;
   const selected = results.find(({ id }) => id === selectedId);
@@ -128,26 +145,17 @@ export function createOverlays(content: MapContent): MapOverlays {
     destination: getDestination(selected),
     pickupRadiusKm: selected.pickupRadiusKm,
   };
-  const endMarkers = [
-    ...createEndMarkers('origin', origin),
-    ...createEndMarkers('destination', destination),
-  ];
   const resultMarkers = createResultMarkers(results, selected);
-  const { line, circle } = createTripShapes(content);
 
   return {
-    ...(selectedTrip ? createTripShapes(selectedTrip) : { line, circle }),
+    ...createTripShapes(selectedTrip ?? content),
     markers: [
       ...createEndMarkers('dropOff', selectedTrip?.destination),
-      ...endMarkers,
+      ...createEndMarkers('origin', origin),
+      ...createEndMarkers('destination', destination),
       ...resultMarkers.filter(({ kind }) => kind === 'result'),
       ...resultMarkers.filter(({ kind }) => kind === 'selectedResult'),
     ],
-    bounds: getBounds([
-      ...endMarkers.map(({ point }) => point),
-      ...results.flatMap((result) => [getOrigin(result), getDestination(result)]),
-      ...line,
-      ...(circle ? getCircleCorners(circle.center, circle.radiusKm) : []),
-    ]),
+    bounds: getBounds(getPointsToFit(content)),
   };
 }

@@ -1,6 +1,6 @@
 // A rider's search as the form holds it, and its conversions to and from the API's shapes.
 
-import { WEEKDAYS } from '@tuleruta/contract/calendar';
+import { fromMinutes, toMinutes, WEEKDAYS } from '@tuleruta/contract/calendar';
 import { place } from '@tuleruta/contract/schemas/places';
 import type { Route } from '@tuleruta/contract/schemas/routes';
 import {
@@ -29,6 +29,8 @@ export const DEFAULT_WINDOW: TimeWindow = {
   earliest: '05:00',
   latest: '09:00',
 };
+
+const ADJUSTED_WINDOW_MINUTES = 120;
 
 export const toSearchQuery = ({
   origin,
@@ -82,6 +84,12 @@ export const isSameQuery = (first: SearchQuery, second: SearchQuery): boolean =>
 
 export const passesMidnight = ({ earliest, latest }: Omit<TimeWindow, 'days'>): boolean =>
   latest < earliest;
+
+/** Keeps `latest` unless `newEarliest` passes it, which would make a window of most of a day. */
+export function getAdjustedLatest(times: Omit<TimeWindow, 'days'>, newEarliest: string): string {
+  if (passesMidnight(times) || newEarliest <= times.latest) return times.latest;
+  return fromMinutes(toMinutes(newEarliest) + ADJUSTED_WINDOW_MINUTES);
+}
 
 /** The days of `route` that a window asks for. After midnight, a window belongs to the next weekday. */
 export function getMatchingDays(

@@ -28,10 +28,23 @@ test('scrolling loads the next page of a list that was refetched unchanged', asy
   await Promise.all([page.waitForResponse('**/api/routes/search'), page.reload()]);
 
   await page
-    .getByRole('button', { name: 'Show more' })
+    .getByRole('button', { name: 'Show more', exact: true })
     .evaluate((button) => button.scrollIntoView());
 
   await expect(page.getByText(`${ROUTE_COUNT} rides found`)).toBeAttached();
+});
+
+test('the map says that it is partial until the rider adds the remaining routes', async ({
+  world,
+  openApp,
+}) => {
+  const page = await openResults(world, openApp);
+  await expect(page.getByText(`The map shows the first ${PAGE_SIZE}`)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Show more on the map' }).click();
+
+  await expect(page.getByTestId('map-marker-result')).toHaveText(`${ROUTE_COUNT}`);
+  await expect(page.getByText('The map shows the first')).toBeHidden();
 });
 
 test('going back from a route returns to the same scroll position', async ({ world, openApp }) => {

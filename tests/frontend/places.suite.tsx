@@ -17,6 +17,7 @@ import { mapCommands } from './support/maps-mock';
 
 const HOME = { lat: 38.0123, lng: -121.3012 };
 const HOME_COORDINATE = { latitude: HOME.lat, longitude: HOME.lng };
+const SACRAMENTO_COORDINATE = { latitude: 38.58, longitude: -121.49 };
 const AIRPORT = { lat: 37.8941, lng: -121.2386 };
 
 async function signInNewPerson() {
@@ -121,15 +122,33 @@ describe('PlaceField', () => {
     expect(await screen.findByText(/Check that it’s turned on/)).toBeOnTheScreen();
   });
 
+  test('a position beyond 40 km is refused', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: SACRAMENTO_COORDINATE });
+    const onChange = await openPicker();
+
+    await pressControl(/Use my location/);
+
+    await screen.findByText(/outside the service area/);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['zzqqxx', /Try a cross street/],
+    ['Los Angeles', /outside the service area/],
+  ])('the text "%s" gets the message %s', async (text, expectedMessage) => {
+    await openPicker();
+
+    await enterText('Address, corner or place', text);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   test('a pin beyond 40 km cannot be used', async () => {
     enableMap();
     await openPicker();
     await pressControl(/Choose on the map/);
 
-    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
-      latitude: 38.58,
-      longitude: -121.49,
-    });
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', SACRAMENTO_COORDINATE);
 
     expect(screen.getByText(/outside the service area/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Share } from 'react-native';
 import { clearSession, startSession } from '@/services/session';
-import { postRoute, requestSeat } from '../backend/support/carpool';
+import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
 
 // Other test files share the backend, and none of them posts a route from Lodi to Manteca.
@@ -16,7 +16,8 @@ async function choosePlace(fieldLabel, name) {
   await pressControl(new RegExp(`^${fieldLabel}: `));
   await enterText('Address, corner or place', name);
   await screen.findByText(/places? found/);
-  await pressControl(new RegExp(`^${name}`));
+  // An earlier field may already show `name`.
+  await fireEventAsync.press(screen.getAllByText(name).at(-1));
 }
 
 test('a rider searches, requests a seat, and sees the driver accept', async () => {
@@ -41,6 +42,16 @@ test('a rider searches, requests a seat, and sees the driver accept', async () =
   );
 });
 
+test('a search from a place to itself is refused', async () => {
+  await renderApp(await createPerson({ displayName: 'Ana' }));
+  await choosePlace('From', 'Lodi High School');
+  await choosePlace('To', 'Lodi High School');
+
+  await pressControl('Search');
+
+  expect(await screen.findByText(/other than your starting point/)).toBeOnTheScreen();
+});
+
 test('sharing a route hands its link to the system share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const route = await postRoute(await createPerson({ displayName: 'Rosa' }));
@@ -51,15 +62,49 @@ test('sharing a route hands its link to the system share sheet', async () => {
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`/route/${route.id}`) });
 });
 
-test('a rider cancels a request', async () => {
+test('a rider cancels a request with a reason', async () => {
   const rider = await createPerson({ displayName: 'Ana' });
   await requestSeat(rider, await postRoute(await createPerson({ displayName: 'Rosa' })));
   await renderApp(rider, '/requests');
 
   await pressControl('Cancel');
+  await pressControl(/My schedule changed/, 'radio');
   await pressControl('Cancel request');
 
   expect(await screen.findByText('Cancelled requests')).toBeOnTheScreen();
+  const { items } = await rider.call('GET /api/requests', { query: { as: 'rider' } });
+  expect(items).toMatchObject([{ status: 'cancelled', declineReason: 'My schedule changed' }]);
+});
+
+describe('a pending request with a full day', () => {
+  let driver;
+  let rider;
+
+  beforeEach(async () => {
+    driver = await createPerson({ displayName: 'Rosa', defaultRole: 'driver' });
+    rider = await createPerson({ displayName: 'Ana' });
+    const route = await postRoute(driver, { seats: 1 });
+    await seatRider(driver, await createPerson({ displayName: 'Luis' }), route, { days: [2] });
+    await requestSeat(rider, route);
+  });
+
+  test('names that day to the rider', async () => {
+    await renderApp(rider, '/requests');
+
+    expect(await screen.findByText(/^Full right now: Tue\./)).toBeOnTheScreen();
+  });
+
+  test('leads the driver to the editor, which clears the refusal', async () => {
+    await renderApp(driver, '/requests');
+    await pressControl('Accept');
+    await screen.findByText(/^No seat is left/);
+
+    await pressControl('Edit route');
+    await pressControl('Back');
+
+    await screen.findByText(/^Full on Tuesday/);
+    expect(screen.queryByText(/^No seat is left/)).toBeNull();
+  });
 });
 
 test('the next account opens on Home, not on the route that the previous account had open', async () => {

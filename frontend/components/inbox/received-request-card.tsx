@@ -1,7 +1,7 @@
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/components/requests/message-button';
 import { QuotedText } from '@/components/requests/quoted-text';
 import { TrackRecordFacts } from '@/components/requests/track-record';
 import { SafetyButton } from '@/components/safety/safety-button';
@@ -51,20 +51,6 @@ function RiderCard({
   );
 }
 
-/** Renders nothing once the rider has deleted their account. */
-function MessageButton({ request }: { request: SeatRequest }): ReactNode {
-  const { t } = useTranslation();
-  if (!request.conversationId) return null;
-  return (
-    <Button
-      compact
-      variant="outlined"
-      label={t('inbox.message')}
-      onPress={() => router.navigate(`/chat/${request.conversationId}`)}
-    />
-  );
-}
-
 export function PendingRequestCard({
   request,
   isAccepting,
@@ -92,7 +78,7 @@ export function PendingRequestCard({
           requiresConnection
           onPress={onDecline}
         />
-        <MessageButton request={request} />
+        <MessageButton conversationId={request.conversationId} />
         <Button
           compact
           icon="checkmark"
@@ -113,8 +99,8 @@ export function AnsweredRequestCard({ request, onOpenSafety }: RequestCardProps)
     <RiderCard request={request} onOpenSafety={onOpenSafety}>
       <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
-      <QuotedText label={t('inbox.reason')} text={request.declineReason} />
-      <MessageButton request={request} />
+      <QuotedText label={t('requests.reason')} text={request.declineReason} />
+      <MessageButton conversationId={request.conversationId} />
     </RiderCard>
   );
 }

@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { Person } from '@tuleruta/contract/schemas/users';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { RequestList } from '@/components/requests/request-list';
@@ -26,6 +26,9 @@ export function RequestInbox(): ReactNode {
   });
   const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
   const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
+  // A refusal is outdated once the driver has left to edit the route.
+  const { reset: resetAcceptance } = acceptance;
+  useFocusEffect(useCallback(() => resetAcceptance, [resetAcceptance]));
 
   function renderRequest(request: SeatRequest): ReactNode {
     const openSafety = (): void => setSafetyTarget(request.rider);

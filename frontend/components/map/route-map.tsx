@@ -1,17 +1,13 @@
-// The map of one trip, of search results, or for picking a point.
-
-import type { Point } from '@tuleruta/contract/geo';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { createOverlays, getBounds, type MapContent } from '@/utils/map-overlays';
+import { createOverlays, type MapContent } from '@/utils/map-overlays';
 import { IS_MAP_AVAILABLE } from './map-availability';
 import { MapCanvas } from './map-canvas';
-import { MapPin, PIN_HEIGHT } from './map-pin';
+import { PIN_HEIGHT } from './map-pin';
 import { useStyles } from './styles/route-map.styles';
 
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
-const SIDE_PADDING = 48;
+const NO_INSETS = { left: 0, right: 0, bottom: 0 };
 
 interface RouteMapProps extends MapContent {
   /** Without it, the map fills its parent. */
@@ -19,54 +15,33 @@ interface RouteMapProps extends MapContent {
   /** Rounded and outlined like a card. */
   isFramed?: boolean;
   /** The strips that other views cover. */
-  insets?: { top?: number; bottom?: number };
+  insets?: typeof NO_INSETS;
   onSelect?: (resultId: string) => void;
-  /** Fixes a pin at the centre and reports the point under it. The map opens on `initialPoint` or the city. */
-  pointPicker?: { initialPoint?: Point | null; onChange: (point: Point) => void };
 }
 
+/** The map of one trip, or of search results. */
 export function RouteMap({
   height,
   isFramed = true,
-  insets,
+  insets = NO_INSETS,
   onSelect,
-  pointPicker,
   ...content
 }: RouteMapProps): ReactNode {
   const styles = useStyles();
   if (!IS_MAP_AVAILABLE) return null;
 
-  const frameStyle = [styles.map, isFramed && styles.framed, height ? { height } : styles.flexible];
-  const overlays = createOverlays(content);
-
-  if (pointPicker) {
-    const bounds = getBounds(pointPicker.initialPoint ? [pointPicker.initialPoint] : []);
-    return (
-      <View style={frameStyle}>
-        <MapCanvas
-          overlays={{ ...overlays, bounds }}
-          padding={NO_PADDING}
-          onCenterChange={pointPicker.onChange}
-        />
-        <View aria-hidden style={styles.centerPin}>
-          <MapPin />
-        </View>
-      </View>
-    );
-  }
-
   const padding = {
-    top: (insets?.top ?? 0) + PIN_HEIGHT + SPACE.xs,
-    bottom: (insets?.bottom ?? 0) + SPACE.xl,
-    left: SIDE_PADDING,
-    right: SIDE_PADDING,
+    top: PIN_HEIGHT + SPACE.xs,
+    bottom: insets.bottom + SPACE.xl,
+    left: insets.left + SPACE.xl,
+    right: insets.right + SPACE.xl,
   };
   return (
-    <View style={frameStyle}>
+    <View style={[styles.map, isFramed && styles.framed, height ? { height } : styles.flexible]}>
       <MapCanvas
-        overlays={overlays}
+        overlays={createOverlays(content)}
         padding={padding}
-        bottomInset={insets?.bottom}
+        bottomInset={insets.bottom}
         onSelect={onSelect}
       />
     </View>

@@ -17,7 +17,7 @@ export function DropDaysSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDays } = useFormatters();
+  const { formatWeekday } = useFormatters();
   const update = useRequestDaysUpdate(onClose);
   const [checkedDays, setCheckedDays] = useState(request.days);
   const keptDays = request.days.filter((day) => checkedDays.includes(day));
@@ -27,11 +27,10 @@ export function DropDaysSheet({
     <>
       <ErrorBanner error={update.error} />
       <Button
-        label={
-          droppedDays.length > 0
-            ? t('myRequests.dropDays.confirm', { days: formatDays(droppedDays) })
-            : t('common.save')
-        }
+        label={t('myRequests.dropDays.confirm', {
+          count: droppedDays.length,
+          days: droppedDays.map((day) => formatWeekday(day, 'long')).join(', '),
+        })}
         disabled={droppedDays.length === 0 || keptDays.length === 0}
         loading={update.isPending}
         requiresConnection

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestList } from '@/components/requests/request-list';
+import { SafetySheet } from '@/components/safety/safety-sheet';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
 import { useMarkUpdatesSeen } from '@/hooks/my-requests/use-mark-updates-seen';
 import { ownRequestsQuery } from '@/services/api/own-requests';
-import { OwnRequestCard } from './own-request-card';
-import { RequestActionSheet, type RequestAction } from './request-action-sheet';
+import { CancelRequestSheet } from './cancel-request-sheet';
+import { DropDaysSheet } from './drop-days-sheet';
+import { OwnRequestCard, type RequestAction } from './own-request-card';
 
 export function MyRequests(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +19,7 @@ export function MyRequests(): ReactNode {
     null,
   );
   const selectedRequest = query.data?.find(({ id }) => id === selection?.requestId);
+  const closeSheet = (): void => setSelection(null);
   useMarkUpdatesSeen(query.isSuccess && !query.isFetching);
 
   return (
@@ -45,12 +48,14 @@ export function MyRequests(): ReactNode {
           </EmptyState>
         }
       />
-      {selection && selectedRequest && (
-        <RequestActionSheet
-          action={selection.action}
-          request={selectedRequest}
-          onClose={() => setSelection(null)}
-        />
+      {selection?.action === 'cancel' && selectedRequest && (
+        <CancelRequestSheet request={selectedRequest} onClose={closeSheet} />
+      )}
+      {selection?.action === 'dropDays' && selectedRequest && (
+        <DropDaysSheet request={selectedRequest} onClose={closeSheet} />
+      )}
+      {selection?.action === 'safety' && selectedRequest?.route.driver && (
+        <SafetySheet person={selectedRequest.route.driver} onClose={closeSheet} />
       )}
     </>
   );

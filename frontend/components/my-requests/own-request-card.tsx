@@ -1,7 +1,8 @@
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FullDaysWarning } from '@/components/requests/full-days-warning';
+import { MessageButton } from '@/components/requests/message-button';
 import { QuotedText } from '@/components/requests/quoted-text';
 import { SafetyButton } from '@/components/safety/safety-button';
 import { Button } from '@/components/shared/button';
@@ -11,8 +12,9 @@ import { PersonRow } from '@/components/shared/person-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import { isOpenStatus } from '@/utils/request-status';
 import { AgreedPickup } from './agreed-pickup';
-import type { RequestAction } from './request-action-sheet';
 import { RequestedRoute } from './requested-route';
+
+export type RequestAction = 'cancel' | 'dropDays' | 'safety';
 
 interface OwnRequestCardProps {
   request: SeatRequest;
@@ -31,8 +33,13 @@ export function OwnRequestCard({ request, onAction }: OwnRequestCardProps): Reac
     <Card role="group" aria-label={t('myRequests.card', { name })}>
       <RequestedRoute request={request} />
       {status === 'accepted' && <AgreedPickup request={request} />}
-      {status === 'pending' && <QuotedText label={t('myRequests.note')} text={request.note} />}
-      {!isOpen && <QuotedText label={t('myRequests.reason')} text={request.declineReason} />}
+      {status === 'pending' && (
+        <>
+          <FullDaysWarning route={route} days={request.days} />
+          <QuotedText label={t('myRequests.note')} text={request.note} />
+        </>
+      )}
+      {!isOpen && <QuotedText label={t('requests.reason')} text={request.declineReason} />}
       <Divider />
       <PersonRow
         person={route.driver}
@@ -40,13 +47,7 @@ export function OwnRequestCard({ request, onAction }: OwnRequestCardProps): Reac
         trailing={route.driver && <SafetyButton onPress={() => onAction('safety')} />}
       />
       <Row wrap>
-        <Button
-          compact
-          variant={isOpen ? 'primary' : 'outlined'}
-          icon="chatbubble-outline"
-          label={t('myRequests.message')}
-          onPress={() => router.navigate(`/chat/${request.conversationId}`)}
-        />
+        <MessageButton isPrimary={isOpen} conversationId={request.conversationId} />
         {isOpen && request.days.length > 1 && (
           <Button
             compact

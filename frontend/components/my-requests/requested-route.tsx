@@ -1,17 +1,15 @@
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { InactiveRouteBadge } from '@/components/requests/inactive-route-badge';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
 import { RouteSummary } from '@/components/routes/route-summary';
-import { Badge } from '@/components/shared/badge';
 import { Icon } from '@/components/shared/icon';
 import { Column, Row } from '@/components/shared/layout';
 import { Touchable } from '@/components/shared/touchable';
 
 /** The status and route of a request. Opens the route unless it was deleted. */
 export function RequestedRoute({ request }: { request: SeatRequest }): ReactNode {
-  const { t } = useTranslation();
   const { route } = request;
 
   const summary = (
@@ -19,12 +17,7 @@ export function RequestedRoute({ request }: { request: SeatRequest }): ReactNode
       <Row>
         <Row wrap grow>
           <RequestStatusBadge status={request.status} />
-          {route.deleted && (
-            <Badge icon="trash-outline" tone="neutral" label={t('myRequests.routeDeleted')} />
-          )}
-          {!route.deleted && route.status === 'paused' && (
-            <Badge icon="pause-circle-outline" tone="warning" label={t('myRequests.routePaused')} />
-          )}
+          <InactiveRouteBadge route={route} />
         </Row>
         {!route.deleted && <Icon name="chevron-forward" size={18} color="muted" />}
       </Row>

@@ -1,7 +1,7 @@
 import { CITY_CENTER, isInServiceArea, type Point } from '@tuleruta/contract/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RouteMap } from '@/components/map/route-map';
+import { PointPickerMap } from '@/components/map/point-picker-map';
 import { AppText } from '@/components/shared/app-text';
 import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
@@ -26,7 +26,7 @@ export function PinStep({ picker, initialPoint }: PinStepProps): ReactNode {
         {t('places.pin.hint')}
       </AppText>
       <Column grow>
-        <RouteMap pointPicker={{ initialPoint, onChange: setPoint }} />
+        <PointPickerMap initialPoint={initialPoint} onChange={setPoint} />
         <Column style={styles.mapNotice}>
           {isOutside ? (
             <Banner tone="warning" message={t('errors.OUTSIDE_SERVICE_AREA')} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/shared/picker-field';
 import { PlacePicker } from './place-picker';
 
-export type PlaceValue = Pick<Place, 'label' | 'lat' | 'lng'>;
+type PlaceValue = Pick<Place, 'label' | 'lat' | 'lng'>;
 
 const END_ICONS = { origin: 'radio-button-on', destination: 'location' } as const;
 

@@ -16,6 +16,8 @@ export function TrackRecordFacts({ record, role }: TrackRecordFactsProps): React
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const date = formatDate(record.memberSince, 'monthYear');
+  // "No late cancellations" would vouch for a driver who has never driven.
+  const hasHistory = record.ridesCompleted > 0 || record.lateCancellations > 0;
   return (
     <Column gap="xs">
       <Fact icon="person-circle-outline" text={t('requests.record.memberSince', { date })} />
@@ -23,7 +25,7 @@ export function TrackRecordFacts({ record, role }: TrackRecordFactsProps): React
         icon="checkmark-done-outline"
         text={t('requests.record.ridesCompleted', { count: record.ridesCompleted })}
       />
-      {role === 'driver' && (
+      {role === 'driver' && hasHistory && (
         <Fact
           icon={record.lateCancellations > 0 ? 'alert-circle-outline' : 'shield-checkmark-outline'}
           text={t('requests.record.lateCancellations', { count: record.lateCancellations })}

@@ -10,7 +10,8 @@ import { Deferred } from '@/components/shared/deferred';
 import { IconButton } from '@/components/shared/icon-button';
 import { Row } from '@/components/shared/layout';
 import { TopBar } from '@/components/shared/top-bar';
-import { RADIUS } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
 import { useRouteSharing } from '@/hooks/route-detail/use-route-sharing';
 import { getDestination, getOrigin } from '@/utils/map-overlays';
 import { useStyles } from './styles/route-detail-header.styles';
@@ -24,7 +25,14 @@ interface RouteDetailHeaderProps {
 export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { pageMargin } = useTheme();
   const shareRoute = useRouteSharing(route);
+  // Keeps both ends of the route clear of the buttons and of the sheet's edge.
+  const mapInsets = {
+    left: pageMargin + MIN_TARGET_SIZE,
+    right: pageMargin + 2 * MIN_TARGET_SIZE,
+    bottom: RADIUS.sheet,
+  };
 
   const actions = (
     <Row>
@@ -54,7 +62,7 @@ export function RouteDetailHeader({ route, onOpenSafety }: RouteDetailHeaderProp
       <Deferred>
         <RouteMap
           isFramed={false}
-          insets={{ bottom: RADIUS.sheet }}
+          insets={mapInsets}
           origin={getOrigin(route)}
           destination={getDestination(route)}
           pickupRadiusKm={route.pickupRadiusKm}

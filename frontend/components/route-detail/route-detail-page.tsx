@@ -47,7 +47,7 @@ export function RouteDetailPage({
   if (isOwnRoute) footer = <OwnRouteFooter routeId={route.id} />;
   else if (openRequest) footer = <OpenRequestFooter request={openRequest} />;
   else if (canRequest)
-    footer = <SeatRequestFooter route={route} form={form} onInvalid={scrollToForm} />;
+    footer = <SeatRequestFooter route={route} form={form} onShowFields={scrollToForm} />;
 
   return (
     <Screen footer={footer}>

@@ -1,6 +1,7 @@
 import type { Route } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterMidnightHint } from '@/components/routes/after-midnight-hint';
 import { AppText } from '@/components/shared/app-text';
 import { Card } from '@/components/shared/card';
 import type { IconName } from '@/components/shared/icon';
@@ -52,6 +53,7 @@ export function RouteFactsCard({ route }: { route: Route }): ReactNode {
       </Row>
       <Divider />
       <SeatsByDay route={route} />
+      <AfterMidnightHint days={route.days} departTime={route.departTime} />
     </Card>
   );
 }

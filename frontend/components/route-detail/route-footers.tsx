@@ -4,11 +4,13 @@ import type { Route, RouteDetail } from '@tuleruta/contract/schemas/routes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/components/requests/message-button';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
 import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
-import { Row } from '@/components/shared/layout';
+import { IconButton } from '@/components/shared/icon-button';
+import { Column, Row } from '@/components/shared/layout';
 import type { SeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { openTabInRole } from '@/services/navigation';
@@ -16,25 +18,40 @@ import { openTabInRole } from '@/services/navigation';
 interface SeatRequestFooterProps {
   route: Route;
   form: SeatRequestForm;
-  onInvalid: () => void;
+  /** Scrolls to the fields, which start below the first screenful. */
+  onShowFields: () => void;
 }
 
-export function SeatRequestFooter({ route, form, onInvalid }: SeatRequestFooterProps): ReactNode {
+export function SeatRequestFooter({
+  route,
+  form,
+  onShowFields,
+}: SeatRequestFooterProps): ReactNode {
   const { t } = useTranslation();
   const { days, departTime } = useScheduleText({ ...route, days: form.selectedDays });
   return (
     <>
       <ErrorBanner error={form.error} />
-      <AppText variant="label" color="muted" centered>
-        {days
-          ? t('routeDetail.request.summary', { days, time: departTime })
-          : t('routeDetail.request.noDays')}
-      </AppText>
+      <Row>
+        <Column grow>
+          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+            {days
+              ? t('routeDetail.request.summary', { days, time: departTime })
+              : t('routeDetail.request.noDays')}
+          </AppText>
+        </Column>
+        <IconButton
+          variant="tinted"
+          icon="create-outline"
+          label={t('routeDetail.request.change')}
+          onPress={onShowFields}
+        />
+      </Row>
       <Button
         label={t('routeDetail.request.send')}
         loading={form.isSending}
         requiresConnection
-        onPress={() => form.sendRequest(onInvalid)}
+        onPress={() => form.sendRequest(onShowFields)}
       />
     </>
   );
@@ -63,12 +80,7 @@ export function OpenRequestFooter({
           label={t('routeDetail.viewRequest')}
           onPress={() => openTabInRole('/requests', 'rider')}
         />
-        <Button
-          compact
-          icon="chatbubble-outline"
-          label={t('myRequests.message')}
-          onPress={() => router.navigate(`/chat/${request.conversationId}`)}
-        />
+        <MessageButton isPrimary conversationId={request.conversationId} />
       </Row>
     </>
   );

@@ -1,10 +1,9 @@
 import { LIMITS } from '@tuleruta/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FullDaysWarning } from '@/components/requests/full-days-warning';
 import { RequestStatusBadge } from '@/components/requests/request-status-badge';
-import { AfterMidnightHint } from '@/components/routes/after-midnight-hint';
 import { AppText } from '@/components/shared/app-text';
-import { Banner } from '@/components/shared/banner';
 import { Card } from '@/components/shared/card';
 import { DayPicker } from '@/components/shared/day-picker';
 import { Row } from '@/components/shared/layout';
@@ -12,7 +11,6 @@ import { TextField } from '@/components/shared/text-field';
 import type { DisplayedRoute } from '@/hooks/route-detail/use-route-detail';
 import type { SeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
 import { useFormField } from '@/hooks/use-form-field';
-import { useFormatters } from '@/hooks/use-formatters';
 
 export function SeatRequestFields({
   route,
@@ -22,9 +20,7 @@ export function SeatRequestFields({
   form: SeatRequestForm;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDays } = useFormatters();
-  const { control, selectedFullDays } = form;
-  const days = useFormField(control, 'days');
+  const { control, selectedDays } = form;
   return (
     <Card>
       <AppText role="heading" variant="section">
@@ -36,15 +32,12 @@ export function SeatRequestFields({
           <RequestStatusBadge status={route.myRequest.status} />
         </Row>
       )}
-      <DayPicker label={t('routeDetail.request.days')} availableDays={route.days} {...days} />
-      <AfterMidnightHint days={days.value} departTime={route.departTime} />
-      {selectedFullDays.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="warning-outline"
-          message={t('routeDetail.request.fullDays', { days: formatDays(selectedFullDays) })}
-        />
-      )}
+      <DayPicker
+        label={t('routeDetail.request.days')}
+        availableDays={route.days}
+        {...useFormField(control, 'days')}
+      />
+      <FullDaysWarning route={route} days={selectedDays} />
       <TextField
         multiline
         label={t('routeDetail.request.note')}

@@ -20,14 +20,16 @@ export function RouteSummary({ route, days }: RouteSummaryProps): ReactNode {
   const schedule = useScheduleText({ ...route, days: days ?? route.days });
   return (
     <Column gap="md">
-      <Row>
+      <Row style={styles.header}>
         <Column grow>
           <AppText variant="title">{schedule.departTime}</AppText>
           <View style={styles.schedule}>
             <AppText variant="label" color="primary">
               {schedule.days}
             </AppText>
-            <AppText color="muted">{schedule.returnTrip}</AppText>
+            <AppText variant="caption" color="muted">
+              {schedule.returnTrip}
+            </AppText>
           </View>
         </Column>
         <PricePill price={route.pricePerSeat} />

@@ -3,15 +3,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
-import { Banner, ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { EmptyState } from '@/components/shared/empty-state';
-import { Column, Row } from '@/components/shared/layout';
-import { useSearchAlert } from '@/hooks/search/use-search-alert';
+import { Column } from '@/components/shared/layout';
 import { useTimeWindowText } from '@/hooks/search/use-search-text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { getWiderSearchQuery } from '@/services/api/search';
 import { toEditorParams, type TimeWindow, type TripSearch } from '@/utils/trip-search';
+import { AlertButton } from './alert-button';
 
 interface NoResultsProps {
   search: TripSearch;
@@ -22,7 +21,6 @@ export function NoResults({ search, onSearch }: NoResultsProps): ReactNode {
   const { t } = useTranslation();
   const { data: widerSearch } = useQuery({ ...getWiderSearchQuery(search), staleTime: 0 });
   const widerWindowText = useTimeWindowText(widerSearch ?? search);
-  const alert = useSearchAlert(search);
   const isEmptyAtAnyTime = widerSearch?.count === 0;
   useAnnouncement(t('search.empty.title'));
 
@@ -35,11 +33,8 @@ export function NoResults({ search, onSearch }: NoResultsProps): ReactNode {
       <EmptyState
         subject="search"
         title={t('search.empty.title')}
-        message={t('search.empty.suggestion')}
+        message={t(isEmptyAtAnyTime ? 'search.empty.noOtherTimes' : 'search.empty.suggestion')}
       >
-        {isEmptyAtAnyTime && !alert.isSaved && (
-          <Banner tone="neutral" icon="time-outline" message={t('search.empty.noOtherTimes')} />
-        )}
         {widerSearch && !isEmptyAtAnyTime && (
           <Column gap="xs">
             <Button
@@ -53,31 +48,21 @@ export function NoResults({ search, onSearch }: NoResultsProps): ReactNode {
             </AppText>
           </Column>
         )}
-        {alert.isSaved && <Banner icon="notifications" message={t('search.alerts.saved')} />}
-        <ErrorBanner error={alert.error} />
-        <Row wrap>
-          {!alert.isSaved && (
-            <Button
-              compact
-              variant={isEmptyAtAnyTime ? 'primary' : 'outlined'}
-              icon="notifications-outline"
-              label={t('search.alerts.save')}
-              loading={alert.isSaving}
-              requiresConnection
-              onPress={alert.saveAlert}
-            />
-          )}
-          <Button
-            compact
-            variant="outlined"
-            icon="car-outline"
-            label={t('search.empty.offer')}
-            requiresConnection
-            onPress={() =>
-              router.navigate({ pathname: '/route/new', params: toEditorParams(search) })
-            }
-          />
-        </Row>
+        <AlertButton
+          search={search}
+          variant={isEmptyAtAnyTime ? 'primary' : 'outlined'}
+          label={t('search.alerts.save')}
+        />
+        <Button
+          compact
+          variant="text"
+          icon="car-outline"
+          label={t('search.empty.offer')}
+          requiresConnection
+          onPress={() =>
+            router.navigate({ pathname: '/route/new', params: toEditorParams(search) })
+          }
+        />
       </EmptyState>
     </Column>
   );

@@ -41,7 +41,7 @@ export function ResultCard({ route, search, isSelected }: ResultCardProps): Reac
         </Row>
       )}
       <RouteSummary route={route} />
-      <Fact icon="people-outline" text={seats} />
+      <Fact gap="sm" icon="people-outline" text={seats} />
       <Divider />
       <PersonRow person={route.driver} description={distance} />
     </Card>

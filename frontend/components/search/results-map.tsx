@@ -1,36 +1,55 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import type { Page } from '@tuleruta/contract/schemas/fields';
-import type { FoundRoute } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RouteMap } from '@/components/map/route-map';
-import { getSearchResultsQuery } from '@/services/api/search';
+import { AppText } from '@/components/shared/app-text';
+import { ErrorBanner } from '@/components/shared/banner';
+import { Button } from '@/components/shared/button';
+import { Column, Row } from '@/components/shared/layout';
+import { useMapResults } from '@/hooks/search/use-map-results';
 import type { TripSearch } from '@/utils/trip-search';
 
 const MAP_HEIGHT = 190;
 
 interface ResultsMapProps {
   search: TripSearch;
-  selectedId: string | null;
+  selectedId?: string;
   onSelect: (routeId: string) => void;
 }
 
-const selectFirstPage = ({ pages }: InfiniteData<Page<FoundRoute>>): FoundRoute[] =>
-  pages[0]?.items ?? [];
-
-/** Shows the first page, which holds the best matches, so that paging the list never redraws it. */
 export function ResultsMap({ search, selectedId, onSelect }: ResultsMapProps): ReactNode {
-  const { data: routes } = useInfiniteQuery({
-    ...getSearchResultsQuery(search),
-    select: selectFirstPage,
-  });
+  const { t } = useTranslation();
+  const { routes, hasMore, isLoading, error, showNextPage } = useMapResults(search);
   return (
-    <RouteMap
-      height={MAP_HEIGHT}
-      origin={search.origin}
-      destination={search.destination}
-      results={routes}
-      selectedId={selectedId}
-      onSelect={onSelect}
-    />
+    <Column>
+      <RouteMap
+        height={MAP_HEIGHT}
+        origin={search.origin}
+        destination={search.destination}
+        results={routes}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      />
+      {hasMore && (
+        <Row wrap>
+          <Column grow wideForLargeText>
+            <AppText variant="caption" color="muted">
+              {t('search.map.partial', { count: routes.length })}
+            </AppText>
+          </Column>
+          <Column>
+            <Button
+              compact
+              variant="text"
+              label={t('common.showMore')}
+              aria-label={t('search.map.showMore')}
+              loading={isLoading}
+              requiresConnection
+              onPress={showNextPage}
+            />
+          </Column>
+        </Row>
+      )}
+      <ErrorBanner error={error} />
+    </Column>
   );
 }

@@ -1,10 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextRideStrip } from '@/components/rides/next-ride-strip';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { useToday } from '@/hooks/use-now';
-import { ownRequestsQuery } from '@/services/api/own-requests';
 import { setLastSearch, useLastSearch } from '@/services/last-search';
 import type { TripSearch } from '@/utils/trip-search';
 import { AlertShortcuts } from './alert-shortcuts';
@@ -20,8 +18,6 @@ export function RiderHome(): ReactNode {
   // For the rest of the day of a search, the next ride leaves room for the results.
   const [searchDate, setSearchDate] = useState<string | null>(null);
   const isFolded = search !== null && !isEditing;
-  // Keeps the stored requests current for offline use, even if their tab is never opened.
-  useInfiniteQuery({ ...ownRequestsQuery, notifyOnChangeProps: [] });
 
   function runSearch(nextSearch: TripSearch): void {
     setLastSearch(nextSearch);

@@ -6,21 +6,27 @@ import { useTheme } from '@/contexts/theme';
 import { useSearchText } from '@/hooks/search/use-search-text';
 import type { TripSearch } from '@/utils/trip-search';
 
-/** Both ends on one line, each truncated by itself, over the days and times. */
+/** Both ends on one line, each truncated by itself, over the days and times. Large text wraps. */
 export function SearchDescription({ search }: { search: TripSearch }): ReactNode {
   const { origin, destination, timeWindow } = useSearchText(search);
   const { isLargeText } = useTheme();
   return (
     <Column grow>
-      <Row wrap={isLargeText} gap="xs">
-        <AppText variant="label" numberOfLines={1}>
-          {origin}
+      {isLargeText ? (
+        <AppText variant="label">
+          {origin} → {destination}
         </AppText>
-        <Icon name="arrow-forward" size={14} color="muted" />
-        <AppText variant="label" numberOfLines={1}>
-          {destination}
-        </AppText>
-      </Row>
+      ) : (
+        <Row gap="xs">
+          <AppText variant="label" numberOfLines={1}>
+            {origin}
+          </AppText>
+          <Icon name="arrow-forward" size={14} color="muted" />
+          <AppText variant="label" numberOfLines={1}>
+            {destination}
+          </AppText>
+        </Row>
+      )}
       <AppText variant="caption" color="muted">
         {timeWindow}
       </AppText>

@@ -25,7 +25,10 @@ interface SearchFormProps {
 export function SearchForm({ initialSearch, onSearch, onCancel }: SearchFormProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, isOvernight, swapPlaces, submitSearch } = useSearchForm(initialSearch, onSearch);
+  const { control, isOvernight, changeEarliest, swapPlaces, submitSearch } = useSearchForm(
+    initialSearch,
+    onSearch,
+  );
 
   return (
     <Card frosted>
@@ -52,6 +55,7 @@ export function SearchForm({ initialSearch, onSearch, onCancel }: SearchFormProp
             label={t('search.form.earliest')}
             stepMinutes={TIME_STEP_MINUTES}
             {...useFormField(control, 'earliest')}
+            onChange={changeEarliest}
           />
         </View>
         <View style={styles.time}>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/shared/card';
-import { Icon } from '@/components/shared/icon';
 import { IconTile } from '@/components/shared/icon-tile';
 import { useSearchText } from '@/hooks/search/use-search-text';
 import type { TripSearch } from '@/utils/trip-search';
@@ -26,7 +25,6 @@ export function SearchSummary({
       onPress={onPress}
       style={styles.card}
     >
-      <Icon name="search" />
       <SearchDescription search={search} />
       <IconTile icon="options-outline" size={36} />
     </Card>

@@ -22,6 +22,7 @@ interface PagedListProps<Item> {
   /** Full-width content that scrolls with the list. */
   hero?: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
   empty: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function PagedList<Item>({
   renderItem,
   hero,
   header,
+  footer,
   empty,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -96,6 +98,7 @@ export function PagedList<Item>({
               onPress={loadNextPage}
             />
           )}
+          {footer}
         </View>
       }
       // FlashList reports reaching the end only once, so it gets no handler that would ignore that.

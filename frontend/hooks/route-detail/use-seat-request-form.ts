@@ -12,14 +12,13 @@ import { setServerProblems } from '@/hooks/use-form-field';
 import { cacheOwnRequest } from '@/services/api/own-requests';
 import { openTabInRole } from '@/services/navigation';
 import { showToast } from '@/services/toast';
-import { getAvailableDays, getFullDays } from '@/utils/seat-availability';
+import { getAvailableDays } from '@/utils/seat-availability';
 
 const formSchema = newSeatRequest.extend({ note });
 
 export interface SeatRequestForm {
   control: Control<z.infer<typeof formSchema>>;
   selectedDays: number[];
-  selectedFullDays: number[];
   hasUnsentNote: boolean;
   isSending: boolean;
   error: Error | null;
@@ -56,7 +55,6 @@ export function useSeatRequestForm(route: Route, preferredDays: number[]): SeatR
   return {
     control,
     selectedDays,
-    selectedFullDays: getFullDays(route, selectedDays),
     hasUnsentNote: hasNote && !creation.isSuccess,
     isSending: creation.isPending,
     error: creation.error,

@@ -33,14 +33,14 @@ export function useResultText(route: FoundRoute, matchingDays: number[]): Result
       ? t('search.result.withFullDays', { seats: freeSeats, days: formatDays(fullDays) })
       : freeSeats;
 
-  const isSameDestination = route.destDistanceKm < SAME_PLACE_RADIUS_KM;
-  const distance = t(
-    isSameDestination ? 'search.result.sameDestination' : 'search.result.distance',
-    {
-      originMiles: formatMiles(route.originDistanceKm),
-      destinationMiles: formatMiles(route.destDistanceKm),
-    },
-  );
+  const describeDistance = (end: 'origin' | 'destination', distanceKm: number): string =>
+    distanceKm < SAME_PLACE_RADIUS_KM
+      ? t(`search.result.${end}.same`)
+      : t(`search.result.${end}.distance`, { miles: formatMiles(distanceKm) });
+  const distance = [
+    describeDistance('origin', route.originDistanceKm),
+    describeDistance('destination', route.destDistanceKm),
+  ].join(' · ');
 
   const clauses = [
     t('common.trip', { origin: route.originLabel, destination: route.destLabel }),

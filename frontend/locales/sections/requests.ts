@@ -9,6 +9,12 @@ export const requests = defineStrings({
       cancelled: 'Cancelled',
       removed: 'Removed',
     },
+    routeDeleted: 'Route deleted',
+    routePaused: 'Route paused',
+    fullDays:
+      'Full right now: {{days}}. The driver can accept only when all your days have a seat.',
+    reason: 'Reason',
+    message: 'Message',
     record: {
       memberSince: 'Member since {{date}}',
       ridesCompleted_zero: 'No completed rides yet',
@@ -27,6 +33,12 @@ export const requests = defineStrings({
       cancelled: 'Cancelada',
       removed: 'Lugar retirado',
     },
+    routeDeleted: 'Ruta eliminada',
+    routePaused: 'Ruta en pausa',
+    fullDays:
+      'Lleno por ahora: {{days}}. Solo te pueden aceptar cuando haya lugar en todos tus días.',
+    reason: 'Motivo',
+    message: 'Mensaje',
     record: {
       memberSince: 'Miembro desde {{date}}',
       ridesCompleted_zero: 'Aún sin viajes completados',

@@ -13,12 +13,15 @@ export const useStyles = createStyles(({ scheme, colors }) => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  // Covers `centerPin`.
   placeholder: {
     flex: 1,
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
     padding: SPACE.lg,
+    backgroundColor: MAP_COLORS[scheme].land,
   },
   zoomButtons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, gap: SPACE.sm },
   credit: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },

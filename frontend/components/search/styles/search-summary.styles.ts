@@ -7,6 +7,7 @@ export const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     padding: SPACE.md,
+    paddingLeft: SPACE.lg,
     borderColor: colors.fieldBorder,
   },
 }));
