@@ -1,5 +1,5 @@
 import { isTransientError } from './api/api-error';
-import { callApi, callApiWithToken } from './api/client';
+import { callApiWithToken } from './api/client';
 import { clearSession, getSessionToken } from './session';
 import { deleteSecret, readSecret, writeSecret } from './storage/secret-storage';
 
@@ -24,11 +24,11 @@ export async function revokeSignedOutToken(): Promise<void> {
 }
 
 export async function signOutEverywhere(): Promise<void> {
-  await callApi('DELETE /api/auth/sessions');
+  await callApiWithToken('DELETE /api/auth/sessions', getSessionToken());
   await clearSession();
 }
 
 export async function deleteAccount(): Promise<void> {
-  await callApi('DELETE /api/me');
+  await callApiWithToken('DELETE /api/me', getSessionToken());
   await clearSession('accountDeleted');
 }

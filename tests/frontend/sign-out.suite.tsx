@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { callApi } from '@/services/api/client';
 import { startSession } from '@/services/session';
 import { deleteAccount, signOut } from '@/services/sign-out';
 import { showToast } from '@/services/toast';
@@ -37,4 +38,13 @@ test("the next account does not see the previous account's toast", async () => {
 
   await screen.findByText('Hi, Luis');
   expect(screen.queryByText('Rex is blocked')).toBeNull();
+});
+
+test('a response that arrives after sign-out is rejected', async () => {
+  const rider = await createPerson({ displayName: 'Ana' });
+  await startSession(rider.token, await rider.call('GET /api/me'));
+
+  const [download] = await Promise.allSettled([callApi('GET /api/me/export'), signOut()]);
+
+  expect(download).toMatchObject({ status: 'rejected', reason: { code: 'UNAUTHENTICATED' } });
 });

@@ -15,10 +15,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 const httpClient = create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: null });
 
-async function sendRequest<Body>(
-  config: AxiosRequestConfig,
-  token = getSessionToken(),
-): Promise<Body> {
+async function sendRequest<Body>(config: AxiosRequestConfig, token: string | null): Promise<Body> {
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const response = await httpClient.request({ ...config, headers }).catch(() => undefined);
 
@@ -36,24 +33,32 @@ async function sendRequest<Body>(
   throw new ApiError(code, fields);
 }
 
+/** Rejects a response that outlives its session, so that the phone's next user never gets it. */
+async function sendSessionRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  const token = getSessionToken();
+  const body = await sendRequest<Body>(config, token);
+  if (token && token !== getSessionToken()) throw new ApiError('UNAUTHENTICATED');
+  return body;
+}
+
 /** Rejects with an `ApiError`. */
 export function callApi<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<Output<E>> {
   const parts: { params?: unknown; query?: unknown; body?: unknown } = input ?? {};
   const { method, path } = resolveEndpoint(endpoint, parts.params as Record<string, unknown>);
-  return sendRequest({ method, url: path, params: parts.query, data: parts.body });
+  return sendSessionRequest({ method, url: path, params: parts.query, data: parts.body });
 }
 
 export function uploadForm<E extends Endpoint>(endpoint: E, form: FormData): Promise<Output<E>> {
   const { method, path } = resolveEndpoint(endpoint);
   // React Native needs the header, and adds the boundary to it.
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return sendRequest({ method, url: path, data: form, headers, timeout: UPLOAD_TIMEOUT_MS });
+  return sendSessionRequest({ method, url: path, data: form, headers, timeout: UPLOAD_TIMEOUT_MS });
 }
 
-/** Calls an endpoint with the token of a session other than the current one. */
+/** For an endpoint that ends the session of `token`, which may be gone by the time it responds. */
 export function callApiWithToken<E extends Endpoint>(
   endpoint: E,
-  token: string,
+  token: string | null,
 ): Promise<Output<E>> {
   const { method, path } = resolveEndpoint(endpoint);
   return sendRequest({ method, url: path }, token);
