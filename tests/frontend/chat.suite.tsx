@@ -2,10 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { API_URL } from '@/constants/config';
+import { ReconnectingSocket } from '@/services/socket/reconnecting-socket';
 import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
 import { getAllMessages, getConversation } from '../backend/support/conversation';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
+import { holdRequests } from './support/hold-requests';
 
 let driverSocket;
 
@@ -39,6 +41,42 @@ test('the thread list shows a new message, and opens its chat', async () => {
   await act(() => driverSocket.sendMessage(id, 'Good morning'));
   await pressControl(/1 unread message, Good morning/);
   expect(await screen.findByRole('button', { name: /^Marta: Good morning/ })).toBeOnTheScreen();
+});
+
+test('a message sent before the history has loaded is shown', async () => {
+  holdRequests('GET /api/conversations/:id/messages');
+  const { id } = await renderRiderApp({}, () => '/chats');
+  await act(() => driverSocket.sendMessage(id, 'Good morning'));
+  await pressControl(/Good morning/);
+
+  await pressControl('On my way');
+
+  expect(await screen.findByRole('button', { name: /^You: On my way/ })).toBeOnTheScreen();
+});
+
+test('a queued message that is deleted is never delivered', async () => {
+  const { id, driver } = await renderRiderApp();
+  const sendFrame = jest.spyOn(ReconnectingSocket.prototype, 'sendFrame').mockReturnValue();
+  await pressControl('On my way');
+  await pressControl(/^You: On my way/);
+  await pressControl('Delete');
+
+  sendFrame.mockRestore();
+  await pressControl('Thank you');
+  await screen.findByText('Sent');
+
+  expect(await getAllMessages(driver, id)).toMatchObject([{ body: 'Thank you' }]);
+});
+
+test("the thread list hides a blocked person's last message", async () => {
+  const { id, driver, rider } = await renderRiderApp({}, () => '/chats');
+  await act(() => driverSocket.sendMessage(id, 'Answer me'));
+  await screen.findByText('Answer me');
+
+  await rider.call('PUT /api/blocks/:userId', { params: { userId: driver.id } });
+
+  await screen.findByText('Chat closed');
+  expect(screen.queryByText('Answer me')).toBeNull();
 });
 
 test("a quick reply is shown in the reader's language", async () => {

@@ -39,7 +39,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       <Row style={styles.inputRow}>
         <TextInput
           aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.placeholder')}
+          placeholder={t('chat.composer.label')}
           placeholderTextColor={colors.muted}
           multiline
           value={text}

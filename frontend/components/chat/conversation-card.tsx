@@ -49,7 +49,6 @@ export function ConversationCard({ conversation, today }: ConversationCardProps)
     preview.text,
     timestamp,
     t('common.trip', { origin: route.originLabel, destination: route.destLabel }),
-    readOnly && t('errors.CHAT_CLOSED'),
   ];
 
   return (

@@ -41,7 +41,7 @@ export function MessageActionsSheet({ item, other, onClose }: MessageActionsShee
       </AppText>
       <MenuGroup>
         <MenuRow icon="copy-outline" label={t('chat.actions.copy')} onPress={copyText} />
-        {item.status === 'failed' && (
+        {(item.status === 'sending' || item.status === 'failed') && (
           <MenuRow
             icon="trash-outline"
             label={t('chat.actions.delete')}

@@ -66,7 +66,7 @@ export function MessageBubble({
       <AppText color={foreground} style={styles.text}>
         {text}
       </AppText>
-      <Row gap="xs" style={styles.details}>
+      <Row wrap gap="xs" style={styles.details}>
         <AppText variant="caption" color={isOwn ? foreground : 'muted'}>
           {timeText}
         </AppText>

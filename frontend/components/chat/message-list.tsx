@@ -48,7 +48,11 @@ export function MessageList({
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const [selectedItem, setSelectedItem] = useState<ChatItem | null>(null);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  // Looked up on each render, so that a message that has just been delivered offers no Delete.
+  const selectedItem =
+    selectedKey !== null && items.findLast((item) => getItemKey(item) === selectedKey);
+  const selectItem = (item: ChatItem): void => setSelectedKey(getItemKey(item));
   const lastItem = items.at(-1);
   const lastText = useMessageText(lastItem);
   const { listRef, isAtEnd, handleScroll, scrollToEnd } = useChatScroll(lastItem);
@@ -89,7 +93,7 @@ export function MessageList({
             isLast={item === lastItem}
             otherName={otherName}
             today={today}
-            onSelect={setSelectedItem}
+            onSelect={selectItem}
           />
         )}
         drawDistance={DRAW_DISTANCE}
@@ -116,7 +120,7 @@ export function MessageList({
         <MessageActionsSheet
           item={selectedItem}
           other={conversation.other}
-          onClose={() => setSelectedItem(null)}
+          onClose={() => setSelectedKey(null)}
         />
       )}
     </View>

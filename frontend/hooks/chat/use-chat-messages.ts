@@ -5,7 +5,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { buildChatItems, isOwnMessage, type ChatItem } from '@/services/chat/chat-items';
 import { syncHistory } from '@/services/chat/chat-sync';
 import { getHistoryQuery, loadOlderMessages } from '@/services/chat/history';
-import { removeMessages, useOutboxStore } from '@/services/chat/outbox';
+import { removeMessages, useOutboxStore, type OutboxMessage } from '@/services/chat/outbox';
 
 export interface OlderMessages {
   exist: boolean;
@@ -16,19 +16,23 @@ export interface OlderMessages {
 
 interface ChatMessages {
   historyQuery: UseQueryResult;
-  /** Undefined until the history has loaded. */
+  /** Undefined while there is nothing to show. */
   items: ChatItem[] | undefined;
+  /** Undefined without the history, since a read receipt also covers all earlier messages. */
   lastReceivedSeq: number | undefined;
   olderMessages: OlderMessages;
 }
 
 /** What can be shown of a history that is not cached. */
 function getFallbackMessages(
-  { lastMessage }: Conversation,
+  { id, lastMessage }: Conversation,
+  outbox: OutboxMessage[],
   isOnline: boolean,
 ): Message[] | undefined {
   if (!lastMessage) return [];
-  return isOnline ? undefined : [lastMessage];
+  // A loading or error state would hide a queued message, and the user would send it again.
+  const hasQueuedMessage = outbox.some(({ conversationId }) => conversationId === id);
+  return hasQueuedMessage || !isOnline ? [lastMessage] : undefined;
 }
 
 export function useChatMessages(conversation: Conversation): ChatMessages {
@@ -37,7 +41,7 @@ export function useChatMessages(conversation: Conversation): ChatMessages {
   const historyQuery = useQuery(getHistoryQuery(conversation.id));
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(conversation.id) });
   const history = historyQuery.data;
-  const messages = history?.messages ?? getFallbackMessages(conversation, isOnline);
+  const messages = history?.messages ?? getFallbackMessages(conversation, outbox, isOnline);
 
   useEffect(() => void syncHistory(conversation), [conversation]);
   // A message can be stored although every acknowledgement of it was lost.
@@ -49,7 +53,8 @@ export function useChatMessages(conversation: Conversation): ChatMessages {
   return {
     historyQuery,
     items: messages && buildChatItems(conversation, messages, outbox),
-    lastReceivedSeq: messages?.findLast((message) => !isOwnMessage(message, conversation))?.seq,
+    lastReceivedSeq: history?.messages.findLast((message) => !isOwnMessage(message, conversation))
+      ?.seq,
     olderMessages: {
       exist: hasOlderMessages,
       isLoading: olderPage.isPending,

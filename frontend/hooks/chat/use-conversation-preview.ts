@@ -21,8 +21,9 @@ export function useConversationPreview(conversation: Conversation): {
   function getPreviewText(): string {
     if (item?.status === 'failed' || item?.status === 'sending')
       return `${t(`chat.status.${item.status}`)}: ${text}`;
-    if (draft && !readOnly && getUnreadCount(conversation) === 0)
-      return t('chat.list.draft', { text: draft });
+    // After a block, the last message may be the abuse that led to it.
+    if (readOnly) return t('chat.list.closed');
+    if (draft && getUnreadCount(conversation) === 0) return t('chat.list.draft', { text: draft });
     if (!item) return t('chat.list.noMessages');
     return item.status === 'received' ? text : t('chat.list.ownMessage', { text });
   }

@@ -12,6 +12,7 @@ export const chat = defineStrings({
       emptyAction: { rider: 'Find a ride', driver: 'See my routes' },
       roles: { rider: 'Rider', driver: 'Driver' },
       noMessages: 'No messages yet',
+      closed: 'Chat closed',
       ownMessage: 'You: {{text}}',
       draft: 'Draft: {{text}}',
       unread_one: '{{count}} unread message',
@@ -27,7 +28,7 @@ export const chat = defineStrings({
     you: 'You',
     today: 'Today',
     yesterday: 'Yesterday',
-    composer: { label: 'Message', placeholder: 'Write a message', send: 'Send' },
+    composer: { label: 'Message', send: 'Send' },
     status: { sending: 'Sending', sent: 'Sent', seen: 'Seen', failed: 'Failed' },
     actions: {
       title: 'Message options',
@@ -60,6 +61,7 @@ export const chat = defineStrings({
       emptyAction: { rider: 'Buscar raite', driver: 'Ver mis rutas' },
       roles: { rider: 'Busca raite', driver: 'Da raite' },
       noMessages: 'Aún no hay mensajes',
+      closed: 'Conversación cerrada',
       ownMessage: 'Tú: {{text}}',
       draft: 'Borrador: {{text}}',
       unread_one: '{{count}} mensaje sin leer',
@@ -75,7 +77,7 @@ export const chat = defineStrings({
     you: 'Tú',
     today: 'Hoy',
     yesterday: 'Ayer',
-    composer: { label: 'Mensaje', placeholder: 'Escribe un mensaje', send: 'Enviar' },
+    composer: { label: 'Mensaje', send: 'Enviar' },
     status: { sending: 'Enviando', sent: 'Enviado', seen: 'Visto', failed: 'No se envió' },
     actions: {
       title: 'Opciones del mensaje',

@@ -3,12 +3,10 @@
 import type { Conversation, Message } from '@tuleruta/contract/schemas/chat';
 import type { OutboxMessage } from './outbox';
 
-export type DeliveryStatus = OutboxMessage['status'] | 'seen';
-
 export interface ChatItem extends Pick<Message, 'clientId' | 'body' | 'quickReply' | 'sentAt'> {
   /** Undefined while the message is in the outbox. */
   id?: string;
-  status: DeliveryStatus | 'received';
+  status: OutboxMessage['status'] | 'seen' | 'received';
   failureCode?: OutboxMessage['failureCode'];
 }
 

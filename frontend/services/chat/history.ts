@@ -67,11 +67,16 @@ export function getHistoryQuery(id: string): ApiQuery<MessageHistory> {
   };
 }
 
+/** Loads the page before the cached messages, or the newest page if none are cached. */
 export async function loadOlderMessages(conversationId: string): Promise<void> {
-  const before = getCachedMessages(conversationId)[0]?.seq;
-  const olderMessages = await fetchMessages(conversationId, { before });
+  const [oldestMessage] = getCachedMessages(conversationId);
+  if (!oldestMessage) {
+    await queryClient.fetchQuery(getHistoryQuery(conversationId));
+    return;
+  }
+  const olderMessages = await fetchMessages(conversationId, { before: oldestMessage.seq });
   const cachedMessages = getCachedMessages(conversationId);
-  // The cache is empty after a sign-out during the request.
+  // The cache is empty after a `clearHistory` during the request.
   if (cachedMessages.length > 0)
     setCachedMessages(conversationId, joinMessages(olderMessages, cachedMessages));
 }
