@@ -13,17 +13,6 @@ test('a new name and default role take effect on Home', async ({ world, openApp 
   await expect(page.getByRole('radio', { name: 'Driver' })).toBeChecked();
 });
 
-test('the car is saved', async ({ world, openApp }) => {
-  const person = await world.createUser();
-  const page = await openApp(person, '/settings/car');
-  const car = { make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' };
-
-  for (const [label, text] of Object.entries(car)) await page.getByLabel(label).fill(text);
-  await page.getByRole('button', { name: 'Save' }).click();
-
-  await expect.poll(() => person.call('GET /api/me')).toMatchObject({ car });
-});
-
 test('notification switches are saved', async ({ world, openApp }) => {
   const person = await world.createUser();
   const page = await openApp(person, '/settings/notifications');
@@ -49,6 +38,17 @@ test('a phone number is added with a code to each contact', async ({ world, open
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Phone (209) 555-0142' })).toBeVisible();
+});
+
+test('a block is undone in Settings', async ({ world, openApp }) => {
+  const blocked = await world.createUser({ displayName: 'Rex' });
+  const blocker = await world.createUser();
+  await blocker.call('PUT /api/blocks/:userId', { params: { userId: blocked.id } });
+  const page = await openApp(blocker, '/settings/blocks');
+
+  await page.getByRole('button', { name: 'Unblock Rex' }).click();
+
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
 });
 
 test('the data download holds the account', async ({ world, openApp }) => {

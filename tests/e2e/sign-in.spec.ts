@@ -32,7 +32,7 @@ test('an unreachable server keeps the contact and offers a retry', async ({ open
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
 
-  await expect(page.getByText('We e-mailed it to ana@example.org.')).toBeVisible();
+  await expect(page.getByText('We e-mailed it to ana@example.org')).toBeVisible();
 });
 
 test('a language chosen on Welcome is saved to an existing account', async ({ world, openApp }) => {

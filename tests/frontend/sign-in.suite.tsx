@@ -8,8 +8,9 @@ import {
   pressControl,
   renderApp,
 } from './support/app';
+import { holdRequests } from './support/hold-requests';
 
-test('a wrong code shows an inline error', async () => {
+test('a wrong code shows an inline error, and is cleared for the next one', async () => {
   const contact = createEmailAddress();
   await renderApp(null);
   await enterText('Phone or e-mail', contact);
@@ -21,7 +22,23 @@ test('a wrong code shows an inline error', async () => {
     (await getLatestCode(contact)) === '000000' ? '111111' : '000000',
   );
 
-  expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+  await screen.findByText(/That code isn’t right/);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('the code works although the contact was edited while it was being sent', async () => {
+  const contact = createEmailAddress();
+  await renderApp(null);
+  await enterText('Phone or e-mail', contact);
+  const releaseRequests = holdRequests('POST /api/auth/code');
+  await pressControl('Send code');
+  await enterText('Phone or e-mail', `${contact}x`);
+  releaseRequests();
+  await screen.findByText('Enter your code');
+
+  await enterText('6-digit code', await getLatestCode(contact));
+
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
 });
 
 test('a stored session opens on Home', async () => {

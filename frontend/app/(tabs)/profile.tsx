@@ -23,13 +23,13 @@ export default function ProfileScreen(): ReactNode {
           <MenuRow
             icon="create-outline"
             label={t('profile.edit')}
-            onPress={() => router.push('/settings/profile')}
+            onPress={() => router.navigate('/settings/profile')}
           />
           <MenuRow
             icon="settings-outline"
             label={t('settings.title')}
             description={t('settings.summary')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
           {isStaff && <StaffMenuRow />}
         </MenuGroup>
@@ -37,12 +37,12 @@ export default function ProfileScreen(): ReactNode {
           <MenuRow
             icon="calendar-outline"
             label={t('week.title')}
-            onPress={() => router.push('/week')}
+            onPress={() => router.navigate('/week')}
           />
           <MenuRow
             icon="ribbon-outline"
             label={t('history.title')}
-            onPress={() => router.push('/history')}
+            onPress={() => router.navigate('/history')}
           />
         </MenuGroup>
         <MenuGroup title={t('profile.groups.driving')}>
@@ -51,7 +51,7 @@ export default function ProfileScreen(): ReactNode {
             icon="star-outline"
             label="TuleRuta Pro"
             description={t('profile.proSummary')}
-            onPress={() => router.push('/pro')}
+            onPress={() => router.navigate('/pro')}
           />
         </MenuGroup>
         <SignOutButton />

@@ -6,6 +6,7 @@ import { NewContactFields } from '@/components/settings/new-contact-fields';
 import { Button } from '@/components/shared/button';
 import { CodeField } from '@/components/shared/code-field';
 import { useContactChange } from '@/hooks/account/use-contact-change';
+import { formatContact } from '@/utils/format-contact';
 
 export default function ContactScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +29,15 @@ export default function ContactScreen(): ReactNode {
   return (
     <FormScreen title={title} form={form} onSubmit={form.confirmCodes}>
       <CodeField
-        label={t('settings.contact.codeFor', { contact: form.sentCodes.current.sentTo })}
+        label={t('settings.contact.codeFor', {
+          contact: formatContact(form.sentCodes.current.sentTo),
+        })}
         {...form.currentCode}
       />
       <CodeField
-        label={t('settings.contact.codeFor', { contact: form.sentCodes.next.sentTo })}
+        label={t('settings.contact.codeFor', {
+          contact: formatContact(form.sentCodes.next.sentTo),
+        })}
         {...form.newCode}
       />
       <Button variant="text" label={t('settings.contact.startOver')} onPress={form.editContact} />

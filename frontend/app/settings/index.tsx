@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { ContactGroup } from '@/components/settings/contact-group';
 import { LanguageSetting } from '@/components/settings/language-setting';
 import { PrivacyGroup } from '@/components/settings/privacy-group';
 import { SignOutButton } from '@/components/settings/sign-out-button';
+import { AppText } from '@/components/shared/app-text';
 import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { Screen } from '@/components/shared/screen';
@@ -23,13 +25,16 @@ export default function SettingsScreen(): ReactNode {
           <MenuRow
             icon="notifications-outline"
             label={t('settings.notifications.title')}
-            onPress={() => router.push('/settings/notifications')}
+            onPress={() => router.navigate('/settings/notifications')}
           />
         </MenuGroup>
         <ContactGroup />
         <PrivacyGroup />
         <AboutGroup />
         <SignOutButton />
+        <AppText variant="caption" color="muted" centered>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </AppText>
       </ScrollPage>
     </Screen>
   );

@@ -22,7 +22,7 @@ export function NoticeSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   function openSettings(): void {
     onClose();
-    router.push('/settings/notifications');
+    router.navigate('/settings/notifications');
   }
 
   return (

@@ -31,7 +31,10 @@ export function IdentityCard(): ReactNode {
       </Row>
       <Divider />
       <Row wrap>
-        <Figure label={t('profile.figures.rides')} value={formatNumber(user.ridesCompleted)} />
+        <Figure
+          label={t('profile.figures.rides', { count: user.ridesCompleted })}
+          value={formatNumber(user.ridesCompleted)}
+        />
         <Figure label={t('profile.figures.points')} value={formatNumber(user.points)} />
         <Figure
           label={t('profile.figures.plan')}

@@ -9,10 +9,12 @@ import { PhotoField } from './photo-field';
 
 export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
   const { t } = useTranslation();
+  const { registerNameInput } = form;
   return (
     <>
       <PhotoField displayName={form.displayName.value} {...form.photoUrl} />
       <TextField
+        ref={registerNameInput}
         label={t('profile.name')}
         hint={t('profile.nameHint')}
         icon="person-outline"

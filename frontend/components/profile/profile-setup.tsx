@@ -29,7 +29,12 @@ export function ProfileSetup(): ReactNode {
         <LanguagePicker value={language} onChange={setLanguage} />
       </Field>
       <Column gap="xs">
-        <ChoiceRow role="checkbox" label={t('profile.acceptTerms')} {...form.acceptTerms} />
+        <ChoiceRow
+          role="checkbox"
+          label={t('profile.acceptTerms')}
+          {...form.acceptTerms}
+          error={form.acceptTerms.error && t('profile.termsRequired')}
+        />
         <PublicPageLinks pages={['terms', 'privacy']} />
         <ErrorBanner error={form.error} />
         <Button

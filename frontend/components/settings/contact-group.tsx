@@ -6,7 +6,7 @@ import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { useAccount } from '@/contexts/account';
 import { featuresQuery } from '@/services/api/account';
-import { formatPhoneNumber } from '@/utils/format-phone-number';
+import { formatContact } from '@/utils/format-contact';
 
 export function ContactGroup(): ReactNode {
   const { t } = useTranslation();
@@ -18,15 +18,15 @@ export function ContactGroup(): ReactNode {
         <MenuRow
           icon="call-outline"
           label={t('settings.contact.phone')}
-          description={phone ? formatPhoneNumber(phone) : t('settings.contact.missing')}
-          onPress={() => router.push('/settings/contact?kind=phone')}
+          description={phone ? formatContact(phone) : t('settings.contact.missing')}
+          onPress={() => router.navigate('/settings/contact?kind=phone')}
         />
       )}
       <MenuRow
         icon="mail-outline"
         label={t('settings.contact.email')}
-        description={email ?? t('settings.contact.missing')}
-        onPress={() => router.push('/settings/contact?kind=email')}
+        description={email ? formatContact(email) : t('settings.contact.missing')}
+        onPress={() => router.navigate('/settings/contact?kind=email')}
       />
     </MenuGroup>
   );

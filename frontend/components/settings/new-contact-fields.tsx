@@ -6,7 +6,7 @@ import { Field } from '@/components/shared/field';
 import { TextField } from '@/components/shared/text-field';
 import { useAccount } from '@/contexts/account';
 import type { ContactChangeForm } from '@/hooks/account/use-contact-change';
-import { formatPhoneNumber } from '@/utils/format-phone-number';
+import { formatContact } from '@/utils/format-contact';
 
 const INPUT_PROPS = {
   phone: { icon: 'call-outline', inputMode: 'tel', autoComplete: 'tel' },
@@ -37,13 +37,13 @@ export function NewContactFields({
         <Field label={t('settings.contact.via')}>
           <ChoiceRow
             role="radio"
-            label={email}
+            label={formatContact(email)}
             value={form.via.value === 'email'}
             onChange={() => form.via.onChange('email')}
           />
           <ChoiceRow
             role="radio"
-            label={formatPhoneNumber(phone)}
+            label={formatContact(phone)}
             value={form.via.value === 'sms'}
             onChange={() => form.via.onChange('sms')}
           />

@@ -24,15 +24,20 @@ export function PrivacyGroup(): ReactNode {
         <MenuRow
           icon="ban"
           label={t('safety.blocks.title')}
-          onPress={() => router.push('/settings/blocks')}
+          onPress={() => router.navigate('/settings/blocks')}
         />
         <MenuRow
           icon="download-outline"
           label={t('settings.download.title')}
-          description={t('settings.download.summary')}
+          description={t(
+            download.isPending ? 'settings.download.pending' : 'settings.download.summary',
+          )}
           disabled={download.isPending}
           onPress={download.mutate}
         />
+      </MenuGroup>
+      <ErrorBanner error={download.error} />
+      <MenuGroup>
         <MenuRow
           icon="phone-portrait-outline"
           label={t('settings.signOutEverywhere.action')}
@@ -45,7 +50,6 @@ export function PrivacyGroup(): ReactNode {
           onPress={() => setOpenAction('deleteAccount')}
         />
       </MenuGroup>
-      <ErrorBanner error={download.error} />
       {openAction && <EndSessionDialog action={openAction} onClose={() => setOpenAction(null)} />}
     </>
   );

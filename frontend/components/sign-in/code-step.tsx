@@ -1,5 +1,4 @@
-import { CODE_LENGTH } from '@tuleruta/contract/limits';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/app-text';
 import { ErrorBanner } from '@/components/shared/banner';
@@ -7,10 +6,12 @@ import { Button } from '@/components/shared/button';
 import { CodeField } from '@/components/shared/code-field';
 import { Column } from '@/components/shared/layout';
 import { LiveText } from '@/components/shared/live-text';
+import { PublicPageLinks } from '@/components/shared/public-page-links';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { CodeDelivery, SignInState } from '@/hooks/use-sign-in';
+import { formatContact } from '@/utils/format-contact';
+import { ResendButton } from './resend-button';
 
 interface CodeStepProps {
   signIn: SignInState;
@@ -19,20 +20,8 @@ interface CodeStepProps {
 
 export function CodeStep({ signIn, delivery }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const [code, setCode] = useState('');
   const errorMessage = useErrorMessage(signIn.verifyError);
-  const secondsUntilResend = useSecondsUntil(delivery.resendAtMs);
   useAndroidBackButton(signIn.editContact);
-
-  function changeCode(newCode: string): void {
-    setCode(newCode);
-    if (newCode !== code && newCode.length === CODE_LENGTH) signIn.verifyCode(newCode);
-  }
-
-  function resendCode(): void {
-    setCode('');
-    signIn.sendCode();
-  }
 
   return (
     <>
@@ -41,35 +30,24 @@ export function CodeStep({ signIn, delivery }: CodeStepProps): ReactNode {
           {t('signIn.codeTitle')}
         </AppText>
         <LiveText color="muted">
-          {t(`signIn.sentBy.${delivery.channel}`, { contact: delivery.sentTo })}
+          {t(`signIn.sentBy.${delivery.channel}`, { contact: formatContact(delivery.sentTo) })}
         </LiveText>
       </Column>
       <CodeField
         label={t('signIn.code')}
-        value={code}
-        onChange={changeCode}
+        value={signIn.code}
+        onChange={signIn.changeCode}
         error={errorMessage}
         autoFocus
-        onSubmitEditing={() => signIn.verifyCode(code)}
+        onSubmitEditing={signIn.submitCode}
       />
       <ErrorBanner error={signIn.sendError} />
-      <Button
-        label={t('signIn.verify')}
-        loading={signIn.isVerifying}
-        onPress={() => signIn.verifyCode(code)}
-      />
+      <Button label={t('signIn.verify')} loading={signIn.isVerifying} onPress={signIn.submitCode} />
       <Column>
-        <Button
-          compact
-          variant="text"
-          label={
-            secondsUntilResend > 0
-              ? t('signIn.resendIn', { seconds: secondsUntilResend })
-              : t('signIn.resend')
-          }
-          disabled={secondsUntilResend > 0}
+        <ResendButton
+          availableAtMs={delivery.resendAtMs}
           loading={signIn.isSending}
-          onPress={resendCode}
+          onPress={signIn.sendCode}
         />
         <Button
           compact
@@ -77,6 +55,7 @@ export function CodeStep({ signIn, delivery }: CodeStepProps): ReactNode {
           label={t('signIn.changeContact')}
           onPress={signIn.editContact}
         />
+        <PublicPageLinks pages={['support']} />
       </Column>
     </>
   );

@@ -49,7 +49,7 @@ export function MemberSearch(): ReactNode {
         </>
       }
       renderItem={(member) => (
-        <MemberCard member={member} onPress={() => router.push(`/staff/${member.id}`)} />
+        <MemberCard member={member} onPress={() => router.navigate(`/staff/${member.id}`)} />
       )}
       empty={
         <EmptyState

@@ -61,7 +61,7 @@ export function ReportCard({ report, linksToSubject, onCloseReport }: ReportCard
             compact
             variant="tinted"
             label={t('staff.reports.openPerson')}
-            onPress={() => router.push(`/staff/${subject.id}`)}
+            onPress={() => router.navigate(`/staff/${subject.id}`)}
           />
         )}
         {report.closedAt === null && (

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { Role } from '@tuleruta/contract/schemas/fields';
-import { profileChanges, type ProfileChanges } from '@tuleruta/contract/schemas/users';
-import { useForm, useFormState } from 'react-hook-form';
+import { profileChanges, type ProfileChanges, type User } from '@tuleruta/contract/schemas/users';
+import { useController, useForm, useFormState, type RefCallBack } from 'react-hook-form';
 import * as z from 'zod';
 import { useAccount } from '@/contexts/account';
 import { callApi, uploadForm } from '@/services/api/client';
@@ -27,6 +27,8 @@ const profileFormSchema = profileChanges
 
 export interface ProfileForm {
   displayName: FieldProps<string>;
+  /** Lets a refused submit focus the name, which may have scrolled out of view. */
+  registerNameInput: RefCallBack;
   photoUrl: FieldProps<string | null>;
   defaultRole: FieldProps<Role>;
   acceptTerms: FieldProps<boolean>;
@@ -37,11 +39,11 @@ export interface ProfileForm {
   saveProfile(): void;
 }
 
-async function savePhoto(uri: string | null): Promise<void> {
-  if (uri === null) return updateSessionUser(await callApi('DELETE /api/me/photo'));
+async function savePhoto(uri: string | null): Promise<User> {
+  if (uri === null) return callApi('DELETE /api/me/photo');
   const form = new FormData();
   form.append('photo', await createPhotoPart(uri));
-  updateSessionUser(await uploadForm('PUT /api/me/photo', form));
+  return uploadForm('PUT /api/me/photo', form);
 }
 
 /** Serves both profile setup and later edits. */
@@ -49,16 +51,22 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
   const { displayName, defaultRole, photoUrl, profileComplete } = useAccount();
   const language = useLanguage();
   const setupChanges: ProfileChanges = profileComplete ? {} : { language, acceptTerms: true };
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName, defaultRole, photoUrl, acceptTerms: profileComplete },
   });
-  const { isDirty, dirtyFields } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
+  const { field: nameField } = useController({ control, name: 'displayName' });
 
   const save = useMutation({
     async mutationFn(values: z.output<typeof profileFormSchema>) {
       // The photo goes first, because a complete profile closes the setup screen.
-      if (dirtyFields.photoUrl) await savePhoto(values.photoUrl);
+      if (values.photoUrl !== photoUrl) {
+        const user = await savePhoto(values.photoUrl);
+        updateSessionUser(user);
+        // If the name is refused next, the retry must not upload the photo again.
+        setValue('photoUrl', user.photoUrl);
+      }
       const body = {
         displayName: values.displayName,
         defaultRole: values.defaultRole,
@@ -72,6 +80,7 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 
   return {
     displayName: useFormField(control, 'displayName'),
+    registerNameInput: nameField.ref,
     photoUrl: useFormField(control, 'photoUrl'),
     defaultRole: useFormField(control, 'defaultRole'),
     acceptTerms: useFormField(control, 'acceptTerms'),
