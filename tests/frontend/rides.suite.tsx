@@ -12,7 +12,8 @@ import { createPerson, pressControl, renderApp } from './support/app';
 
 const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
 
-const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
+const createDailyCarpool = (routeFields = {}) =>
+  createCarpool({ createUser: createPerson }, { days: EVERY_DAY, ...routeFields });
 
 async function pickDate(fieldName, date) {
   const timestamp = new Date(`${date}T12:00:00`).getTime();
@@ -37,6 +38,15 @@ test('three taps from Home complete today without the rider who stayed home', as
 
   await screen.findByText('Ride completed: +10 points');
   expect((await driver.call('GET /api/completions')).items).toMatchObject([{ riderId: rider.id }]);
+});
+
+test('completing a ride before its departure warns that it is final', async () => {
+  const { driver } = await createDailyCarpool({ departTime: '23:59' });
+  await renderApp(driver, '/week');
+
+  await pressControl('Mark today completed');
+
+  expect(await screen.findByText(/^This ride hasn’t left yet/)).toBeOnTheScreen();
 });
 
 test("a range is skipped with the platform's date picker", async () => {

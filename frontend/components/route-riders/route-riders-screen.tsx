@@ -32,7 +32,7 @@ type OpenSheet =
 export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { ridersQuery, recentRidesQuery, isTodayCompleted, completableToday, completableEarlier } =
+  const { ridersQuery, combinedQuery, isTodayCompleted, completableToday, completableEarlier } =
     useRouteRiders(route.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -64,7 +64,7 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
       />
       <ScrollPage>
         {ridersQuery.data ? (
-          <RetryBanner query={ridersQuery} message={t('routeRiders.refreshFailed')} />
+          <RetryBanner query={combinedQuery} message={t('routeRiders.refreshFailed')} />
         ) : (
           <QueryFallback query={ridersQuery} />
         )}
@@ -81,7 +81,6 @@ export function RouteRidersScreen({ route }: { route: Route }): ReactNode {
             {isTodayCompleted && (
               <Banner icon="checkmark-circle" message={t('routeRiders.todayCompleted')} />
             )}
-            <RetryBanner query={recentRidesQuery} message={t('routeRiders.catchUp.loadFailed')} />
             {completableEarlier.length > 0 && (
               <CatchUpCard rides={completableEarlier} onSelect={openCompletion} />
             )}

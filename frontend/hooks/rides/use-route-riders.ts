@@ -9,7 +9,8 @@ import { listCompletableSeats } from '@/utils/rides';
 
 interface RouteRiders {
   ridersQuery: UseQueryResult<SeatRequest[]>;
-  recentRidesQuery: UseQueryResult;
+  /** The riders and the recent rides together, so that one retry covers both. */
+  combinedQuery: { error: Error | null; refetch: () => Promise<unknown> };
   isTodayCompleted: boolean;
   /** Today's ride, while it has a rider left to complete. */
   completableToday: Ride | undefined;
@@ -29,7 +30,10 @@ export function useRouteRiders(routeId: string): RouteRiders {
 
   return {
     ridersQuery,
-    recentRidesQuery,
+    combinedQuery: {
+      error: ridersQuery.error ?? recentRidesQuery.error,
+      refetch: () => Promise.all([ridersQuery.refetch(), recentRidesQuery.refetch()]),
+    },
     isTodayCompleted: recentRides.some((ride) => ride.date === today && isCompleted(ride)),
     completableToday: completableRides.find((ride) => ride.date === today),
     completableEarlier: completableRides.filter((ride) => ride.date < today),

@@ -7,7 +7,7 @@ export const rides = defineStrings({
     tomorrow: 'Tomorrow',
     next: { rider: 'Your next ride', driver: 'Your next drive', return: 'Your ride back' },
     toDestination: 'To {{destination}}',
-    cash: { rider: 'Bring {{price}} in cash', driver: 'Riders bring {{price}} in cash' },
+    cash: { rider: 'Bring {{price}} in cash', driver: 'Collect {{price}} in cash' },
     noCharge: 'No charge',
     yourDriver: 'Your driver',
     plate: 'plate {{plate}}',

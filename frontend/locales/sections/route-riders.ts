@@ -9,13 +9,12 @@ export const routeRiders = defineStrings({
       title: 'Catch up',
       body: 'Drove on one of these dates? Tap it to mark who rode.',
       action: 'Mark completed: {{date}}',
-      loadFailed: 'We couldn’t load the rides to mark completed.',
     },
     seats: {
       title: 'Seats by day',
       nobody: 'No riders',
     },
-    refreshFailed: 'We couldn’t update your riders.',
+    refreshFailed: 'We couldn’t update this route’s riders and rides.',
     empty: {
       title: 'No riders yet',
       body: 'People whose requests you accept show here.',
@@ -52,13 +51,12 @@ export const routeRiders = defineStrings({
       title: 'Ponte al día',
       body: '¿Manejaste uno de estos días? Tócalo para marcar quién viajó.',
       action: 'Completar el viaje: {{date}}',
-      loadFailed: 'No pudimos cargar los viajes por completar.',
     },
     seats: {
       title: 'Lugares por día',
       nobody: 'Sin pasajeros',
     },
-    refreshFailed: 'No pudimos actualizar tus pasajeros.',
+    refreshFailed: 'No pudimos actualizar los pasajeros y viajes de esta ruta.',
     empty: {
       title: 'Aún no hay pasajeros',
       body: 'Aquí verás a las personas que aceptes.',
