@@ -1,3 +1,4 @@
+import { selectFittingBoxes } from '@/components/map/leaflet/label-placement';
 import { createOverlays } from '@/utils/map-overlays';
 import { getAdjustedLatest, getMatchingDays } from '@/utils/trip-search';
 import { TRIP } from '../backend/support/carpool';
@@ -43,4 +44,16 @@ describe('the results map of a southbound trip', () => {
   test('zooms to the origins when there are many', () => {
     expect(getSouthEdge(20)).toBeCloseTo(origin.lat, 1);
   });
+});
+
+test('the map repeats a street’s name only far from the last one', () => {
+  const boxes = [50, 150, 350].map((x) => ({
+    text: 'Hammer Lane',
+    x,
+    y: 50,
+    width: 80,
+    height: 20,
+  }));
+
+  expect(selectFittingBoxes(boxes, { x: 400, y: 100 }).map(({ x }) => x)).toEqual([50, 350]);
 });

@@ -11,9 +11,13 @@ import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { IconButton } from '@/components/shared/icon-button';
 import { Column, Row } from '@/components/shared/layout';
+import { useTheme } from '@/contexts/theme';
 import type { SeatRequestForm } from '@/hooks/route-detail/use-seat-request-form';
 import { useScheduleText } from '@/hooks/routes/use-schedule-text';
 import { openTabInRole } from '@/services/navigation';
+
+// A fixed footer must leave room for the page at large text sizes.
+const MAX_FONT_SCALE = 1.4;
 
 interface SeatRequestFooterProps {
   route: Route;
@@ -34,7 +38,7 @@ export function SeatRequestFooter({
       <ErrorBanner error={form.error} />
       <Row>
         <Column grow>
-          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {days
               ? t('routeDetail.request.summary', { days, time: departTime })
               : t('routeDetail.request.noDays')}
@@ -63,15 +67,16 @@ export function OpenRequestFooter({
   request: NonNullable<RouteDetail['myRequest']>;
 }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <>
       <Row wrap spaceBetween>
-        <AppText variant="label">
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t(
             request.status === 'accepted' ? 'routeDetail.hasSeat' : 'routeDetail.alreadyRequested',
           )}
         </AppText>
-        <RequestStatusBadge status={request.status} />
+        {!isLargeText && <RequestStatusBadge status={request.status} />}
       </Row>
       <Row wrap>
         <Button
@@ -90,7 +95,7 @@ export function OwnRouteFooter({ routeId }: { routeId: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <AppText variant="label" color="muted" centered>
+      <AppText variant="label" color="muted" centered maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t('routeDetail.ownRoute')}
       </AppText>
       <Button

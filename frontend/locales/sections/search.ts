@@ -68,7 +68,7 @@ export const search = defineStrings({
     resultCount_other: 'Hay {{count}} raites',
     partialCount: 'Más de {{count}} raites',
     order: 'Primero Pro, luego por cercanía',
-    map: { partial: 'El mapa muestra los primeros {{count}}', showMore: 'Ver más en el mapa' },
+    map: { partial: 'En el mapa: los primeros {{count}}', showMore: 'Ver más en el mapa' },
     result: {
       driver: 'con {{name}}',
       seatRange: 'Quedan de {{min}} a {{max}} lugares',

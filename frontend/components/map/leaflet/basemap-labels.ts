@@ -33,10 +33,8 @@ function selectLabels(
       context.font = LABEL_STYLES[label.kind].font;
       const { x, y } = map.latLngToContainerPoint(label.at);
       const width = context.measureText(label.text).width + LABEL_GAP;
-      return {
-        label,
-        ...rotateBox({ x, y, width, height: LABEL_HEIGHT + LABEL_GAP / 2 }, toRadians(label.angle)),
-      };
+      const box = { text: label.text, x, y, width, height: LABEL_HEIGHT + LABEL_GAP / 2 };
+      return { label, ...rotateBox(box, toRadians(label.angle)) };
     });
   return selectFittingBoxes(boxes, map.getSize().subtract([0, coveredHeight])).map(
     ({ label }) => label,
