@@ -7,7 +7,7 @@ import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
 import { getAllMessages, getConversation } from '../backend/support/conversation';
 import { createPerson, enterText, pressControl, renderApp } from './support/app';
-import { holdRequests } from './support/hold-requests';
+import { holdRequests } from './support/request-faults';
 
 let driverSocket;
 

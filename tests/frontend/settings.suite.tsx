@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import * as apiClient from '@/services/api/client';
+import * as photoPicker from '@/services/files/pick-photo';
 import { formatContact } from '@/utils/format-contact';
 import {
   createEmailAddress,
@@ -7,6 +9,7 @@ import {
   pressControl,
   renderApp,
 } from './support/app';
+import { failNextRequest } from './support/request-faults';
 
 test('an e-mail address can wrap before its punctuation', () => {
   expect(formatContact('ana.ruiz@example.org').split('\u200B')).toEqual([
@@ -30,6 +33,40 @@ test('the car is saved', async () => {
 
   const { car } = await driver.call('GET /api/me');
   expect(car).toEqual({ make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' });
+});
+
+describe('after a profile save that uploaded the photo and then failed', () => {
+  async function failSaveAfterUpload() {
+    const rider = await createPerson({ displayName: 'Ana' });
+    const userWithPhoto = { ...(await rider.call('GET /api/me')), photoUrl: '/api/photos/new' };
+    jest.spyOn(photoPicker, 'pickPhoto').mockResolvedValue('file:///photo.jpg');
+    jest.spyOn(apiClient, 'uploadForm').mockResolvedValue(userWithPhoto);
+    failNextRequest('PATCH /api/me');
+    await renderApp(rider, '/settings/profile');
+    await pressControl(/Add a photo/);
+    await screen.findByText('Change photo');
+    await pressControl('Save');
+    await screen.findByText(/^We can’t reach TuleRuta/);
+  }
+
+  test('saving again does not repeat the upload', async () => {
+    await failSaveAfterUpload();
+
+    await pressControl('Save');
+    await screen.findByText('Profile saved');
+
+    expect(apiClient.uploadForm).toHaveBeenCalledTimes(1);
+  });
+
+  test('removing the photo deletes it from the server', async () => {
+    await failSaveAfterUpload();
+
+    await pressControl('Remove photo');
+    await pressControl('Save');
+    await screen.findByText('Profile saved');
+
+    expect(apiClient.callApi).toHaveBeenCalledWith('DELETE /api/me/photo');
+  });
 });
 
 test('starting a contact change over clears the codes that were typed', async () => {

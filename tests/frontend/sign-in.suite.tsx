@@ -8,7 +8,7 @@ import {
   pressControl,
   renderApp,
 } from './support/app';
-import { holdRequests } from './support/hold-requests';
+import { holdRequests } from './support/request-faults';
 
 test('a wrong code shows an inline error, and is cleared for the next one', async () => {
   const contact = createEmailAddress();

@@ -37,8 +37,14 @@ export default function NotificationSettingsScreen(): ReactNode {
     />
   );
 
+  const footer = isOnline ? (
+    error && <ErrorBanner error={error} />
+  ) : (
+    <Banner tone="neutral" message={t('settings.notifications.offline')} />
+  );
+
   return (
-    <Screen footer={error && <ErrorBanner error={error} />}>
+    <Screen footer={footer}>
       <TopBar title={t('settings.notifications.title')} />
       <ScrollPage>
         {(!push || features?.push === false) && (

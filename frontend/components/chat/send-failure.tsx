@@ -16,7 +16,7 @@ export function SendFailure({ clientId, failureCode }: SendFailureProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row style={styles.failure}>
+    <Row wrap style={styles.failure}>
       <AppText variant="caption" color="error" style={styles.failureCause}>
         {t(`errors.${failureCode}`)}
       </AppText>

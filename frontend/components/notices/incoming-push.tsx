@@ -24,10 +24,8 @@ export function IncomingPush(): ReactNode {
       <Touchable onPress={openPush} style={styles.content}>
         <NoticeIcon kind={push.data.kind} />
         <Column grow>
-          <LiveText variant="label" numberOfLines={2}>
-            {push.title}
-          </LiveText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <LiveText variant="label">{push.title}</LiveText>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {push.body}
           </AppText>
         </Column>

@@ -6,7 +6,6 @@ import { AppText } from '@/components/shared/app-text';
 import { Badge } from '@/components/shared/badge';
 import { Card } from '@/components/shared/card';
 import { Column, Row } from '@/components/shared/layout';
-import { useTheme } from '@/contexts/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { NoticeIcon } from './notice-icon';
 import { useStyles } from './styles/notice-card.styles';
@@ -19,13 +18,12 @@ export function NoticeCard({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatters();
   const { date, time } = getWallClock(new Date(notice.createdAt));
   return (
     <Card onPress={onPress} style={styles.card}>
-      {!isLargeText && <NoticeIcon kind={notice.kind} />}
+      <NoticeIcon kind={notice.kind} />
       <Column grow gap="xs">
         <AppText variant="row">{notice.title}</AppText>
         <AppText>{notice.body}</AppText>

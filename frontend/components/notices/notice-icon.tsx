@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/components/shared/icon';
 import { IconTile } from '@/components/shared/icon-tile';
 import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
 
 const ICONS: Record<NoticeTarget['kind'], { icon: IconName; tone: Tone }> = {
   message: { icon: 'chatbubble-outline', tone: 'positive' },
@@ -27,5 +28,7 @@ const ICONS: Record<NoticeTarget['kind'], { icon: IconName; tone: Tone }> = {
 };
 
 export function NoticeIcon({ kind }: Pick<NoticeTarget, 'kind'>): ReactNode {
+  const { isLargeText } = useTheme();
+  if (isLargeText) return null;
   return <IconTile {...ICONS[kind]} />;
 }

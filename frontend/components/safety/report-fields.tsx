@@ -2,8 +2,8 @@ import { LIMITS, REPORT_CONTEXT_MESSAGES } from '@tuleruta/contract/limits';
 import { reportReason } from '@tuleruta/contract/schemas/safety';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QuotedText } from '@/components/requests/quoted-text';
 import { AppText } from '@/components/shared/app-text';
+import { Card } from '@/components/shared/card';
 import { ChoiceRow } from '@/components/shared/choice-row';
 import { Column } from '@/components/shared/layout';
 import { TextField } from '@/components/shared/text-field';
@@ -20,6 +20,16 @@ export function ReportFields({ form, name, messageText }: ReportFieldsProps): Re
   return (
     <>
       <AppText color="muted">{t('safety.report.privacy', { name })}</AppText>
+      {messageText !== '' && (
+        <Card>
+          <Column gap="xs">
+            <AppText variant="caption" color="muted">
+              {t('safety.report.includedMessages', { count: REPORT_CONTEXT_MESSAGES })}
+            </AppText>
+            <AppText numberOfLines={2}>{messageText}</AppText>
+          </Column>
+        </Card>
+      )}
       <Column gap="sm" role="radiogroup" aria-label={t('safety.report.title')}>
         {reportReason.options.map((reason) => (
           <ChoiceRow
@@ -36,10 +46,6 @@ export function ReportFields({ form, name, messageText }: ReportFieldsProps): Re
         {...form.details}
         characterLimit={LIMITS.reportDetails.max}
         multiline
-      />
-      <QuotedText
-        label={t('safety.report.includedMessages', { count: REPORT_CONTEXT_MESSAGES })}
-        text={messageText}
       />
     </>
   );

@@ -8,6 +8,7 @@ export const settings = defineStrings({
     groups: { signIn: 'How you sign in', privacy: 'Privacy and safety', about: 'About' },
     notifications: {
       title: 'Notifications',
+      offline: 'You need a connection to change these.',
       pushGroup: 'Tell me about',
       mailGroup: { email: 'By e-mail', sms: 'By text' },
       noPush:
@@ -87,6 +88,7 @@ export const settings = defineStrings({
     groups: { signIn: 'Cómo entras', privacy: 'Privacidad y seguridad', about: 'Acerca de' },
     notifications: {
       title: 'Notificaciones',
+      offline: 'Necesitas conexión para cambiar esto.',
       pushGroup: 'Avísame de',
       mailGroup: { email: 'Por correo', sms: 'Por texto' },
       noPush:

@@ -1,0 +1,27 @@
+import { ApiError } from '@/services/api/api-error';
+import * as apiClient from '@/services/api/client';
+
+/** Delays the app's calls to `heldEndpoint` until the returned function is called. */
+export function holdRequests(heldEndpoint) {
+  const { callApi } = apiClient;
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
+  jest.spyOn(apiClient, 'callApi').mockImplementation(async (endpoint, input) => {
+    if (endpoint === heldEndpoint) await released;
+    return callApi(endpoint, input);
+  });
+  return releaseRequests;
+}
+
+/** Rejects the app's next call to `failingEndpoint` with a network error. */
+export function failNextRequest(failingEndpoint) {
+  const { callApi } = apiClient;
+  const callFailingEndpoint = jest.fn(callApi).mockRejectedValueOnce(new ApiError('NETWORK'));
+  jest
+    .spyOn(apiClient, 'callApi')
+    .mockImplementation((endpoint, input) =>
+      endpoint === failingEndpoint
+        ? callFailingEndpoint(endpoint, input)
+        : callApi(endpoint, input),
+    );
+}
