@@ -18,7 +18,7 @@ export default function NotFoundScreen(): ReactNode {
           title={t('common.notFound.title')}
           message={t('common.notFound.body')}
         >
-          <Button label={t('common.notFound.action')} onPress={() => router.replace('/')} />
+          <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       </ScrollPage>
     </Screen>

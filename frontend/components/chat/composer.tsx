@@ -1,6 +1,6 @@
 import { LIMITS } from '@tuleruta/contract/limits';
 import { countCharacters } from '@tuleruta/contract/text';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
@@ -24,6 +24,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
   const { text, error, canSend, setText, sendText, sendQuickReply } = useComposer(conversationId);
   const characterCount = countCharacters(text);
 
@@ -33,11 +34,18 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
     sendText();
   }
 
+  function handleSendPress(): void {
+    sendText();
+    // The button is disabled next, and would drop the focus.
+    inputRef.current?.focus();
+  }
+
   return (
     <>
       {text === '' && <QuickReplies onSelect={sendQuickReply} />}
       <Row style={styles.inputRow}>
         <TextInput
+          ref={inputRef}
           aria-label={t('chat.composer.label')}
           placeholder={t('chat.composer.label')}
           placeholderTextColor={colors.muted}
@@ -52,7 +60,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           variant="primary"
           label={t('chat.composer.send')}
           disabled={!canSend}
-          onPress={sendText}
+          onPress={handleSendPress}
         />
       </Row>
       {(error !== undefined || characterCount >= COUNTER_THRESHOLD) && (

@@ -63,7 +63,12 @@ export function MessageBubble({
         { backgroundColor: colors[background] },
       ]}
     >
-      <AppText color={foreground} style={styles.text}>
+      {/* The role has a browser announce the message. On a phone, `MessageList` does. */}
+      <AppText
+        role={isLast && !isOwn ? 'status' : undefined}
+        color={foreground}
+        style={styles.text}
+      >
         {text}
       </AppText>
       <Row wrap gap="xs" style={styles.details}>

@@ -16,6 +16,7 @@ interface PlaceFieldProps {
   end?: keyof typeof END_ICONS;
   /** For a place that other people will see: an address, pin or GPS fix leads to a public spot nearby. */
   isPublic?: boolean;
+  autoFocus?: boolean;
 }
 
 export function PlaceField({
@@ -25,6 +26,7 @@ export function PlaceField({
   error,
   end = 'origin',
   isPublic = false,
+  autoFocus,
 }: PlaceFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -42,6 +44,7 @@ export function PlaceField({
         displayValue={value?.label}
         placeholder={t(`places.placeholder.${end}`)}
         error={error}
+        autoFocus={autoFocus}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

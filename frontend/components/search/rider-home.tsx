@@ -13,7 +13,8 @@ import { SearchSummary } from './search-summary';
 export function RiderHome(): ReactNode {
   const { t } = useTranslation();
   const search = useLastSearch();
-  const [isEditing, setIsEditing] = useState(false);
+  // Null until the form first folds or unfolds.
+  const [isEditing, setIsEditing] = useState<boolean | null>(null);
   const today = useToday();
   // For the rest of the day of a search, the next ride leaves room for the results.
   const [searchDate, setSearchDate] = useState<string | null>(null);
@@ -30,7 +31,11 @@ export function RiderHome(): ReactNode {
       <RoleHero title={t('search.title')}>
         <NextRideStrip isCollapsed={searchDate === today} />
         {isFolded ? (
-          <SearchSummary search={search} onPress={() => setIsEditing(true)} />
+          <SearchSummary
+            search={search}
+            autoFocus={isEditing !== null}
+            onPress={() => setIsEditing(true)}
+          />
         ) : (
           <SearchForm
             initialSearch={search}

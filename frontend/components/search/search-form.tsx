@@ -33,7 +33,11 @@ export function SearchForm({ initialSearch, onSearch, onCancel }: SearchFormProp
   return (
     <Card frosted>
       <Column gap="sm">
-        <PlaceField label={t('search.form.origin')} {...useFormField(control, 'origin')} />
+        <PlaceField
+          label={t('search.form.origin')}
+          autoFocus={initialSearch !== null}
+          {...useFormField(control, 'origin')}
+        />
         <PlaceField
           end="destination"
           label={t('search.form.destination')}

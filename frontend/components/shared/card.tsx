@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useStyles } from './styles/card.styles';
 import { Touchable } from './touchable';
@@ -8,6 +8,7 @@ interface CardProps extends ViewProps {
   frosted?: boolean;
   /** Makes the whole card one button, so it must not contain others. */
   onPress?: () => void;
+  ref?: Ref<View>;
 }
 
 export function Card({ frosted, onPress, style, ...viewProps }: CardProps): ReactNode {

@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from '@tuleruta/contract/limits';
 import { normalizeCode } from '@tuleruta/contract/sign-in-code';
-import { useId, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldProps } from '@/hooks/use-form-field';
 import { AppText } from './app-text';
@@ -23,12 +23,11 @@ export function CodeField({
 }: CodeFieldProps): ReactNode {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
-  const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   return (
-    <Field label={label} error={error} descriptionId={descriptionId}>
+    <Field label={label} error={error}>
       <View>
         <View aria-hidden style={styles.digits}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -48,7 +47,6 @@ export function CodeField({
         <TextInput
           {...inputProps}
           aria-label={label}
-          aria-describedby={descriptionId}
           aria-invalid={Boolean(error)}
           value={value}
           onChangeText={(text) =>

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DeltaScene } from '@/components/artwork/delta-scene';
+import { MAX_COLUMN_WIDTH } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 import { AppText } from './app-text';
 import { Column, Row } from './layout';
 import { ScreenTitle } from './screen-title';
 import { useStyles } from './styles/hero.styles';
+
+const MIN_HEIGHT = 212;
 
 export interface HeroProps extends PropsWithChildren {
   eyebrow: string;
@@ -18,9 +21,11 @@ export interface HeroProps extends PropsWithChildren {
 export function Hero({ eyebrow, title, leading, trailing, children }: HeroProps): ReactNode {
   const { scheme } = useTheme();
   const styles = useStyles();
+  // The scene scales with the width, so a fixed height would put the title on the mountains.
+  const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
   return (
     <View>
-      <View style={styles.banner}>
+      <View style={[styles.banner, { minHeight: Math.max(MIN_HEIGHT, width / 2) }]}>
         <View style={[styles.scene, Boolean(children) && styles.raisedScene]}>
           <DeltaScene scheme={scheme} />
         </View>

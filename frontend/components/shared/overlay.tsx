@@ -6,10 +6,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Platform, Pressable, StyleSheet, TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
 import { ScreenFocusContext } from '@/contexts/screen-focus';
+import { Backdrop } from './backdrop';
 import { FadeIn } from './fade-in';
 import { KeyboardAvoidingView } from './keyboard-avoidance';
 import { ModalLayer } from './modal-layer';
@@ -60,16 +61,8 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.content, styles[position]]}
         >
+          {position === 'bottom' && <Backdrop onPress={onClose} />}
           <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
-          {/* After `children`, because a browser focuses the first element that it can. */}
-          {position === 'bottom' && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
         </KeyboardAvoidingView>
       </FadeIn>
     </ModalLayer>

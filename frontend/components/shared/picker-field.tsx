@@ -1,5 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInitialFocus } from '@/hooks/use-initial-focus';
 import { AppText } from './app-text';
 import { Field } from './field';
 import { Icon, type IconName } from './icon';
@@ -13,6 +14,7 @@ interface PickerFieldProps {
   placeholder?: string;
   hint?: string;
   error?: string;
+  autoFocus?: boolean;
   onPress: () => void;
 }
 
@@ -24,15 +26,18 @@ export function PickerField({
   placeholder,
   hint,
   error,
+  autoFocus = false,
   onPress,
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const descriptionId = useId();
+  const ref = useInitialFocus(autoFocus);
   const text = displayValue || placeholder || t('common.choose');
   return (
     <Field label={label} hint={hint} error={error} descriptionId={descriptionId}>
       <Touchable
+        ref={ref}
         aria-label={`${label}: ${text}`}
         aria-describedby={descriptionId}
         onPress={onPress}

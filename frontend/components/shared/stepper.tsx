@@ -1,10 +1,11 @@
 import type { Range } from '@tuleruta/contract/limits';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { FieldProps } from '@/hooks/use-form-field';
 import { AppText } from './app-text';
 import { Field } from './field';
 import { IconButton } from './icon-button';
+import { LiveText } from './live-text';
 import { useStyles } from './styles/field.styles';
 
 interface StepperProps extends FieldProps<number> {
@@ -24,10 +25,11 @@ export function Stepper({
   error,
 }: StepperProps): ReactNode {
   const styles = useStyles();
+  const [announcement, setAnnouncement] = useState<string>();
 
   function changeValue(nextValue: number): void {
     onChange(nextValue);
-    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+    setAnnouncement(`${label}: ${nextValue}`);
   }
 
   return (
@@ -40,9 +42,7 @@ export function Stepper({
           disabled={value <= range.min}
           onPress={() => changeValue(value - 1)}
         />
-        <AppText role="status" variant="title">
-          {value}
-        </AppText>
+        <AppText variant="title">{value}</AppText>
         <IconButton
           variant="tinted"
           icon="add"
@@ -51,6 +51,7 @@ export function Stepper({
           onPress={() => changeValue(value + 1)}
         />
       </View>
+      <LiveText style={styles.visuallyHidden}>{announcement}</LiveText>
     </Field>
   );
 }

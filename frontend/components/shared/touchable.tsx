@@ -1,16 +1,18 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
-import { useStyles } from './styles/touchable.styles';
 import { useIsMotionReduced } from '@/services/reduced-motion';
+import { useStyles } from './styles/touchable.styles';
 
 export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {

@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant="badge"
               color={isSelected ? 'primary' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1.3}
             >
               {label}
             </AppText>

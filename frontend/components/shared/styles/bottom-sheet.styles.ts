@@ -3,7 +3,6 @@ import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ colors, pageMargin }) => ({
   sheet: {
-    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,

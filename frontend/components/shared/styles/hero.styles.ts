@@ -2,7 +2,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { createStyles } from '@/styles/create-styles';
 
 export const useStyles = createStyles(({ colors, pageMargin }) => ({
-  banner: { minHeight: 212, justifyContent: 'space-between', backgroundColor: colors.header },
+  banner: { justifyContent: 'space-between', backgroundColor: colors.header },
   scene: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   // Keeps the car's wheels above the floating content.
   raisedScene: { bottom: SPACE.lg },

@@ -8,7 +8,8 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
+  // Not equal quarters, which would cut off "Solicitudes" on a narrow screen with large text.
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
   indicator: {
     paddingHorizontal: 18,
     paddingVertical: SPACE.xs,

@@ -1,5 +1,0 @@
-import { AccessibilityInfo, type View } from 'react-native';
-
-export function focusTitle(title: View): void {
-  AccessibilityInfo.sendAccessibilityEvent(title, 'focus');
-}
