@@ -15,7 +15,10 @@ export function TotalsCard(): ReactNode {
   return (
     <Card testID="history-totals">
       <Row wrap>
-        <Figure label={t('profile.figures.rides')} value={formatNumber(ridesCompleted)} />
+        <Figure
+          label={t('profile.figures.rides', { count: ridesCompleted })}
+          value={formatNumber(ridesCompleted)}
+        />
         <Figure label={t('profile.figures.points')} value={formatNumber(points)} />
       </Row>
       <Divider />
