@@ -25,6 +25,30 @@ test('a request carries the chosen days and the note, and leads to My Requests',
   expect(items).toMatchObject([{ days: [1, 3], note: 'I can meet at the bus stop' }]);
 });
 
+test('asking again after a lost response and a decline sends a new request', async ({
+  world,
+  openApp,
+}) => {
+  const driver = await world.createUser({ displayName: 'Diego' });
+  const page = await openApp(await world.createUser(), `/route/${(await postRoute(driver)).id}`);
+  await page.route(
+    '**/api/routes/*/requests',
+    async (interception) => {
+      await interception.fetch();
+      await interception.abort();
+    },
+    { times: 1 },
+  );
+  await getRequestButton(page).click();
+  await page.getByText('You already asked for a seat').waitFor();
+  const { items } = await driver.call('GET /api/requests', { query: { as: 'driver' } });
+  await driver.call('POST /api/requests/:id/decline', { params: { id: items[0].id }, body: {} });
+
+  await getRequestButton(page).click();
+
+  await expect(getRequestCard(page, 'Diego').first()).toContainText('Pending');
+});
+
 test('a full day is not preselected, and choosing it shows a warning', async ({
   world,
   openApp,

@@ -143,6 +143,15 @@ describe('PlaceField', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('a pin cannot be used before the map has loaded', async () => {
+    enableMap();
+    await openPicker();
+
+    await pressControl(/Choose on the map/);
+
+    expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
+  });
+
   test('a pin beyond 40 km cannot be used', async () => {
     enableMap();
     await openPicker();

@@ -1,4 +1,4 @@
-import { CITY_CENTER, isInServiceArea, type Point } from '@tuleruta/contract/geo';
+import { isInServiceArea, type Point } from '@tuleruta/contract/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointPickerMap } from '@/components/map/point-picker-map';
@@ -17,8 +17,9 @@ interface PinStepProps {
 export function PinStep({ picker, initialPoint }: PinStepProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [point, setPoint] = useState(initialPoint ?? CITY_CENTER);
-  const isOutside = !isInServiceArea(point);
+  // Without `initialPoint`, there is none until the map has loaded.
+  const [point, setPoint] = useState(initialPoint ?? null);
+  const isOutside = point !== null && !isInServiceArea(point);
 
   return (
     <Column grow gap="sm" style={styles.pinStep}>
@@ -38,9 +39,9 @@ export function PinStep({ picker, initialPoint }: PinStepProps): ReactNode {
       <Button
         requiresConnection
         label={t('places.pin.confirm')}
-        disabled={isOutside}
+        disabled={point === null || isOutside}
         loading={picker.isLoadingSpots}
-        onPress={() => picker.choosePoint(point)}
+        onPress={() => point && picker.choosePoint(point)}
       />
       <Button
         variant="text"

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { note } from '@tuleruta/contract/schemas/fields';
 import { newSeatRequest } from '@tuleruta/contract/schemas/requests';
-import type { Route } from '@tuleruta/contract/schemas/routes';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -13,6 +12,7 @@ import { cacheOwnRequest } from '@/services/api/own-requests';
 import { openTabInRole } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { getAvailableDays } from '@/utils/seat-availability';
+import type { DisplayedRoute } from './use-route-detail';
 
 const formSchema = newSeatRequest.extend({ note });
 
@@ -26,9 +26,12 @@ export interface SeatRequestForm {
 }
 
 /** Preselects those of `preferredDays` that have a free seat. */
-export function useSeatRequestForm(route: Route, preferredDays: number[]): SeatRequestForm {
+export function useSeatRequestForm(
+  route: DisplayedRoute,
+  preferredDays: number[],
+): SeatRequestForm {
   const { t } = useTranslation();
-  const [clientId] = useState(randomUUID);
+  const clientIdRef = useRef<string>(undefined);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { days: getAvailableDays(route, preferredDays), note: '' },
@@ -47,6 +50,11 @@ export function useSeatRequestForm(route: Route, preferredDays: number[]): SeatR
     onError: (error) => setServerProblems(error, setError),
   });
 
+  // A retry reuses `clientId`. Once a request is known to have arrived, the next one is no retry.
+  useEffect(() => {
+    clientIdRef.current = randomUUID();
+  }, [route.myRequest?.id]);
+
   // An effect, so that the unsaved-changes guard is off before the screen closes.
   useEffect(() => {
     if (creation.isSuccess) openTabInRole('/requests', 'rider');
@@ -60,7 +68,7 @@ export function useSeatRequestForm(route: Route, preferredDays: number[]): SeatR
     error: creation.error,
     sendRequest(onInvalid) {
       void handleSubmit((values) => {
-        const body = { days: selectedDays, note: values.note, clientId };
+        const body = { days: selectedDays, note: values.note, clientId: clientIdRef.current };
         creation.mutate({ params: { id: route.id }, body });
       }, onInvalid)();
     },
