@@ -3,7 +3,7 @@ import { createConversation, getAllMessages, getBodies } from '../backend/suppor
 import { pressAndConfirm } from './support/account-steps';
 import { getBubble, sendChatMessage } from './support/chat-steps';
 import { expect, test } from './support/fixtures';
-import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
+import { disconnectFromServer, readStorage, waitUntilStored } from './support/offline-steps';
 
 async function openSecondTab(firstTab: Page, path: string) {
   const tab = await firstTab.context().newPage();
@@ -44,5 +44,5 @@ test('a sign-out in one tab ends the other, and leaves no account data', async (
   await pressAndConfirm(await openSecondTab(firstTab, '/settings'), 'Sign out');
 
   await expect(firstTab.getByRole('button', { name: 'Send code' })).toBeVisible();
-  expect(await firstTab.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Marta|Luis/);
+  expect(await readStorage(firstTab)).not.toMatch(/Marta|Luis/);
 });

@@ -1,22 +1,15 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@tuleruta/contract/calendar';
-import { SocketClient } from '../../dev/server/socket-client';
 import {
   createBodies,
   createConversation,
   getAllMessages,
   getBodies,
-  sendAll,
+  sendMessages,
 } from '../backend/support/conversation';
 import { getBubble, getComposer, sendChatMessage } from './support/chat-steps';
 import { expect, test } from './support/fixtures';
 import { disconnectFromServer, setOffline, waitUntilStored } from './support/offline-steps';
-
-async function sendAs(person, conversationId: string, bodies: string[]) {
-  const socket = await SocketClient.connect(person);
-  await sendAll(socket, conversationId, bodies);
-  socket.close();
-}
 
 test('acceptance check 8: a message sent offline shows "Sending", then is delivered once', async ({
   world,
@@ -55,7 +48,7 @@ test('acceptance check 8: the outbox survives a reload while the server is unrea
   await riderPage.reload();
   await expect(getBubble(riderPage, 'Marta', 'Where shall we meet?')).toBeVisible();
   await expect(getBubble(riderPage, 'You', 'By the library')).toContainText('Sending');
-  await sendAs(driver, id, ['Are you there?']);
+  await sendMessages(driver, id, ['Are you there?']);
 
   server.reconnect();
   await expect(getBubble(riderPage, 'You', 'At 7:25')).toContainText('Seen');
@@ -71,7 +64,7 @@ test('acceptance check 8: the outbox survives a reload while the server is unrea
 
 test('a thread that was never opened can be read offline', async ({ world, openApp }) => {
   const { id, driver, rider } = await createConversation(world);
-  await sendAs(driver, id, ['By the library', 'At 7:25']);
+  await sendMessages(driver, id, ['By the library', 'At 7:25']);
   const page = await openApp(rider);
   await waitUntilStored(page, 'By the library');
 
@@ -86,7 +79,7 @@ test('unread counts update live, and clear once the thread is read', async ({ wo
   const page = await openApp(rider, '/chats');
   await expect(page.getByText('No messages yet')).toBeVisible();
 
-  await sendAs(driver, id, ['Good morning', 'By the library?']);
+  await sendMessages(driver, id, ['Good morning', 'By the library?']);
   await expect(page.getByRole('tab', { name: 'Chat, 2 new' })).toBeVisible();
   await page.getByRole('button', { name: '2 unread messages, By the library?' }).click();
   await expect(getBubble(page, 'Marta', 'Good morning')).toBeVisible();
@@ -102,7 +95,7 @@ test('days and times are Stockton’s', async ({ world, openApp }) => {
     [driver, 'third'],
   ]) {
     await world.advanceClock(DAY_MS);
-    await sendAs(sender, id, [body]);
+    await sendMessages(sender, id, [body]);
   }
   const page = await openApp(rider, `/chat/${id}`);
 
@@ -117,7 +110,7 @@ test('a refused message keeps its text, and Retry delivers it later', async ({
   openApp,
 }) => {
   const { id, driver, rider } = await createConversation(world);
-  await sendAs(driver, id, ['Good morning']);
+  await sendMessages(driver, id, ['Good morning']);
   const page = await openApp(rider, `/chat/${id}`);
   await waitUntilStored(page, 'Good morning');
   const server = await disconnectFromServer(page);
@@ -138,7 +131,7 @@ test('an open thread is anonymized when the other party deletes their account', 
   openApp,
 }) => {
   const { id, driver, rider } = await createConversation(world);
-  await sendAs(driver, id, ['Call 209-555-0142', 'Thanks']);
+  await sendMessages(driver, id, ['Call 209-555-0142', 'Thanks']);
   const page = await openApp(rider, `/chat/${id}`);
   await expect(getBubble(page, 'Marta', 'Call 209-555-0142')).toBeVisible();
 
@@ -152,21 +145,21 @@ test('a message that reuses a sequence number after a database restore is shown'
   openApp,
 }) => {
   const { id, driver, rider } = await createConversation(world);
-  await sendAs(driver, id, ['In the backup', 'After the backup']);
+  await sendMessages(driver, id, ['In the backup', 'After the backup']);
   const page = await openApp(rider, `/chat/${id}`);
   await expect(getBubble(page, 'Marta', 'After the backup')).toBeVisible();
 
   await world.context.pool.query(
     'DELETE FROM messages WHERE seq = 2; UPDATE conversations SET last_seq = 1',
   );
-  await sendAs(driver, id, ['After the restore']);
+  await sendMessages(driver, id, ['After the restore']);
   await expect(getBubble(page, 'Marta', 'After the restore')).toBeVisible();
 });
 
 test.describe('a long thread', () => {
   async function openLongThread(world, openApp, messageCount) {
     const conversation = await createConversation(world);
-    await sendAs(conversation.driver, conversation.id, createBodies(messageCount));
+    await sendMessages(conversation.driver, conversation.id, createBodies(messageCount));
     const page = await openApp(conversation.rider, `/chat/${conversation.id}`);
     await expect(getBubble(page, 'Marta', `message ${messageCount}`)).toBeInViewport({ ratio: 1 });
     return { ...conversation, page };
@@ -194,7 +187,7 @@ test.describe('a long thread', () => {
   }) => {
     const { id, driver, page } = await openLongThread(world, openApp, 30);
     await scrollUpTo(page, 'message 1');
-    await sendAs(driver, id, ['I am outside']);
+    await sendMessages(driver, id, ['I am outside']);
 
     const latestButton = page.getByRole('button', { name: 'Go to the latest' });
     await expect(latestButton).toContainText('1');
@@ -217,7 +210,7 @@ test.describe('a long thread', () => {
     const { id, driver, page } = await openLongThread(world, openApp, 30);
     await waitUntilStored(page, 'message 29');
     const server = await disconnectFromServer(page);
-    await sendAs(driver, id, createBodies(60, 'missed'));
+    await sendMessages(driver, id, createBodies(60, 'missed'));
 
     server.reconnect();
     await expect(getBubble(page, 'Marta', 'missed 60')).toBeInViewport();

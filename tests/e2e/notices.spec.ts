@@ -8,11 +8,11 @@ async function createRoute(world) {
   return { driver, rider, route: await postRoute(driver) };
 }
 
-async function hasPushToken(world, person) {
+async function hasPushToken(world, user) {
   const { pushToken } = await world.db
     .selectFrom('sessions')
     .select('pushToken')
-    .where('userId', '=', person.id)
+    .where('userId', '=', user.id)
     .executeTakeFirstOrThrow();
   return pushToken !== null;
 }
@@ -66,9 +66,11 @@ test('with push denied, a banner and a live tab badge take over', async ({ world
   await expect.poll(() => hasPushToken(world, driver)).toBe(true);
   await toggleDevSetting(page, 'Deny push permission');
   await expect(page.getByText(/^Turn on notifications/)).toBeVisible();
+  await expect.poll(() => hasPushToken(world, driver)).toBe(false);
 
   await requestSeat(rider, route);
 
   await expect(page.getByRole('tab', { name: 'Requests, 1 new' })).toBeVisible();
+  await world.runDueWork();
   expect(world.push.listSent(driver.id)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@tuleruta/contract/limits';
 import { postRoute, subscribe } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
+import { waitUntilStored } from './support/offline-steps';
 import { getResultCards, runSearch } from './support/rider-steps';
 
 const ROUTE_COUNT = PAGE_SIZE + 1;
@@ -22,9 +23,7 @@ test('scrolling loads the next page of a list that was refetched unchanged', asy
   openApp,
 }) => {
   const page = await openResults(world, openApp);
-  await page.waitForFunction(() =>
-    localStorage.getItem('tuleruta.account.queries')?.includes('routes/search'),
-  );
+  await waitUntilStored(page, 'routes/search');
   await Promise.all([page.waitForResponse('**/api/routes/search'), page.reload()]);
 
   await page

@@ -1,6 +1,7 @@
 import { CITY_CENTER, haversineKm } from '@tuleruta/contract/geo';
 import { postRoute, TRIP } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
+import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 import { choosePlace, getPlaceField, openPlacePicker } from './support/place-steps';
 import { DEFAULT_SEARCH, getResultCards, runSearch } from './support/rider-steps';
 
@@ -81,9 +82,8 @@ test('a tap on the map’s top left moves the pin northwest', async ({ world, op
 test('a recent place can be chosen offline after a restart', async ({ world, openApp }) => {
   const page = await openApp(await world.createUser());
   await choosePlace(page, 'From', 'Delta College');
-  await page.route('**/api/**', (route) => route.abort());
-  await page.routeWebSocket(/./, (socket) => socket.close());
-  await page.reload();
+  await waitUntilStored(page, 'Delta College');
+  await disconnectFromServer(page);
   const picker = await openPlacePicker(page, 'To');
   await picker.getByRole('textbox').fill('delta');
   await expect(picker.getByText(/You’re offline/)).toBeVisible();

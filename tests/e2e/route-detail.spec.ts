@@ -1,8 +1,8 @@
-import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
+import { CAR, postRoute, requestSeat, seatRider } from '../backend/support/carpool';
+import { signInThroughScreens } from './support/account-steps';
 import { expect, test } from './support/fixtures';
 import { getRequestCard, getResultCards, runSearch } from './support/rider-steps';
 
-const CAR = { make: 'Honda', model: 'Civic', color: 'Blue', plate: '8ABC123' };
 const getRequestButton = (page) => page.getByRole('button', { name: 'Request seat' });
 
 test('a request carries the chosen days and the note, and leads to My Requests', async ({
@@ -74,7 +74,7 @@ test('the car and record are public, and the plate appears on acceptance', async
   const rider = await world.createUser();
   const request = await requestSeat(rider, await postRoute(driver));
   const page = await openApp(rider, `/route/${request.routeId}`);
-  await expect(page.getByText('Honda Civic, Blue')).toBeVisible();
+  await expect(page.getByText('Toyota Corolla, Gray')).toBeVisible();
   await expect(page.getByText('Member since March 2027')).toBeVisible();
   await expect(page.getByText(CAR.plate)).toBeHidden();
 
@@ -150,10 +150,7 @@ test('a shared link opens its route after sign-in', async ({ world, openApp }) =
   const [link] = /http\S+/.exec(await senderPage.evaluate(() => navigator.clipboard.readText()));
 
   const page = await openApp(null, new URL(link).pathname);
-  await page.getByLabel('Phone or e-mail').fill(recipient.contact);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(world.outbox.getLatestCode(recipient.contact));
+  await signInThroughScreens(page, world.outbox, recipient.contact);
 
   await expect(
     page.getByRole('heading', { name: `From ${route.originLabel} to ${route.destLabel}` }),

@@ -4,8 +4,8 @@ import { expect, test } from './support/fixtures';
 import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 import { getDialogButton, markTodayCompleted } from './support/ride-steps';
 
-const getPoints = async (person) => (await person.call('GET /api/me')).points;
-const listCompletions = async (person) => (await person.call('GET /api/completions')).items;
+const getPoints = async (user) => (await user.call('GET /api/me')).points;
+const listCompletions = async (user) => (await user.call('GET /api/completions')).items;
 
 test('acceptance check 7: points', async ({ world, openApp }) => {
   const { driver, route } = await createCarpool(world);

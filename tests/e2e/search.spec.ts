@@ -6,6 +6,7 @@ import {
   subscribe,
 } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
+import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 import { choosePlace, getPlaceField } from './support/place-steps';
 import { getRequestCard, getResultCards, getSearchedTrip, runSearch } from './support/rider-steps';
 
@@ -195,13 +196,10 @@ test('a cold start offline shows the last search and the requests, read-only', a
   const page = await openApp(rider);
   await runSearch(page);
   await expect(getResultCards(page)).toHaveCount(1);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('originDistanceKm');
-  await expect.poll(readStorage).toContain(request.id);
+  await waitUntilStored(page, 'originDistanceKm');
+  await waitUntilStored(page, request.id);
 
-  await page.route('**/api/**', (route) => route.abort());
-  await page.routeWebSocket('**/api/socket', (socket) => socket.close());
-  await page.reload();
+  await disconnectFromServer(page);
 
   await expect(page.getByRole('status').getByText('You’re offline.')).toBeVisible();
   await getResultCards(page).click();

@@ -14,26 +14,26 @@ test('a new name and default role take effect on Home', async ({ world, openApp 
 });
 
 test('notification switches are saved', async ({ world, openApp }) => {
-  const person = await world.createUser();
-  const page = await openApp(person, '/settings/notifications');
+  const user = await world.createUser();
+  const page = await openApp(user, '/settings/notifications');
 
   await page.getByRole('switch', { name: 'Ride reminders' }).click();
   await page.getByRole('switch', { name: 'Unread messages' }).click();
 
   await expect
-    .poll(() => person.call('GET /api/me'))
+    .poll(() => user.call('GET /api/me'))
     .toMatchObject({ notifications: { reminders: false, messagesByMail: false, messages: true } });
 });
 
 test('a phone number is added with a code to each contact', async ({ world, openApp }) => {
-  const person = await world.createUser();
-  const page = await openApp(person, '/settings');
+  const user = await world.createUser();
+  const page = await openApp(user, '/settings');
   await page.getByRole('button', { name: /^Phone/ }).click();
   await page.getByLabel('New phone number').fill('209.555.0142');
   await page.getByRole('button', { name: 'Send codes' }).click();
-  await page.getByLabel(person.contact).waitFor();
+  await page.getByLabel(user.contact).waitFor();
 
-  await page.getByLabel(person.contact).fill(world.outbox.getLatestCode(person.contact));
+  await page.getByLabel(user.contact).fill(world.outbox.getLatestCode(user.contact));
   await page.getByLabel('555-0142').fill(world.outbox.getLatestCode('+12095550142'));
   await page.getByRole('button', { name: 'Save' }).click();
 
@@ -52,14 +52,14 @@ test('a block is undone in Settings', async ({ world, openApp }) => {
 });
 
 test('the data download holds the account', async ({ world, openApp }) => {
-  const person = await world.createUser();
-  const page = await openApp(person, '/settings');
+  const user = await world.createUser();
+  const page = await openApp(user, '/settings');
   const download = page.waitForEvent('download');
 
   await page.getByRole('button', { name: 'Download my data' }).click();
 
   const data = await json(await (await download).createReadStream());
-  expect(JSON.stringify(data)).toContain(person.contact);
+  expect(JSON.stringify(data)).toContain(user.contact);
 });
 
 test('deleting the account returns to Welcome', async ({ world, openApp }) => {

@@ -6,7 +6,7 @@ import {
   signInThroughScreens,
 } from './support/account-steps';
 import { expect, test } from './support/fixtures';
-import { setOffline } from './support/offline-steps';
+import { readStorage, setOffline, waitUntilStored } from './support/offline-steps';
 
 test('a new driver signs up by phone, with a photo', async ({ world, openApp }) => {
   const page = await openApp(null);
@@ -36,13 +36,13 @@ test('an unreachable server keeps the contact and offers a retry', async ({ open
 });
 
 test('a language chosen on Welcome is saved to an existing account', async ({ world, openApp }) => {
-  const person = await world.createUser({ language: 'es' });
+  const user = await world.createUser({ language: 'es' });
   const page = await openApp(null);
 
   await page.getByRole('radio', { name: 'English' }).click();
-  await signInThroughScreens(page, world.outbox, person.contact);
+  await signInThroughScreens(page, world.outbox, user.contact);
 
-  await expect.poll(() => person.call('GET /api/me')).toMatchObject({ language: 'en' });
+  await expect.poll(() => user.call('GET /api/me')).toMatchObject({ language: 'en' });
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
@@ -54,12 +54,13 @@ test('the next person on a shared phone gets nothing of the previous one', async
   const second = await world.createUser({ displayName: 'Ana' });
   const route = await postRoute(first);
   const page = await openApp(first);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain(route.id);
+  await waitUntilStored(page, route.id);
   await page.getByRole('tab', { name: 'Profile' }).click();
 
   await pressAndConfirm(page, 'Sign out');
-  await expect.poll(readStorage).not.toMatch(new RegExp(`Luis|${route.id}|${first.token}`));
+  await expect
+    .poll(() => readStorage(page))
+    .not.toMatch(new RegExp(`Luis|${route.id}|${first.token}`));
   await signInThroughScreens(page, world.outbox, second.contact);
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
@@ -70,8 +71,8 @@ test('an offline sign-out revokes the token once the connection returns', async 
   world,
   openApp,
 }) => {
-  const person = await world.createUser();
-  const page = await openApp(person, '/profile');
+  const user = await world.createUser();
+  const page = await openApp(user, '/profile');
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await page.evaluate(() => document.fonts.ready);
   await setOffline(page, true);
@@ -80,5 +81,5 @@ test('an offline sign-out revokes the token once the connection returns', async 
 
   await setOffline(page, false);
 
-  await expect.poll(() => person.send('GET /api/me')).toMatchObject({ status: 401 });
+  await expect.poll(() => user.send('GET /api/me')).toMatchObject({ status: 401 });
 });

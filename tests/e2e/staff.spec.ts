@@ -41,6 +41,7 @@ test('suspending a person signs their open app out', async ({ world, openApp }) 
   const page = await openApp(staff, '/staff');
 
   await page.getByRole('radio', { name: 'People' }).click();
+  await expect(page.getByRole('button', { name: /Ana Ruiz/ })).toBeVisible();
   await page.getByLabel('Name, phone or e-mail').fill('rex');
   await expect(page.getByRole('button', { name: /Ana Ruiz/ })).toBeHidden();
   await page.getByRole('button', { name: /Rex Driver/ }).click();

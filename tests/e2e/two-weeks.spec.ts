@@ -106,6 +106,7 @@ test('a carpool runs for two weeks, from an empty search to completed rides', as
     await driverPage.goto('/');
     await driverPage.getByRole('button', { name: 'Completar el viaje de hoy' }).click();
     await getDialogButton(driverPage, 'Confirmar 1 persona').click();
+    await expect(driverPage.getByRole('dialog')).toBeHidden();
     await riderPage.goto('/history');
     await expect(riderPage.getByRole('heading', { name: /2027/ })).toHaveText([
       'March 15, 2027',

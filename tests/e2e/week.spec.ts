@@ -1,5 +1,5 @@
 import { createCarpool, listSkippedDates, setPickup, skipDate } from '../backend/rides/support';
-import { postRoute } from '../backend/support/carpool';
+import { CAR, postRoute } from '../backend/support/carpool';
 import { expect, test } from './support/fixtures';
 import { disconnectFromServer, waitUntilStored } from './support/offline-steps';
 import {
@@ -9,7 +9,6 @@ import {
   skipSelectedRide,
 } from './support/ride-steps';
 
-const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
 const WITH_CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
@@ -90,7 +89,7 @@ test('My week is readable offline, with skipping disabled', async ({ world, open
   const { rider, route } = await createDetailedCarpool(world);
   await skipDate(rider, route, '2027-03-11');
   const page = await openApp(rider);
-  await waitUntilStored(page, '8ABC123');
+  await waitUntilStored(page, '"skipped":true');
   await disconnectFromServer(page);
 
   await page.getByRole('button', { name: 'My week' }).click();

@@ -1,12 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { API_URL } from '@/constants/config';
 import { ReconnectingSocket } from '@/services/socket/reconnecting-socket';
 import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
 import { getAllMessages, getConversation } from '../backend/support/conversation';
-import { createPerson, enterText, pressControl, renderApp } from './support/app';
+import { createUser, enterText, pressControl, renderApp, setAppActive } from './support/app';
 import { holdRequests } from './support/request-faults';
 
 let driverSocket;
@@ -15,15 +13,13 @@ afterEach(() => driverSocket.close());
 
 /** Renders the app as Luis, who has requested a seat from Marta. `getPath` gets the chat's id. */
 async function renderRiderApp(profile = {}, getPath = (id) => `/chat/${id}`) {
-  const driver = await createPerson({ displayName: 'Marta' });
-  const rider = await createPerson({ displayName: 'Luis', ...profile });
+  const driver = await createUser({ displayName: 'Marta' });
+  const rider = await createUser({ displayName: 'Luis', ...profile });
   const { conversationId: id } = await requestSeat(rider, await postRoute(driver));
-  driverSocket = await SocketClient.connect({ url: API_URL, token: driver.token });
+  driverSocket = await SocketClient.connect(driver);
   await renderApp(rider, getPath(id));
   return { id, driver, rider };
 }
-
-const setAppActive = (isActive) => act(async () => focusManager.setFocused(isActive));
 
 test('a typed message is sent, and then seen', async () => {
   const { id, driver } = await renderRiderApp();

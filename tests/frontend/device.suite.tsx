@@ -7,16 +7,14 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import * as apiClient from '@/services/api/client';
 import { monitorConnection } from '@/services/connection';
-import { startSession } from '@/services/session';
 import { signOut } from '@/services/sign-out';
 import { deviceStorage, loadDeviceStorage } from '@/services/storage/device-storage';
-import { createPerson, pressControl, renderApp } from './support/app';
+import { createUser, pressControl, renderApp, signIn } from './support/app';
 import { files } from './support/file-system-mock';
 
-const createAna = () => createPerson({ displayName: 'Ana' });
+const createAna = () => createUser({ displayName: 'Ana' });
 
-const signIn = (person) =>
-  act(async () => startSession(person.token, await person.call('GET /api/me')));
+const signInAsAna = () => act(async () => signIn(await createAna()));
 
 describe('links', () => {
   const listeners = new Set();
@@ -37,7 +35,7 @@ describe('links', () => {
     await renderApp(null);
     await openLink(url);
 
-    await signIn(await createAna());
+    await signInAsAna();
 
     expect(await screen.findByRole('tab', { name: 'Requests' })).toBeSelected();
     expect(await screen.findByRole('radio', { name: 'Driver' })).toBeChecked();
@@ -63,7 +61,7 @@ describe('links', () => {
 
 describe('storage', () => {
   test('a token that cannot be decrypted leads to sign-in', async () => {
-    await signIn(await createAna());
+    await signInAsAna();
     jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValue(new Error('Could not decrypt'));
 
     await renderApp(null);
@@ -75,7 +73,7 @@ describe('storage', () => {
     jest.spyOn(SecureStore, 'setItemAsync').mockRejectedValue(new Error('Could not encrypt'));
     await renderApp(null);
     await screen.findByText('Sign in or join');
-    await signIn(await createAna());
+    await signInAsAna();
     await screen.findByText('Hi, Ana');
 
     await act(signOut);
@@ -97,12 +95,10 @@ describe('storage', () => {
   });
 
   test('sign-out deletes the exported account data', async () => {
-    const person = await createAna();
-    await renderApp(person, '/settings');
+    const user = await createAna();
+    await renderApp(user, '/settings');
     await pressControl(/Download my data/);
-    await waitFor(() =>
-      expect([...files.values()]).toEqual([expect.stringContaining(person.email)]),
-    );
+    await waitFor(() => expect([...files.values()]).toEqual([expect.stringContaining(user.email)]));
 
     await act(signOut);
 

@@ -1,11 +1,11 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { postRoute, requestSeat, ROUTE } from '../backend/support/carpool';
-import { createPerson, enterText, pressControl, renderApp } from './support/app';
+import { createUser, enterText, pressControl, renderApp } from './support/app';
 
 const PREFILL = new URLSearchParams({ ...ROUTE, originKind: 'corner', destKind: 'place' });
 const OFFERS = [{ plan: 'monthly', priceDollars: 2.99 }];
 
-const createDriver = () => createPerson({ displayName: 'Rosa', defaultRole: 'driver' });
+const createDriver = () => createUser({ displayName: 'Rosa', defaultRole: 'driver' });
 const listOwnRoutes = async (driver) => (await driver.call('GET /api/routes/mine')).items;
 
 test('a driver posts a first route with the native slider', async () => {
@@ -63,7 +63,7 @@ describe('the draft of a new route', () => {
   }
 
   beforeEach(async () => {
-    const driver = await createPerson({ displayName: 'Rosa', confirmDriver: true });
+    const driver = await createUser({ displayName: 'Rosa', confirmDriver: true });
     await renderApp(driver, `/route/new?${PREFILL}`);
     await enterText('Price per seat', '4');
   });
@@ -149,7 +149,7 @@ test('a paused route resumes without a confirmation', async () => {
 
 test('a pending request shows the record, the note and the seats left', async () => {
   const driver = await createDriver();
-  const rider = await createPerson({ displayName: 'Ana' });
+  const rider = await createUser({ displayName: 'Ana' });
   await requestSeat(rider, await postRoute(driver), { note: 'I can wait at the corner' });
 
   await renderApp(driver, '/requests');
@@ -161,7 +161,7 @@ test('a pending request shows the record, the note and the seats left', async ()
 
 test('a request from a deleted account has no Message button', async () => {
   const driver = await createDriver();
-  const rider = await createPerson({ displayName: 'Ana' });
+  const rider = await createUser({ displayName: 'Ana' });
   await requestSeat(rider, await postRoute(driver));
   await rider.call('DELETE /api/me');
 
@@ -173,7 +173,7 @@ test('a request from a deleted account has no Message button', async () => {
 
 test('a driver accepts a request', async () => {
   const driver = await createDriver();
-  await requestSeat(await createPerson({ displayName: 'Ana' }), await postRoute(driver));
+  await requestSeat(await createUser({ displayName: 'Ana' }), await postRoute(driver));
   await renderApp(driver, '/requests');
 
   await pressControl('Accept');

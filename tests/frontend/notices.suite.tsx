@@ -1,18 +1,14 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
+import { editRoute, listNotices, listRides, skipDate } from '../backend/rides/support';
 import {
-  createCarpool,
-  editRoute,
-  EVERY_DAY,
-  listNotices,
-  listRides,
-  skipDate,
-} from '../backend/rides/support';
-import { createPerson, enterText, pressControl, renderApp } from './support/app';
-
-const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
-const setAppActive = (isActive) => act(async () => focusManager.setFocused(isActive));
+  createDailyCarpool,
+  createUser,
+  enterText,
+  pressControl,
+  renderApp,
+  setAppActive,
+} from './support/app';
 
 let pushHandler;
 const push = {
@@ -36,7 +32,7 @@ test('an open sheet does not cover the screen that a tapped push opens', async (
 });
 
 test('a tapped push asks before it discards a form', async () => {
-  await renderApp(await createPerson({ displayName: 'Luis' }), '/settings/car', { push });
+  await renderApp(await createUser({ displayName: 'Luis' }), '/settings/car', { push });
   await enterText('Make', 'Toyota');
   await tapPush({ kind: 'request_accepted' });
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();

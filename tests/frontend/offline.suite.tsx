@@ -1,9 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { deviceStorage } from '@/services/storage/device-storage';
-import { createCarpool, EVERY_DAY, removeRider } from '../backend/rides/support';
-import { createPerson, renderApp } from './support/app';
-
-const createDailyCarpool = () => createCarpool({ createUser: createPerson }, { days: EVERY_DAY });
+import { removeRider } from '../backend/rides/support';
+import { createDailyCarpool, renderApp } from './support/app';
 
 const waitUntilStored = (text) =>
   waitFor(() => expect(deviceStorage.getItem('account.queries')).toContain(text));

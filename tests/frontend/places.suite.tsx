@@ -11,8 +11,7 @@ import * as mapAvailability from '@/components/map/map-availability';
 import { RouteMap } from '@/components/map/route-map';
 import { PlaceField } from '@/components/places/place-field';
 import { queryClient } from '@/services/query-client';
-import { startSession } from '@/services/session';
-import { createPerson, enterText, pressControl } from './support/app';
+import { createUser, enterText, pressControl, signIn } from './support/app';
 import { mapCommands } from './support/maps-mock';
 
 const HOME = { lat: 38.0123, lng: -121.3012 };
@@ -20,10 +19,7 @@ const HOME_COORDINATE = { latitude: HOME.lat, longitude: HOME.lng };
 const SACRAMENTO_COORDINATE = { latitude: 38.58, longitude: -121.49 };
 const AIRPORT = { lat: 37.8941, lng: -121.2386 };
 
-async function signInNewPerson() {
-  const person = await createPerson({ displayName: 'Ana Ruiz' });
-  await startSession(person.token, await person.call('GET /api/me'));
-}
+const signInNewUser = async () => signIn(await createUser({ displayName: 'Ana Ruiz' }));
 
 async function openPicker(props = {}) {
   const onChange = jest.fn();
@@ -49,7 +45,7 @@ describe('PlaceField', () => {
   beforeEach(async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
     Location.getCurrentPositionAsync.mockResolvedValue({ coords: HOME_COORDINATE });
-    await signInNewPerson();
+    await signInNewUser();
   });
 
   test('a public field takes a listed place as it is', async () => {
@@ -97,7 +93,7 @@ describe('PlaceField', () => {
   test('the next account on the phone sees no recent places', async () => {
     await chooseHomeAsRider();
 
-    await signInNewPerson();
+    await signInNewUser();
     await openPicker();
 
     expect(screen.queryByText('Recent places')).toBeNull();

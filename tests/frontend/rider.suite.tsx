@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Share } from 'react-native';
-import { clearSession, startSession } from '@/services/session';
+import { clearSession } from '@/services/session';
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
-import { createPerson, enterText, pressControl, renderApp } from './support/app';
+import { createUser, enterText, pressControl, renderApp, signIn } from './support/app';
 
-// Other test files share the backend, and none of them posts a route from Lodi to Manteca.
+// All suites share one backend, and no other suite posts a route from Lodi to Manteca.
 const LODI_TO_MANTECA = {
   originLat: 38.13,
   originLng: -121.272,
@@ -22,9 +22,9 @@ async function choosePlace(fieldLabel, name) {
 
 test('a rider searches, requests a seat, and sees the driver accept', async () => {
   const displayName = `Driver ${crypto.randomUUID().slice(0, 8)}`;
-  const driver = await createPerson({ displayName });
+  const driver = await createUser({ displayName });
   await postRoute(driver, LODI_TO_MANTECA);
-  await renderApp(await createPerson({ displayName: 'Ana' }));
+  await renderApp(await createUser({ displayName: 'Ana' }));
 
   await choosePlace('From', 'Lodi High School');
   await choosePlace('To', 'Manteca High School');
@@ -43,7 +43,7 @@ test('a rider searches, requests a seat, and sees the driver accept', async () =
 });
 
 test('a search from a place to itself is refused', async () => {
-  await renderApp(await createPerson({ displayName: 'Ana' }));
+  await renderApp(await createUser({ displayName: 'Ana' }));
   await choosePlace('From', 'Lodi High School');
   await choosePlace('To', 'Lodi High School');
 
@@ -54,8 +54,8 @@ test('a search from a place to itself is refused', async () => {
 
 test('sharing a route hands its link to the system share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const route = await postRoute(await createPerson({ displayName: 'Rosa' }));
-  await renderApp(await createPerson({ displayName: 'Ana' }), `/route/${route.id}`);
+  const route = await postRoute(await createUser({ displayName: 'Rosa' }));
+  await renderApp(await createUser({ displayName: 'Ana' }), `/route/${route.id}`);
 
   await pressControl('Share this route');
 
@@ -63,8 +63,8 @@ test('sharing a route hands its link to the system share sheet', async () => {
 });
 
 test('a rider cancels a request with a reason', async () => {
-  const rider = await createPerson({ displayName: 'Ana' });
-  await requestSeat(rider, await postRoute(await createPerson({ displayName: 'Rosa' })));
+  const rider = await createUser({ displayName: 'Ana' });
+  await requestSeat(rider, await postRoute(await createUser({ displayName: 'Rosa' })));
   await renderApp(rider, '/requests');
 
   await pressControl('Cancel');
@@ -81,10 +81,10 @@ describe('a pending request with a full day', () => {
   let rider;
 
   beforeEach(async () => {
-    driver = await createPerson({ displayName: 'Rosa', defaultRole: 'driver' });
-    rider = await createPerson({ displayName: 'Ana' });
+    driver = await createUser({ displayName: 'Rosa', defaultRole: 'driver' });
+    rider = await createUser({ displayName: 'Ana' });
     const route = await postRoute(driver, { seats: 1 });
-    await seatRider(driver, await createPerson({ displayName: 'Luis' }), route, { days: [2] });
+    await seatRider(driver, await createUser({ displayName: 'Luis' }), route, { days: [2] });
     await requestSeat(rider, route);
   });
 
@@ -108,13 +108,13 @@ describe('a pending request with a full day', () => {
 });
 
 test('the next account opens on Home, not on the route that the previous account had open', async () => {
-  const route = await postRoute(await createPerson({ displayName: 'Rosa' }));
-  const nextRider = await createPerson({ displayName: 'Luis' });
-  await renderApp(await createPerson({ displayName: 'Ana' }), `/route/${route.id}`);
+  const route = await postRoute(await createUser({ displayName: 'Rosa' }));
+  const nextRider = await createUser({ displayName: 'Luis' });
+  await renderApp(await createUser({ displayName: 'Ana' }), `/route/${route.id}`);
   await screen.findByText('Request seat');
 
   await act(clearSession);
-  await act(async () => startSession(nextRider.token, await nextRider.call('GET /api/me')));
+  await act(() => signIn(nextRider));
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });

@@ -1,19 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
-import {
-  createCarpool,
-  EVERY_DAY,
-  listRides,
-  listSkippedDates,
-  setPickup,
-} from '../backend/rides/support';
-import { createPerson, pressControl, renderApp } from './support/app';
-
-const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
-
-const createDailyCarpool = (routeFields = {}) =>
-  createCarpool({ createUser: createPerson }, { days: EVERY_DAY, ...routeFields });
+import { listRides, listSkippedDates, setPickup } from '../backend/rides/support';
+import { CAR } from '../backend/support/carpool';
+import { createDailyCarpool, pressControl, renderApp } from './support/app';
 
 async function pickDate(fieldName, date) {
   const timestamp = new Date(`${date}T12:00:00`).getTime();

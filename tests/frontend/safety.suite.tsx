@@ -1,21 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { API_URL } from '@/constants/config';
-import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
-import { getBodies } from '../backend/support/conversation';
-import { createPerson, pressControl, renderApp, staff } from './support/app';
+import { getBodies, sendMessages } from '../backend/support/conversation';
+import { createUser, pressControl, renderApp, staff } from './support/app';
 
 const THREAT = 'I know where you work';
 const FOLLOW_UP = 'Answer me';
 
 async function createChatWithThreat() {
-  const driver = await createPerson({ displayName: 'Rex' });
-  const rider = await createPerson({ displayName: 'Ana' });
+  const driver = await createUser({ displayName: 'Rex' });
+  const rider = await createUser({ displayName: 'Ana' });
   const { conversationId } = await requestSeat(rider, await postRoute(driver));
-  const socket = await SocketClient.connect({ url: API_URL, token: driver.token });
-  await socket.sendMessage(conversationId, THREAT);
-  await socket.sendMessage(conversationId, FOLLOW_UP);
-  socket.close();
+  await sendMessages(driver, conversationId, [THREAT, FOLLOW_UP]);
   return { userId: driver.id, rider, path: `/chat/${conversationId}` };
 }
 

@@ -21,11 +21,6 @@ const TestScreen = ({ isFocused }) => (
   </ScreenFocusContext>
 );
 
-beforeEach(() => {
-  announceForAccessibilityWithOptions.mockClear();
-  sendAccessibilityEvent.mockClear();
-});
-
 test('a covered screen is silent', async () => {
   await renderAsync(<TestScreen isFocused={false} />);
 

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { routeFiles } from '@/root/route-files';
-import { API_URL } from '@/constants/config';
-import { SocketClient } from '../../dev/server/socket-client';
-import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
-import { createPerson, renderApp, staff } from './support/app';
+import { completeRide } from '../backend/rides/support';
+import { CAR, postRoute, requestSeat, seatRider } from '../backend/support/carpool';
+import { sendMessages } from '../backend/support/conversation';
+import { createUser, renderApp, staff } from './support/app';
 import { findNativeFaults } from './support/native-faults';
 
 const SCREENS = [
@@ -38,28 +38,21 @@ let viewers;
 let ids;
 
 beforeAll(async () => {
-  const car = { make: 'Toyota', model: 'Corolla', color: 'Blue', plate: '8ABC123' };
-  const driver = await createPerson({ displayName: 'Rosa', defaultRole: 'driver', car });
-  const rider = await createPerson({ displayName: 'Ana' });
-  const { id: userId } = await createPerson({ displayName: 'Max' });
+  const driver = await createUser({ displayName: 'Rosa', defaultRole: 'driver', car: CAR });
+  const rider = await createUser({ displayName: 'Ana' });
+  const { id: userId } = await createUser({ displayName: 'Max' });
 
   const route = await postRoute(driver);
   const { conversationId } = await seatRider(driver, rider, route);
-  await requestSeat(await createPerson({ displayName: 'Luis' }), route, {
+  await requestSeat(await createUser({ displayName: 'Luis' }), route, {
     note: 'I start at eight',
   });
-  await driver.call('POST /api/routes/:id/completions', {
-    params: { id: route.id },
-    body: { date: '2027-03-01', riderIds: [rider.id] },
-  });
+  await completeRide(driver, route, '2027-03-01', [rider]);
   await rider.call('POST /api/reports', {
     body: { userId, reason: 'scam', details: 'Asked for a deposit' },
   });
   await rider.call('PUT /api/blocks/:userId', { params: { userId } });
-
-  const socket = await SocketClient.connect({ url: API_URL, token: driver.token });
-  await socket.sendMessage(conversationId, 'Good morning');
-  socket.close();
+  await sendMessages(driver, conversationId, ['Good morning']);
 
   viewers = { driver, rider, staff };
   ids = { chat: conversationId, route: route.id, staff: userId };

@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as apiClient from '@/services/api/client';
 import * as photoPicker from '@/services/files/pick-photo';
 import { formatContact } from '@/utils/format-contact';
-import {
-  createEmailAddress,
-  createPerson,
-  enterText,
-  pressControl,
-  renderApp,
-} from './support/app';
+import { createEmailAddress, createUser, enterText, pressControl, renderApp } from './support/app';
 import { failNextRequest } from './support/request-faults';
 
 test('an e-mail address can wrap before its punctuation', () => {
@@ -21,7 +15,7 @@ test('an e-mail address can wrap before its punctuation', () => {
 });
 
 test('the car is saved', async () => {
-  const driver = await createPerson({ displayName: 'Luis' });
+  const driver = await createUser({ displayName: 'Luis' });
   await renderApp(driver, '/settings/car');
 
   await enterText('Make', 'Honda');
@@ -37,7 +31,7 @@ test('the car is saved', async () => {
 
 describe('after a profile save that uploaded the photo and then failed', () => {
   async function failSaveAfterUpload() {
-    const rider = await createPerson({ displayName: 'Ana' });
+    const rider = await createUser({ displayName: 'Ana' });
     const userWithPhoto = { ...(await rider.call('GET /api/me')), photoUrl: '/api/photos/new' };
     jest.spyOn(photoPicker, 'pickPhoto').mockResolvedValue('file:///photo.jpg');
     jest.spyOn(apiClient, 'uploadForm').mockResolvedValue(userWithPhoto);
@@ -72,7 +66,7 @@ describe('after a profile save that uploaded the photo and then failed', () => {
 test('starting a contact change over clears the codes that were typed', async () => {
   const contact = createEmailAddress();
   const codeLabel = `Code sent to ${formatContact(contact)}`;
-  await renderApp(await createPerson({ displayName: 'Ana' }), '/settings/contact');
+  await renderApp(await createUser({ displayName: 'Ana' }), '/settings/contact');
   await enterText('New e-mail address', contact);
   await pressControl('Send codes');
   await enterText(codeLabel, '123456');

@@ -1,9 +1,9 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { SwitchRow } from '@/components/shared/switch-row';
-import { createPerson, pressControl, renderApp } from './support/app';
+import { createUser, pressControl, renderApp } from './support/app';
 
 test('Go to Home on a missing page opens no second set of tabs', async () => {
-  await renderApp(await createPerson({ displayName: 'Ana' }), '/missing');
+  await renderApp(await createUser({ displayName: 'Ana' }), '/missing');
 
   await pressControl('Go to Home');
 

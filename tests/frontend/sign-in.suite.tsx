@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { readSecret, writeSecret } from '@/services/storage/secret-storage';
 import {
   createEmailAddress,
-  createPerson,
+  createUser,
   enterText,
   getLatestCode,
   pressControl,
@@ -42,13 +42,13 @@ test('the code works although the contact was edited while it was being sent', a
 });
 
 test('a stored session opens on Home', async () => {
-  await renderApp(await createPerson({ displayName: 'Ana' }));
+  await renderApp(await createUser({ displayName: 'Ana' }));
 
   expect(await screen.findByText('Hi, Ana')).toBeOnTheScreen();
 });
 
 test('a token left in the keychain by an earlier install is deleted', async () => {
-  await writeSecret('tuleruta.token', (await createPerson({ displayName: 'Ana' })).token);
+  await writeSecret('tuleruta.token', (await createUser({ displayName: 'Ana' })).token);
 
   await renderApp(null);
 

@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { callApi } from '@/services/api/client';
-import { startSession } from '@/services/session';
 import { deleteAccount, signOut } from '@/services/sign-out';
 import { showToast } from '@/services/toast';
-import { createPerson, renderApp } from './support/app';
+import { createUser, renderApp, signIn } from './support/app';
 
 async function openHome() {
-  const rider = await createPerson({ displayName: 'Ana' });
+  const rider = await createUser({ displayName: 'Ana' });
   await renderApp(rider);
   await screen.findByText('Hi, Ana');
   return rider;
@@ -29,20 +28,20 @@ test('the sign-in screen confirms that the account was deleted', async () => {
 });
 
 test("the next account does not see the previous account's toast", async () => {
-  const nextRider = await createPerson({ displayName: 'Luis' });
+  const nextRider = await createUser({ displayName: 'Luis' });
   await openHome();
   await act(async () => showToast('Rex is blocked'));
 
   await act(signOut);
-  await act(async () => startSession(nextRider.token, await nextRider.call('GET /api/me')));
+  await act(() => signIn(nextRider));
 
   await screen.findByText('Hi, Luis');
   expect(screen.queryByText('Rex is blocked')).toBeNull();
 });
 
 test('a response that arrives after sign-out is rejected', async () => {
-  const rider = await createPerson({ displayName: 'Ana' });
-  await startSession(rider.token, await rider.call('GET /api/me'));
+  const rider = await createUser({ displayName: 'Ana' });
+  await signIn(rider);
 
   const [download] = await Promise.allSettled([callApi('GET /api/me/export'), signOut()]);
 

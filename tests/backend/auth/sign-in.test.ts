@@ -146,7 +146,7 @@ describe('limits', () => {
 });
 
 describe('sessions', () => {
-  const getSessionStatus = async (person) => (await person.send('GET /api/me')).status;
+  const getSessionStatus = async (user) => (await user.send('GET /api/me')).status;
 
   test('a token lapses after 90 days unused, and use keeps it alive', async () => {
     const [regular, absent] = [await world.createUser(), await world.createUser()];
@@ -167,8 +167,8 @@ describe('sessions', () => {
 
   test('a push token belongs to one account at a time', async () => {
     const [first, second] = [await world.createUser(), await world.createUser()];
-    for (const person of [first, second]) {
-      await person.call('PUT /api/me/push-token', { body: { token: 'shared-phone' } });
+    for (const user of [first, second]) {
+      await user.call('PUT /api/me/push-token', { body: { token: 'shared-phone' } });
     }
     const holders = await world.db
       .selectFrom('sessions')

@@ -46,14 +46,14 @@ describe('with the production rate limiter', () => {
   });
 
   test('a socket that never reads is terminated', async () => {
-    const person = await world.createUser();
-    const client = await connectSocket(person);
+    const user = await world.createUser();
+    const client = await connectSocket(user);
     const serverSocket = [...world.app.websocketServer.clients].at(-1);
     client.socket.pause();
     // 50 MB in all, which exceeds the kernel's buffers as well as the server's.
     const frame = { type: 'changed', topics: ['a'.repeat(100_000)] };
     for (let count = 0; count < 500; count++)
-      world.context.events.emit('event', { to: [person.id], frame });
+      world.context.events.emit('event', { to: [user.id], frame });
     await expect.poll(() => serverSocket.readyState).toBe(serverSocket.CLOSED);
   });
 

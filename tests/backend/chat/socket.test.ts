@@ -52,12 +52,12 @@ describe('ending a session', () => {
   });
 
   test.each([
-    ['account deletion', (person) => person.call('DELETE /api/me')],
+    ['account deletion', (user) => user.call('DELETE /api/me')],
     ['expiry', () => world.advanceClock(91 * DAY_MS)],
   ])('by %s closes its socket', async (_name, endSession) => {
-    const person = await world.createUser();
-    const socket = await connectSocket(person);
-    await endSession(person);
+    const user = await world.createUser();
+    const socket = await connectSocket(user);
+    await endSession(user);
     await socket.closed;
     expect(socket.frames.at(-1)).toEqual(UNAUTHENTICATED);
   });

@@ -5,8 +5,8 @@ import { createConversation } from '../support/conversation';
 import type { World } from '../support/world';
 
 /** Connects a socket that is closed when the test ends. */
-export async function connectSocket(person: ApiClient, url = person.url) {
-  const socket = await SocketClient.connect({ url, token: person.token });
+export async function connectSocket(user: ApiClient, url = user.url) {
+  const socket = await SocketClient.connect({ url, token: user.token });
   onTestFinished(() => socket.close());
   return socket;
 }

@@ -5,8 +5,8 @@ import { setUpSharedWorld } from '../support/shared-world';
 import { createNoticeFixture, PAUSE, REMINDER } from './support';
 
 const world = setUpSharedWorld();
-const listNotices = async (person, query = {}) =>
-  (await person.call('GET /api/notices', { query })).items;
+const listNotices = async (user, query = {}) =>
+  (await user.call('GET /api/notices', { query })).items;
 
 test("notices come newest first, in the account's language or the one asked for", async () => {
   const { rider, route, notifyRider } = await createNoticeFixture(world, { language: 'es' });

@@ -15,8 +15,8 @@ import { allowPush, listMailTo, setNotificationSettings } from './support';
 const DATE = '2027-03-02';
 const world = setUpSharedWorld();
 
-const listSubjects = (person, pattern: RegExp) =>
-  listMailTo(world, person)
+const listSubjects = (user, pattern: RegExp) =>
+  listMailTo(world, user)
     .map(({ subject }) => subject)
     .filter((subject) => pattern.test(subject));
 

@@ -13,7 +13,7 @@ import {
 } from './support';
 
 const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
-const listPushedTokens = (person) => world.push.listSent(person.id).map(({ token }) => token);
+const listPushedTokens = (user) => world.push.listSent(user.id).map(({ token }) => token);
 afterEach(() => void vi.restoreAllMocks());
 
 test("a notice is pushed in the reader's language, with where it leads", async () => {
@@ -61,18 +61,18 @@ test('a switch stops the push of its kind, and the notice stays under the bell',
 });
 
 test('a cause that is undone leaves no notice and no push', async () => {
-  const person = await world.createUser();
-  await allowPush(person);
+  const user = await world.createUser();
+  await allowPush(user);
   const rolledBack = transact(world.context, async (work) => {
     await notify(work, [
-      { userId: person.id, role: 'driver', kind: 'pro_ended', details: { pausedRoutes: 0 } },
+      { userId: user.id, role: 'driver', kind: 'pro_ended', details: { pausedRoutes: 0 } },
     ]);
     throw new Error('Refused');
   });
   await expect(rolledBack).rejects.toThrow('Refused');
   await world.runDueWork();
-  expect(listPushedTokens(person)).toEqual([]);
-  expect((await person.call('GET /api/badges')).notices).toBe(0);
+  expect(listPushedTokens(user)).toEqual([]);
+  expect((await user.call('GET /api/badges')).notices).toBe(0);
 });
 
 test('a delayed push is dropped once the phone has changed hands or the ride has left', async () => {

@@ -22,14 +22,14 @@ export async function createNoticeFixture(world: World, riderFields = {}) {
   return { driver, rider, route, request, notifyRider };
 }
 
-export const allowPush = (person: TestUser, token = `phone-${person.id}`) =>
-  person.call('PUT /api/me/push-token', { body: { token } });
+export const allowPush = (user: TestUser, token = `phone-${user.id}`) =>
+  user.call('PUT /api/me/push-token', { body: { token } });
 
-export const setNotificationSettings = (person: TestUser, notifications) =>
-  person.call('PATCH /api/me', { body: { notifications } });
+export const setNotificationSettings = (user: TestUser, notifications) =>
+  user.call('PATCH /api/me', { body: { notifications } });
 
-export const listMailTo = (world: World, person: TestUser) =>
-  world.outbox.items.filter(({ to }) => to === person.contact);
+export const listMailTo = (world: World, user: TestUser) =>
+  world.outbox.items.filter(({ to }) => to === user.contact);
 
 export const PAUSE = { kind: 'route_paused' };
 export const REMINDER = {

@@ -18,17 +18,17 @@ describe('with no optional service', () => {
   const world = setUpSharedWorld({ services: PRODUCTION_SERVICES, environment: { METRICS_TOKEN } });
 
   test('the app is told so, and nothing falls back to a stand-in', async () => {
-    const person = await world.createUser();
-    expect(await person.call('GET /api/features')).toMatchObject({
+    const user = await world.createUser();
+    expect(await user.call('GET /api/features')).toMatchObject({
       sms: false,
       push: false,
       billing: false,
     });
     await expect(
-      person.call('POST /api/auth/code', { body: { contact: '209 555 0142' } }),
+      user.call('POST /api/auth/code', { body: { contact: '209 555 0142' } }),
     ).rejects.toMatchObject({ code: 'SMS_UNAVAILABLE' });
     await expect(
-      person.call('POST /api/subscription', { body: { receipt: 'any' } }),
+      user.call('POST /api/subscription', { body: { receipt: 'any' } }),
     ).rejects.toMatchObject({ code: 'BILLING_UNAVAILABLE' });
   });
 
@@ -39,8 +39,8 @@ describe('with no optional service', () => {
     });
     onTestFinished(second.stop);
     second.clock.set(world.clock.now());
-    const person = await world.createUser();
-    const clients = [person, new ApiClient(second.url, person.token)];
+    const user = await world.createUser();
+    const clients = [user, new ApiClient(second.url, user.token)];
     const responses = await Promise.all(
       Array.from({ length: 14 }, (_, n) => clients[n % 2].send('GET /api/me/export')),
     );

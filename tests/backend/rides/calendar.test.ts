@@ -7,11 +7,11 @@ import { createCarpool, editRoute, listRides, removeRider, setPickup, skipDate }
 
 const world = setUpSharedWorld();
 
-const openFeed = async (person) => (await person.call('POST /api/rides/calendar')).url;
+const openFeed = async (user) => (await user.call('POST /api/rides/calendar')).url;
 const fetchFeed = (url) => world.anonymous.send(`GET ${new URL(url).pathname}`);
 
-async function readEvents(person) {
-  const { body } = await fetchFeed(await openFeed(person));
+async function readEvents(user) {
+  const { body } = await fetchFeed(await openFeed(user));
   const calendar = new ICAL.Component(ICAL.parse(body));
   return calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
 }
@@ -51,9 +51,9 @@ describe('expansion by ical.js', () => {
         for (const { date } of skippedRides)
           await skipDate(carpool[skipperRole], carpool.route, date);
 
-        for (const person of [carpool.driver, carpool.rider]) {
-          const [event] = await readEvents(person);
-          const expected = (await listRides(person))
+        for (const user of [carpool.driver, carpool.rider]) {
+          const [event] = await readEvents(user);
+          const expected = (await listRides(user))
             .filter((ride) => !ride.skipped)
             .map((ride) => ({ date: ride.date, time: ride.departTime }));
           expect(expandEvent(event, addDays(today, 13)).map(getWallClock)).toEqual(expected);
@@ -155,17 +155,17 @@ describe('event content', () => {
 
 describe('the feed URL', () => {
   test('is stable until it is revoked', async () => {
-    const person = await world.createUser();
-    const url = await openFeed(person);
-    expect(await openFeed(person)).toBe(url);
-    expect(await person.call('GET /api/rides/calendar')).toEqual({ url });
+    const user = await world.createUser();
+    const url = await openFeed(user);
+    expect(await openFeed(user)).toBe(url);
+    expect(await user.call('GET /api/rides/calendar')).toEqual({ url });
   });
 
   test('stays dead after it is revoked and a new one is opened', async () => {
-    const person = await world.createUser();
-    const revokedUrl = await openFeed(person);
-    await person.call('DELETE /api/rides/calendar');
-    expect((await fetchFeed(await openFeed(person))).status).toBe(200);
+    const user = await world.createUser();
+    const revokedUrl = await openFeed(user);
+    await user.call('DELETE /api/rides/calendar');
+    expect((await fetchFeed(await openFeed(user))).status).toBe(200);
     expect((await fetchFeed(revokedUrl)).status).toBe(404);
   });
 });

@@ -14,7 +14,7 @@ import {
 
 const world = setUpSharedWorld();
 const [MONDAY, TUESDAY] = ['2027-03-01', '2027-03-02'];
-const getPoints = async (person) => (await person.call('GET /api/me')).points;
+const getPoints = async (user) => (await user.call('GET /api/me')).points;
 const setNow = (instant) => world.clock.set(new Date(instant));
 
 describe('points', () => {
@@ -149,8 +149,8 @@ test.each([
 });
 
 describe('recent rides', () => {
-  const listRecentRides = (person, route) =>
-    person.call('GET /api/routes/:id/recent-rides', { params: { id: route.id } });
+  const listRecentRides = (user, route) =>
+    user.call('GET /api/routes/:id/recent-rides', { params: { id: route.id } });
 
   test('the driver sees which dates are completed, newest first', async () => {
     const { driver, rider, route } = await createCarpool(world);

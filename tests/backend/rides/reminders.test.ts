@@ -16,7 +16,7 @@ import {
 const world = setUpSharedWorld();
 const TUESDAY = '2027-03-02';
 const MONDAY_EVENING = '2027-03-01T19:00:00-08:00';
-const listReminders = (person) => listNotices(person, 'ride_reminder');
+const listReminders = (user) => listNotices(user, 'ride_reminder');
 const createTuesdayCarpool = (fields = {}) => createCarpool(world, { days: [2], ...fields });
 
 describe('timing', () => {
@@ -96,8 +96,8 @@ describe('suppression', () => {
 });
 
 describe('delivery', () => {
-  const listReminderMail = (person) =>
-    listMailTo(world, person).filter(({ subject }) => subject.startsWith('Your ride is'));
+  const listReminderMail = (user) =>
+    listMailTo(world, user).filter(({ subject }) => subject.startsWith('Your ride is'));
 
   test('a reminder gives the agreed pickup', async () => {
     const { driver, rider } = await createTuesdayCarpool();

@@ -20,8 +20,8 @@ describe('skipping', () => {
     const { driver, rider, route, addRider } = await createCarpool(world);
     const otherRider = await addRider();
     await skipDate(driver, route, TUESDAY);
-    for (const person of [driver, rider, otherRider])
-      expect(await listSkippedDates(person)).toEqual([TUESDAY]);
+    for (const user of [driver, rider, otherRider])
+      expect(await listSkippedDates(user)).toEqual([TUESDAY]);
   });
 
   test('a rider skips only their own seat', async () => {
@@ -180,8 +180,8 @@ describe('undoing', () => {
 describe('who has seen a skip', () => {
   const listSeenFlags = async (driver, date) =>
     (await findRide(driver, date)).seats.map((seat) => seat.sawSkip);
-  const acknowledgeSkip = (person, route, date) =>
-    person.call('PUT /api/routes/:id/skips/:date/seen', { params: { id: route.id, date } });
+  const acknowledgeSkip = (user, route, date) =>
+    user.call('PUT /api/routes/:id/skips/:date/seen', { params: { id: route.id, date } });
 
   async function openSkipNotices(rider) {
     const ids = (await listNotices(rider, 'ride_skipped')).map((notice) => notice.id);
@@ -217,8 +217,8 @@ describe('who has seen a skip', () => {
   test('only a rider of the route can acknowledge', async () => {
     const { driver, route } = await createCarpool(world);
     await skipDate(driver, route, TUESDAY);
-    for (const person of [driver, await world.createUser()])
-      await expect(acknowledgeSkip(person, route, TUESDAY)).rejects.toMatchObject({ status: 403 });
+    for (const user of [driver, await world.createUser()])
+      await expect(acknowledgeSkip(user, route, TUESDAY)).rejects.toMatchObject({ status: 403 });
   });
 });
 

@@ -17,25 +17,25 @@ export async function createCarpool(world: World, routeFields = {}) {
   return { driver, rider, route, addRider };
 }
 
-export const listRides = async (person: TestUser) => (await person.call('GET /api/rides')).items;
+export const listRides = async (user: TestUser) => (await user.call('GET /api/rides')).items;
 
-export const findRide = async (person: TestUser, date: string) =>
-  (await listRides(person)).find((ride) => ride.date === date);
+export const findRide = async (user: TestUser, date: string) =>
+  (await listRides(user)).find((ride) => ride.date === date);
 
-export const listSkippedDates = async (person: TestUser) =>
-  (await listRides(person)).filter((ride) => ride.skipped).map((ride) => ride.date);
+export const listSkippedDates = async (user: TestUser) =>
+  (await listRides(user)).filter((ride) => ride.skipped).map((ride) => ride.date);
 
 /** Oldest first. */
-export async function listNotices(person: TestUser, kind: string) {
-  const { items } = await person.call('GET /api/notices');
+export async function listNotices(user: TestUser, kind: string) {
+  const { items } = await user.call('GET /api/notices');
   return items.filter((notice) => notice.kind === kind).reverse();
 }
 
-export const skipDate = (person: TestUser, route, date: string, body = {}) =>
-  person.call('PUT /api/routes/:id/skips/:date', { params: { id: route.id, date }, body });
+export const skipDate = (user: TestUser, route, date: string, body = {}) =>
+  user.call('PUT /api/routes/:id/skips/:date', { params: { id: route.id, date }, body });
 
-export const undoSkip = (person: TestUser, route, date: string, query = {}) =>
-  person.call('DELETE /api/routes/:id/skips/:date', { params: { id: route.id, date }, query });
+export const undoSkip = (user: TestUser, route, date: string, query = {}) =>
+  user.call('DELETE /api/routes/:id/skips/:date', { params: { id: route.id, date }, query });
 
 export const completeRide = (driver: TestUser, route, date: string, riders, fields = {}) =>
   driver.call('POST /api/routes/:id/completions', {

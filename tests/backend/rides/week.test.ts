@@ -13,7 +13,7 @@ import {
 } from './support';
 
 const world = setUpSharedWorld();
-const listDates = async (person) => (await listRides(person)).map((ride) => ride.date);
+const listDates = async (user) => (await listRides(user)).map((ride) => ride.date);
 
 test('a driver gets every scheduled date of the next 14 days', async () => {
   const { driver } = await createCarpool(world, { days: [0, 1] });
@@ -101,8 +101,8 @@ describe('with the server in another time zone', () => {
     expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, firstDate, lastDate]);
   });
 
-  const getFirstOngoingDate = async (person) =>
-    (await person.call('GET /api/rides', { query: { include: 'ongoing' } })).items[0].date;
+  const getFirstOngoingDate = async (user) =>
+    (await user.call('GET /api/rides', { query: { include: 'ongoing' } })).items[0].date;
 
   test("yesterday's ride is ongoing until its pickup after midnight has passed", async () => {
     const { driver, rider } = await createCarpool(world, { days: [1], departTime: '23:00' });

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
-import { requestSeat } from '../support/carpool';
+import { CAR, requestSeat } from '../support/carpool';
 import {
   addRider,
   createAcceptedRequest,
@@ -13,7 +13,6 @@ import {
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
-const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
 
 test("myRequest is the viewer's latest request", async () => {
   const { driver, rider, route, request } = await createPendingRequest(world);

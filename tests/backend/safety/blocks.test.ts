@@ -10,10 +10,10 @@ import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
 
-const listBlocks = async (person) => (await person.call('GET /api/blocks')).items;
+const listBlocks = async (user) => (await user.call('GET /api/blocks')).items;
 const getLatestRequest = async (rider) =>
   (await rider.call('GET /api/requests', { query: { as: 'rider' } })).items[0];
-const getLatestNotice = async (person) => (await person.call('GET /api/notices')).items[0];
+const getLatestNotice = async (user) => (await user.call('GET /api/notices')).items[0];
 
 test("a driver's block removes the rider with the ordinary notice, and hides the route", async () => {
   const { driver, rider, route } = await createAcceptedRequest(world);

@@ -52,11 +52,11 @@ test('suspension signs them out, takes their routes down and tells their riders'
 });
 
 test('a suspended person can delete their account on the web, but not start again', async () => {
-  const person = await world.createUser();
-  await staff.call('POST /api/staff/people/:id/suspend', buildInput(person));
+  const user = await world.createUser();
+  await staff.call('POST /api/staff/people/:id/suspend', buildInput(user));
   const submitDeletionForm = (fields) =>
     fetch(`${world.url}/delete-account`, { method: 'POST', body: new URLSearchParams(fields) });
-  const { contact } = person;
+  const { contact } = user;
   await submitDeletionForm({ contact });
   const page = await submitDeletionForm({ contact, code: world.outbox.getLatestCode(contact) });
 
@@ -84,7 +84,7 @@ test('granted Pro lasts through its date, with no subscription', async () => {
 });
 
 test('the command on the server names a staff member', async () => {
-  const person = await world.createUser();
+  const user = await world.createUser();
   const runStaffCommand = (contact) =>
     promisify(execFile)(
       process.execPath,
@@ -93,9 +93,9 @@ test('the command on the server names a staff member', async () => {
         env: { ...process.env, DATABASE_URL: world.databaseUrl },
       },
     );
-  await runStaffCommand(person.contact.toUpperCase());
-  expect((await person.call('GET /api/me')).isStaff).toBe(true);
-  expect(await listActionsOn(person)).toMatchObject([{ kind: 'add_staff', staff: null }]);
+  await runStaffCommand(user.contact.toUpperCase());
+  expect((await user.call('GET /api/me')).isStaff).toBe(true);
+  expect(await listActionsOn(user)).toMatchObject([{ kind: 'add_staff', staff: null }]);
   await expect(runStaffCommand('nobody@example.org')).rejects.toThrow(
     'No account uses nobody@example.org',
   );

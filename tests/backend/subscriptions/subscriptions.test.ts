@@ -5,13 +5,11 @@ import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'silent' } });
 
-const getProfile = (person) => person.call('GET /api/me');
-const getStatus = async (person) =>
-  (await person.call('GET /api/subscription')).subscription.status;
-const listNoticeKinds = async (person) =>
-  (await person.call('GET /api/notices')).items.map(({ kind }) => kind);
-const redeemReceipt = (person, receipt) =>
-  person.call('POST /api/subscription', { body: { receipt } });
+const getProfile = (user) => user.call('GET /api/me');
+const getStatus = async (user) => (await user.call('GET /api/subscription')).subscription.status;
+const listNoticeKinds = async (user) =>
+  (await user.call('GET /api/notices')).items.map(({ kind }) => kind);
+const redeemReceipt = (user, receipt) => user.call('POST /api/subscription', { body: { receipt } });
 
 async function createProDriver() {
   const driver = await world.createUser();

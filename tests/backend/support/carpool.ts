@@ -21,6 +21,8 @@ export const ROUTE = {
   pricePerSeat: 3.5,
 };
 
+export const CAR = { make: 'Toyota', model: 'Corolla', color: 'Gray', plate: '8ABC123' };
+
 export const SEARCH = { ...TRIP, days: [1], earliest: '07:00', latest: '08:00' };
 
 export const offsetLatitude = (lat: number, km: number) => lat + km / KM_PER_DEGREE_LAT;
@@ -41,10 +43,10 @@ export async function seatRider(driver: ApiClient, rider: ApiClient, route, fiel
 }
 
 /** Buys Pro from the local store, and returns the receipt. */
-export async function subscribe(person: ApiClient, plan = 'monthly') {
-  const purchase = await person.send('POST /dev/store/purchases', { body: { plan } });
+export async function subscribe(user: ApiClient, plan = 'monthly') {
+  const purchase = await user.send('POST /dev/store/purchases', { body: { plan } });
   const { receipt } = purchase.body as { receipt: string };
-  await person.call('POST /api/subscription', { body: { receipt } });
+  await user.call('POST /api/subscription', { body: { receipt } });
   return receipt;
 }
 

@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../../dev/server/api-client';
-import type { SocketClient } from '../../../dev/server/socket-client';
+import { SocketClient } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat } from './carpool';
 import type { World } from './world';
 
@@ -12,15 +12,15 @@ export async function createConversation(world: World) {
   return { driver, rider, route, request, id: request.conversationId };
 }
 
-export const getConversation = (person: ApiClient, id: string) =>
-  person.call('GET /api/conversations/:id', { params: { id } });
+export const getConversation = (user: ApiClient, id: string) =>
+  user.call('GET /api/conversations/:id', { params: { id } });
 
 /** Returns every page, oldest message first. */
-export async function getAllMessages(person: ApiClient, id: string, after?: number) {
+export async function getAllMessages(user: ApiClient, id: string, after?: number) {
   const messages = [];
   let cursor;
   do {
-    const page = await person.call('GET /api/conversations/:id/messages', {
+    const page = await user.call('GET /api/conversations/:id/messages', {
       params: { id },
       query: { cursor, after },
     });
@@ -41,3 +41,10 @@ export const createBodies = (count: number, prefix = 'message') =>
 /** Sends without waiting for each acknowledgement. */
 export const sendAll = (socket: SocketClient, id: string, bodies: string[]) =>
   Promise.all(bodies.map((body) => socket.sendMessage(id, body)));
+
+/** Sends `bodies` over a temporary socket of `sender`. */
+export async function sendMessages(sender: ApiClient, id: string, bodies: string[]) {
+  const socket = await SocketClient.connect(sender);
+  await sendAll(socket, id, bodies);
+  socket.close();
+}

@@ -48,8 +48,8 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
 
     async createUser({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
       const number = ++userCount;
-      const profile = { displayName: `Person ${number}`, ...fields };
-      const address = contact ?? `person${number}@example.org`;
+      const profile = { displayName: `User ${number}`, ...fields };
+      const address = contact ?? `user${number}@example.org`;
       const { id, token } = await createAccount(server.context, address, profile);
       const identity = { id, contact: address, displayName: profile.displayName };
       return Object.assign(new CheckedClient(server.url, token), identity);

@@ -5,15 +5,15 @@ import { createBlankImage, uploadPhoto } from '../support/photos';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();
-const updateProfile = (person, body) => person.call('PATCH /api/me', { body });
+const updateProfile = (user, body) => user.call('PATCH /api/me', { body });
 
 describe('profile', () => {
   test("an account can't post until it has a name and has accepted the terms", async () => {
-    const person = await world.signIn('new@example.org');
-    await updateProfile(person, { displayName: '  María   José ' });
-    await expect(postRoute(person)).rejects.toMatchObject({ code: 'PROFILE_INCOMPLETE' });
-    await updateProfile(person, { acceptTerms: true });
-    expect((await postRoute(person)).driver.displayName).toBe('María José');
+    const user = await world.signIn('new@example.org');
+    await updateProfile(user, { displayName: '  María   José ' });
+    await expect(postRoute(user)).rejects.toMatchObject({ code: 'PROFILE_INCOMPLETE' });
+    await updateProfile(user, { acceptTerms: true });
+    expect((await postRoute(user)).driver.displayName).toBe('María José');
   });
 
   test.each([
@@ -23,12 +23,12 @@ describe('profile', () => {
     ['a\u0000b', 'BAD_CHARACTERS'],
     ['a\ud800b', 'BAD_CHARACTERS'],
   ])('the name %j is refused as %s, and nothing changes', async (displayName, problem) => {
-    const person = await world.createUser();
-    await expect(updateProfile(person, { displayName, language: 'es' })).rejects.toMatchObject({
+    const user = await world.createUser();
+    await expect(updateProfile(user, { displayName, language: 'es' })).rejects.toMatchObject({
       status: 400,
       fields: { displayName: problem },
     });
-    expect(await person.call('GET /api/me')).toMatchObject({ language: 'en' });
+    expect(await user.call('GET /api/me')).toMatchObject({ language: 'en' });
   });
 
   test('a direction override is dropped from a name', async () => {
@@ -53,9 +53,9 @@ describe('profile', () => {
   });
 
   test('changing one switch leaves the others', async () => {
-    const person = await world.createUser();
-    await updateProfile(person, { notifications: { alerts: false } });
-    const { notifications } = await updateProfile(person, {
+    const user = await world.createUser();
+    await updateProfile(user, { notifications: { alerts: false } });
+    const { notifications } = await updateProfile(user, {
       notifications: { remindersByMail: true },
     });
     expect(notifications).toMatchObject({ alerts: false, remindersByMail: true, messages: true });
@@ -64,17 +64,17 @@ describe('profile', () => {
 
 describe('photo', () => {
   test('is stored without its EXIF data, and is gone once replaced', async () => {
-    const person = await world.createUser();
+    const user = await world.createUser();
     const taken = await createBlankImage()
       .withExif({ IFD0: { Artist: 'At home' } })
       .jpeg()
       .toBuffer();
-    const { photoUrl } = await uploadPhoto(person, taken);
+    const { photoUrl } = await uploadPhoto(user, taken);
     const served = await (await fetch(world.url + photoUrl)).arrayBuffer();
     const { width, height, exif } = await sharp(served).metadata();
     expect({ width, height, exif }).toEqual({ width: 256, height: 256, exif: undefined });
 
-    await uploadPhoto(person, taken);
+    await uploadPhoto(user, taken);
     expect((await fetch(world.url + photoUrl)).status).toBe(404);
   });
 
@@ -92,8 +92,8 @@ describe('photo', () => {
     ],
     ['over 5 MB', () => Buffer.alloc(5 * 1024 * 1024 + 1), 'TOO_LARGE'],
   ])('is refused when it is %s', async (_, makeFile, code) => {
-    const person = await world.createUser();
-    expect(await uploadPhoto(person, await makeFile())).toMatchObject({ code });
-    expect(await person.call('GET /api/me')).toMatchObject({ photoUrl: null });
+    const user = await world.createUser();
+    expect(await uploadPhoto(user, await makeFile())).toMatchObject({ code });
+    expect(await user.call('GET /api/me')).toMatchObject({ photoUrl: null });
   });
 });

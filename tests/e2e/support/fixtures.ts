@@ -4,15 +4,15 @@ import { startWorld, type TestUser, type World } from '../../backend/support/wor
 import { DEV_APP } from './export-apps';
 
 type OpenApp = (
-  person: TestUser | null,
+  user: TestUser | null,
   path?: string,
-  device?: BrowserContextOptions,
+  contextOptions?: BrowserContextOptions,
 ) => Promise<Page>;
 
-// In a zone far from Stockton's, so that any use of the phone's own shows.
-const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: 'Pacific/Auckland' };
-// The browser itself logs every refusal and lost connection, which tests cause on purpose.
-const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+// The time zone is far from Stockton's, so that code that uses the device's zone fails a test.
+const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, timezoneId: 'Pacific/Auckland' };
+// The browser itself logs every failed request and lost connection, which tests cause on purpose.
+const NETWORK_ERROR_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
 export const test = base.extend<{ world: World; openApp: OpenApp }>({
   async world({}, use) {
@@ -21,33 +21,34 @@ export const test = base.extend<{ world: World; openApp: OpenApp }>({
     await world.stop();
   },
 
-  /** Opens the app on a phone of its own. The test fails if the console doesn't stay clean. */
+  /** Opens the app in a new browser context. A console error or warning fails the test. */
   async openApp({ browser, world }, use) {
-    const phones = [];
-    const complaints = [];
-    await use(async (person, path = '/', device = {}) => {
-      const localStorage = person
-        ? getSignedInStorage(person.token, await person.call('GET /api/me'))
+    const contexts = [];
+    const consoleProblems = [];
+    await use(async (user, path = '/', contextOptions = {}) => {
+      const localStorage = user
+        ? getSignedInStorage(user.token, await user.call('GET /api/me'))
         : [];
-      const phone = await browser.newContext({
-        ...PHONE,
+      const context = await browser.newContext({
+        ...PHONE_OPTIONS,
         baseURL: world.url,
         reducedMotion: 'reduce',
         storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
-        ...device,
+        ...contextOptions,
       });
-      phones.push(phone);
-      phone.on('weberror', (thrown) => complaints.push(thrown.error().stack));
-      phone.on('console', (line) => {
-        const isComplaint = ['error', 'warning'].includes(line.type());
-        if (isComplaint && !NETWORK_NOISE.test(line.text())) complaints.push(line.text());
+      contexts.push(context);
+      context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
+      context.on('console', (message) => {
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !NETWORK_ERROR_PATTERN.test(message.text()))
+          consoleProblems.push(message.text());
       });
-      const page = await phone.newPage();
+      const page = await context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(phones.map((phone) => phone.close()));
-    expect(complaints).toEqual([]);
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(consoleProblems).toEqual([]);
   },
 });
 

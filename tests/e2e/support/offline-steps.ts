@@ -17,5 +17,8 @@ export async function setOffline(page: Page, isOffline: boolean) {
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
 
+export const readStorage = (page: Page) =>
+  page.evaluate(() => Object.entries(localStorage).join('\n'));
+
 export const waitUntilStored = (page: Page, text: string) =>
-  expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+  expect.poll(() => readStorage(page)).toContain(text);

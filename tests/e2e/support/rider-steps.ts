@@ -22,9 +22,9 @@ export const DEFAULT_SEARCH = {
 };
 
 /** The coordinates that the default search sends. */
-export async function getSearchedTrip(person: TestUser) {
+export async function getSearchedTrip(user: TestUser) {
   const findPlace = async (q: string) =>
-    (await person.call('GET /api/places', { query: { q } })).items[0];
+    (await user.call('GET /api/places', { query: { q } })).items[0];
   const origin = await findPlace(DEFAULT_SEARCH.origin);
   const destination = await findPlace(DEFAULT_SEARCH.destination);
   return {
