@@ -1,9 +1,12 @@
+import { transact } from '@tuleruta/backend/infrastructure/transaction';
+import { deleteAbandonedAccounts } from '@tuleruta/backend/modules/account/service';
+import { startSession } from '@tuleruta/backend/modules/auth/session-service';
 import { findUser } from '@tuleruta/backend/modules/users/repository';
 import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendSingleMessage } from '../../../dev/server/socket-client';
 import { postRoute, requestSeat, SEARCH, seatRider, subscribe } from '../support/carpool';
-import { findTablesContaining } from '../support/database-scan';
+import { countLockWaits, findTablesContaining } from '../support/database-scan';
 import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
 import { completeRide, skipDate } from '../rides/support';
@@ -141,4 +144,19 @@ test('after 30 days, only a signed-out account that never accepted the terms is 
 
   expect(await findUser(world.db, abandoned.id)).toBeUndefined();
   for (const { id } of [signedIn, member]) expect(await findUser(world.db, id)).toBeDefined();
+});
+
+test('an abandoned account is kept if its owner signs in during the sweep', async () => {
+  const user = await world.createUser({ termsAcceptedAt: null, createdAt: new Date(0) });
+  await user.call('DELETE /api/auth/session');
+
+  let sweep;
+  await transact(world.context, async (work) => {
+    await startSession(work, user.id);
+    sweep = deleteAbandonedAccounts.run(world.context);
+    await expect.poll(() => countLockWaits(world)).toBeGreaterThan(0);
+  });
+  await sweep;
+
+  expect(await findUser(world.db, user.id)).toBeDefined();
 });

@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { postRoute, requestSeat } from '../support/carpool';
+import { countLockWaits } from '../support/database-scan';
 import { createTestDatabase, startWorld } from '../support/world';
 
 const METRICS_TOKEN = 'sixteen-characters';
@@ -52,13 +53,6 @@ async function startProxiedWorld({ stalledStatement } = {}) {
   });
   onTestFinished(world.stop);
   return { world, proxy };
-}
-
-async function countLockWaits(world) {
-  const { rowCount } = await world.context.pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 async function disconnectDuringJobPoll(world, proxy) {

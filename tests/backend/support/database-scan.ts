@@ -13,3 +13,10 @@ export async function findTablesContaining(world, text: string) {
   }
   return tableNames;
 }
+
+export async function countLockWaits(world) {
+  const { rowCount } = await world.context.pool.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}

@@ -1,10 +1,10 @@
 import type { Database } from '../../infrastructure/database/connection';
 
-/** Accounts that never accepted the terms and have no session. */
-export const listAbandonedAccounts = (
+/** Returns one account that never accepted the terms and has no session. */
+export const findAbandonedAccount = (
   db: Database,
   createdBefore: Date,
-): Promise<{ id: string }[]> =>
+): Promise<{ id: string } | undefined> =>
   db
     .selectFrom('users')
     .leftJoin('sessions', 'sessions.userId', 'users.id')
@@ -13,4 +13,5 @@ export const listAbandonedAccounts = (
     .where('isStaff', '=', false)
     .where('users.createdAt', '<', createdBefore)
     .where('sessions.id', 'is', null)
-    .execute();
+    .limit(1)
+    .executeTakeFirst();

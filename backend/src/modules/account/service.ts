@@ -3,7 +3,8 @@ import type { CodeSent } from '@tuleruta/contract/schemas/auth';
 import type { Language } from '@tuleruta/contract/language';
 import type { Context } from '../../infrastructure/context';
 import type { Sweep } from '../../infrastructure/scheduler';
-import { transact, transactExclusively } from '../../infrastructure/transaction';
+import type { Settings } from '../../infrastructure/settings';
+import { transact, transactExclusively, type UnitOfWork } from '../../infrastructure/transaction';
 import { checkCode, sendCode, spendCode, type Challenge } from '../auth/code-service';
 import { endSessions } from '../auth/session-service';
 import { anonymizeMessages } from '../chat/service';
@@ -14,31 +15,38 @@ import { retainSafetyRecord } from '../safety/retention-service';
 import { anonymizeStaffNotes } from '../staff/service';
 import { readContact } from '../users/contact';
 import { deleteUser, findUser, findUserByContact } from '../users/repository';
-import { listAbandonedAccounts } from './repository';
+import { findAbandonedAccount } from './repository';
 
 const ABANDONED_AFTER_MS = 30 * DAY_MS;
 
+/** Requires `transactExclusively`. */
+async function eraseAccount(work: UnitOfWork, settings: Settings, userId: string): Promise<void> {
+  const user = await findUser(work.db, userId);
+  if (!user) return;
+  await withdrawUser(work, userId, 'delete');
+  await anonymizeMessages(work, userId);
+  await eraseNoticeText(work.db, userId);
+  await anonymizeReports(work, userId);
+  await anonymizeStaffNotes(work, userId);
+  await retainSafetyRecord(work, settings, user);
+  await endSessions(work, userId);
+  await deleteUser(work.db, userId);
+}
+
 export const deleteAccount = (context: Context, userId: string): Promise<void> =>
-  transactExclusively(context, async (work) => {
-    const user = await findUser(work.db, userId);
-    if (!user) return;
-    await withdrawUser(work, userId, 'delete');
-    await anonymizeMessages(work, userId);
-    await eraseNoticeText(work.db, userId);
-    await anonymizeReports(work, userId);
-    await anonymizeStaffNotes(work, userId);
-    await retainSafetyRecord(work, context.settings, user);
-    await endSessions(work, userId);
-    await deleteUser(work.db, userId);
-  });
+  transactExclusively(context, (work) => eraseAccount(work, context.settings, userId));
 
 export const deleteAbandonedAccounts: Sweep = {
   name: 'delete abandoned accounts',
   everySeconds: 3600,
   async run(context) {
     const createdBefore = addMilliseconds(context.clock.now(), -ABANDONED_AFTER_MS);
-    for (const { id } of await listAbandonedAccounts(context.db, createdBefore)) {
-      await deleteAccount(context, id);
+    while (await findAbandonedAccount(context.db, createdBefore)) {
+      await transactExclusively(context, async (work) => {
+        // Read again under the lock, because the owner may have signed in since.
+        const account = await findAbandonedAccount(work.db, createdBefore);
+        if (account) await eraseAccount(work, context.settings, account.id);
+      });
     }
   },
 };

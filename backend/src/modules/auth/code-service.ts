@@ -107,5 +107,5 @@ export async function checkCode(
 /** Spends a verified `code`, and locks its contact until the transaction ends. */
 export async function spendCode(work: UnitOfWork, code: repository.CodeRow): Promise<void> {
   await repository.lockContact(work.db, code.contactHash);
-  if (!(await repository.markSpent(work.db, code))) refuse('WRONG_CODE');
+  if (!(await repository.markSpent(work.db, code))) refuse('EXPIRED_CODE');
 }

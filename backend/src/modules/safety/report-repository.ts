@@ -67,8 +67,10 @@ export const copyRoute = (
     .where('driverId', '=', subjectId)
     .executeTakeFirst();
 
-/** Only a message that the subject sent to the reporter. */
-/** Message `id` and its sender's preceding ones, oldest first. Undefined if `id` is not theirs. */
+/**
+ * Returns message `id` and its sender's preceding ones, oldest first, or undefined unless
+ * `subjectId` sent it to `reporterId`.
+ */
 export async function copyMessages(
   db: Database,
   id: string,
