@@ -3,6 +3,7 @@
 import { days, note, time } from '@tuleruta/contract/schemas/fields';
 import { point } from '@tuleruta/contract/schemas/places';
 import { newRoute, placeLabel, type RouteFields } from '@tuleruta/contract/schemas/routes';
+import { toLabeledTrip } from '@tuleruta/contract/trip';
 import * as z from 'zod';
 import { formatPriceInput, parsePrice } from './price';
 
@@ -43,12 +44,7 @@ export const routeFormSchema = z
   )
   .transform(({ origin, destination, isActive, ...fields }): RouteFields => ({
     ...fields,
-    originLabel: origin.label,
-    originLat: origin.lat,
-    originLng: origin.lng,
-    destLabel: destination.label,
-    destLat: destination.lat,
-    destLng: destination.lng,
+    ...toLabeledTrip(origin, destination),
     status: isActive ? 'active' : 'paused',
   }));
 

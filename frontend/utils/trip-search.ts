@@ -9,6 +9,7 @@ import {
   type NewAlert,
   type SearchQuery,
 } from '@tuleruta/contract/schemas/search';
+import { toTripEnds } from '@tuleruta/contract/trip';
 import * as z from 'zod';
 import { getDestination, getOrigin } from './map-overlays';
 
@@ -39,10 +40,7 @@ export const toSearchQuery = ({
   earliest,
   latest,
 }: TripSearch): SearchQuery => ({
-  originLat: origin.lat,
-  originLng: origin.lng,
-  destLat: destination.lat,
-  destLng: destination.lng,
+  ...toTripEnds(origin, destination),
   days,
   earliest,
   latest,

@@ -5,6 +5,7 @@ import type { Message } from '@tuleruta/contract/schemas/chat';
 import type { Place } from '@tuleruta/contract/schemas/places';
 import type { NewSeatRequest, SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { NewRoute, Route, TripEnds, TripLabels } from '@tuleruta/contract/schemas/routes';
+import { toLabeledTrip } from '@tuleruta/contract/trip';
 import { createAccount, type AccountFields } from '../accounts';
 import { ApiClient } from '../api-client';
 import type { DevServer } from '../dev-server';
@@ -52,14 +53,7 @@ export class DemoUser extends ApiClient {
   async findTrip(originQuery: string, destinationQuery: string): Promise<Trip> {
     const origin = await this.findPlace(originQuery);
     const destination = await this.findPlace(destinationQuery);
-    return {
-      originLabel: origin.label,
-      originLat: origin.lat,
-      originLng: origin.lng,
-      destLabel: destination.label,
-      destLat: destination.lat,
-      destLng: destination.lng,
-    };
+    return toLabeledTrip(origin, destination);
   }
 
   async createRoute({ origin, destination, ...fields }: Commute): Promise<Route> {

@@ -6,10 +6,8 @@ import { ChatHeader } from '@/components/chat/chat-header';
 import { ChatMessages } from '@/components/chat/chat-messages';
 import { Composer } from '@/components/chat/composer';
 import { Banner } from '@/components/shared/banner';
-import { QueryFallback } from '@/components/shared/query-fallback';
+import { QueryFallbackScreen } from '@/components/shared/query-fallback-screen';
 import { Screen } from '@/components/shared/screen';
-import { ScrollPage } from '@/components/shared/scroll-page';
-import { TopBar } from '@/components/shared/top-bar';
 import { getConversationQuery } from '@/services/api/chat';
 
 export default function ChatScreen(): ReactNode {
@@ -19,14 +17,7 @@ export default function ChatScreen(): ReactNode {
   const conversation = query.data;
 
   if (!conversation) {
-    return (
-      <Screen>
-        <TopBar title={t('chat.title')} />
-        <ScrollPage>
-          <QueryFallback query={query} />
-        </ScrollPage>
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('chat.title')} query={query} />;
   }
 
   const footer = conversation.readOnly ? (

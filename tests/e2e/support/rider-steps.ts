@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { toTripEnds } from '@tuleruta/contract/trip';
 import type { TestUser } from '../../backend/support/world';
 import { choosePlace } from './place-steps';
 
@@ -27,12 +28,7 @@ export async function getSearchedTrip(user: TestUser) {
     (await user.call('GET /api/places', { query: { q } })).items[0];
   const origin = await findPlace(DEFAULT_SEARCH.origin);
   const destination = await findPlace(DEFAULT_SEARCH.destination);
-  return {
-    originLat: origin.lat,
-    originLng: origin.lng,
-    destLat: destination.lat,
-    destLng: destination.lng,
-  };
+  return toTripEnds(origin, destination);
 }
 
 /** Fills and submits the open search form, in English. */

@@ -3,10 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditRouteForm } from '@/components/route-editor/edit-route-form';
-import { QueryFallback } from '@/components/shared/query-fallback';
-import { Screen } from '@/components/shared/screen';
-import { ScrollPage } from '@/components/shared/scroll-page';
-import { TopBar } from '@/components/shared/top-bar';
+import { QueryFallbackScreen } from '@/components/shared/query-fallback-screen';
 import { useAccount } from '@/contexts/account';
 import { getRouteSnapshotQuery } from '@/services/api/routes';
 
@@ -20,12 +17,5 @@ export default function EditRouteScreen(): ReactNode {
   if (route?.driverId === account.id && !route.deleted)
     return <EditRouteForm key={route.id} route={route} />;
   if (route) return <Redirect href={`/route/${id}`} />;
-  return (
-    <Screen>
-      <TopBar title={t('routeEditor.editTitle')} />
-      <ScrollPage>
-        <QueryFallback query={query} />
-      </ScrollPage>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={t('routeEditor.editTitle')} query={query} />;
 }

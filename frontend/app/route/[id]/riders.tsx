@@ -3,10 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteRidersScreen } from '@/components/route-riders/route-riders-screen';
-import { QueryFallback } from '@/components/shared/query-fallback';
-import { Screen } from '@/components/shared/screen';
-import { ScrollPage } from '@/components/shared/scroll-page';
-import { TopBar } from '@/components/shared/top-bar';
+import { QueryFallbackScreen } from '@/components/shared/query-fallback-screen';
 import { useAccount } from '@/contexts/account';
 import { getRouteQuery, ownRoutesQuery } from '@/services/api/routes';
 
@@ -20,14 +17,7 @@ export default function RidersScreen(): ReactNode {
   const route = listedRoute ?? routeQuery.data;
 
   if (!route) {
-    return (
-      <Screen>
-        <TopBar title={t('routeRiders.title')} />
-        <ScrollPage>
-          <QueryFallback query={routeQuery} />
-        </ScrollPage>
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('routeRiders.title')} query={routeQuery} />;
   }
   if (route.driverId !== account.id || route.deleted) return <Redirect href={`/route/${id}`} />;
   return <RouteRidersScreen route={route} />;
