@@ -49,7 +49,7 @@ const MISSING_FROM_HERMES = [
     (property) => ({ object: 'Intl', property }),
   ),
   ...['toSorted', 'isWellFormed', 'toWellFormed', 'groupBy'].map((property) => ({ property })),
-].map((entry) => ({ ...entry, message: 'Hermes lacks it, and no test here would notice.' }));
+].map((entry) => ({ ...entry, message: 'Hermes does not implement it, and the tests run on V8.' }));
 
 export default defineConfig(
   globalIgnores([

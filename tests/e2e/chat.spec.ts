@@ -40,7 +40,8 @@ test('acceptance check 8: the outbox survives a reload while the server is unrea
   const riderPage = await openApp(rider, `/chat/${id}`);
   const driverPage = await openApp(driver, `/chat/${id}`);
   await sendChatMessage(driverPage, 'Where shall we meet?');
-  await waitUntilStored(riderPage, 'Where shall we meet?');
+  // The thread list's preview has the same text, and can be stored before the history.
+  await waitUntilStored(riderPage, /"messages":\[[^\]]*Where shall we meet/);
 
   const server = await disconnectFromServer(riderPage);
   await sendChatMessage(riderPage, 'By the library');

@@ -1,11 +1,11 @@
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
+import { listOwnRoutes } from '../backend/support/route-api';
 import {
   addRouteThroughScreens,
   chooseRouteOption,
   createConfirmedDriver,
   getInboxCard,
   getRouteCard,
-  listOwnRoutes,
 } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
 

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 import { seatRider, postStoreEvent, subscribe } from '../backend/support/carpool';
 import { START_TIME, type TestUser, type World } from '../backend/support/world';
 import { toggleDevSetting } from './support/dev-panel-steps';
+import { listOwnRoutes } from '../backend/support/route-api';
 import {
   chooseRouteOption,
   createConfirmedDriver,
   getRouteCard,
-  listOwnRoutes,
   postNumberedRoutes,
 } from './support/driver-steps';
 import { expect, test } from './support/fixtures';

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 import { postRoute, ROUTE, seatRider } from '../backend/support/carpool';
-import {
-  createConfirmedDriver,
-  getRouteCard,
-  listOwnRoutes,
-  postNumberedRoutes,
-} from './support/driver-steps';
+import { listOwnRoutes } from '../backend/support/route-api';
+import { createConfirmedDriver, getRouteCard, postNumberedRoutes } from './support/driver-steps';
 import { expect, test } from './support/fixtures';
 
 const PREFILL = { ...ROUTE, originKind: 'corner', destKind: 'place' };

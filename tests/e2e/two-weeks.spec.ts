@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { listNotices } from '../backend/rides/support';
+import { listNotices } from '../backend/support/route-api';
 import { getBubble } from './support/chat-steps';
 import {
   addRouteThroughScreens,

@@ -1,12 +1,12 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { postRoute, requestSeat, ROUTE } from '../backend/support/carpool';
+import { listOwnRoutes } from '../backend/support/route-api';
 import { createUser, enterText, pressControl, renderApp } from './support/app';
 
 const PREFILL = new URLSearchParams({ ...ROUTE, originKind: 'corner', destKind: 'place' });
 const OFFERS = [{ plan: 'monthly', priceDollars: 2.99 }];
 
 const createDriver = () => createUser({ displayName: 'Rosa', defaultRole: 'driver' });
-const listOwnRoutes = async (driver) => (await driver.call('GET /api/routes/mine')).items;
 
 test('a driver posts a first route with the native slider', async () => {
   const driver = await createDriver();

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
-import { editRoute, listNotices, listRides, skipDate } from '../backend/rides/support';
+import { listRides, skipDate } from '../backend/rides/support';
+import { editRoute, listNotices } from '../backend/support/route-api';
 import {
   createDailyCarpool,
   createUser,

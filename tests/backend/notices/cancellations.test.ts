@@ -1,13 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
-import {
-  createCarpool,
-  editRoute,
-  listNotices,
-  removeRider,
-  skipDate,
-  undoSkip,
-} from '../rides/support';
+import { createCarpool, removeRider, skipDate, undoSkip } from '../rides/support';
+import { editRoute, listNotices } from '../support/route-api';
 import { retryFailedJobs } from '../support/jobs';
 import { setUpSharedWorld } from '../support/shared-world';
 import { allowPush, listMailTo, setNotificationSettings } from './support';

@@ -2,13 +2,13 @@ import { createRoute } from '@tuleruta/backend/modules/routes/service';
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat, ROUTE } from '../support/carpool';
 import { findTablesContaining } from '../support/database-scan';
+import { expectErrorCode } from '../support/assertions';
 import {
   addRider,
   blockUser,
   createAcceptedRequest,
   createPendingRequest,
   editRoute,
-  expectErrorCode,
   getRoute,
   listRequests,
   setPickup,

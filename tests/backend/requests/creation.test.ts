@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tuleruta/contract/calendar';
 import { expect, test } from 'vitest';
 import { requestSeat } from '../support/carpool';
+import { expectErrorCode, expectFieldError } from '../support/assertions';
 import {
   countOutcomes,
   createAcceptedRequest,
   createPendingRequest,
   decideRequest,
-  expectErrorCode,
-  expectFieldError,
   listNotices,
 } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';

@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { expectErrorCode, expectFieldError } from '../support/assertions';
 import {
   addRider,
   createAcceptedRequest,
   createPendingRequest,
   decideRequest,
-  expectErrorCode,
-  expectFieldError,
   getRoute,
   isSearchable,
   keepDays,

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
+import { expectErrorCode } from '../support/assertions';
 import {
   countOutcomes,
   createAcceptedRequest,
   createPendingRequest,
   decideRequest,
-  expectErrorCode,
   getRoute,
   isSearchable,
   listNotices,

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { setUpSharedWorld } from '../support/shared-world';
-import { createCarpool, editRoute, listRides, removeRider, setPickup, skipDate } from './support';
+import { editRoute } from '../support/route-api';
+import { createCarpool, listRides, removeRider, setPickup, skipDate } from './support';
 
 const world = setUpSharedWorld();
 

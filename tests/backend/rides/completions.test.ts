@@ -3,14 +3,8 @@ import { listDatesBetween } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
 import { postStoreEvent, subscribe } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
-import {
-  completeRide,
-  createCarpool,
-  editRoute,
-  EVERY_DAY,
-  removeRider,
-  skipDate,
-} from './support';
+import { editRoute } from '../support/route-api';
+import { completeRide, createCarpool, EVERY_DAY, removeRider, skipDate } from './support';
 
 const world = setUpSharedWorld();
 const [MONDAY, TUESDAY] = ['2027-03-01', '2027-03-02'];

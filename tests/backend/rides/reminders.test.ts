@@ -3,15 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { allowPush, listMailTo, setNotificationSettings } from '../notices/support';
 import { postRoute, requestSeat } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
-import {
-  createCarpool,
-  editRoute,
-  listNotices,
-  removeRider,
-  setPickup,
-  skipDate,
-  undoSkip,
-} from './support';
+import { editRoute, listNotices } from '../support/route-api';
+import { createCarpool, removeRider, setPickup, skipDate, undoSkip } from './support';
 
 const world = setUpSharedWorld();
 const TUESDAY = '2027-03-02';

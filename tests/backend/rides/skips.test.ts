@@ -1,12 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { setUpSharedWorld } from '../support/shared-world';
+import { editRoute, listNotices } from '../support/route-api';
 import {
   completeRide,
   createCarpool,
-  editRoute,
   EVERY_DAY,
   findRide,
-  listNotices,
   listSkippedDates,
   skipDate,
   undoSkip,

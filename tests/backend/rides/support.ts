@@ -25,12 +25,6 @@ export const findRide = async (user: TestUser, date: string) =>
 export const listSkippedDates = async (user: TestUser) =>
   (await listRides(user)).filter((ride) => ride.skipped).map((ride) => ride.date);
 
-/** Oldest first. */
-export async function listNotices(user: TestUser, kind: string) {
-  const { items } = await user.call('GET /api/notices');
-  return items.filter((notice) => notice.kind === kind).reverse();
-}
-
 export const skipDate = (user: TestUser, route, date: string, body = {}) =>
   user.call('PUT /api/routes/:id/skips/:date', { params: { id: route.id, date }, body });
 
@@ -45,9 +39,6 @@ export const completeRide = (driver: TestUser, route, date: string, riders, fiel
 
 export const setPickup = (driver: TestUser, rider, body) =>
   driver.call('PUT /api/requests/:id/pickup', { params: { id: rider.request.id }, body });
-
-export const editRoute = (driver: TestUser, route, body) =>
-  driver.call('PATCH /api/routes/:id', { params: { id: route.id }, body });
 
 export const removeRider = (driver: TestUser, rider) =>
   driver.call('POST /api/requests/:id/remove', { params: { id: rider.request.id } });

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
+import { editRoute } from '../support/route-api';
 import {
   completeRide,
   createCarpool,
-  editRoute,
   EVERY_DAY,
   findRide,
   listRides,

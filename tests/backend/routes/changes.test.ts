@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { requestSeat } from '../support/carpool';
+import { expectErrorCode, expectFieldError } from '../support/assertions';
 import {
   addRider,
   createAcceptedRequest,
@@ -7,8 +8,6 @@ import {
   decideRequest,
   deleteRoute,
   editRoute,
-  expectErrorCode,
-  expectFieldError,
   getRoute,
   isSearchable,
   listNotices,

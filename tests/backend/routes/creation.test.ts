@@ -3,14 +3,8 @@ import { PAGE_SIZE } from '@tuleruta/contract/limits';
 import { newRoute } from '@tuleruta/contract/schemas/routes';
 import { expect, test } from 'vitest';
 import { postRoute, ROUTE } from '../support/carpool';
-import {
-  countOutcomes,
-  deleteRoute,
-  expectErrorCode,
-  expectFieldError,
-  listAllPages,
-  listOwnRoutes,
-} from '../support/route-api';
+import { expectErrorCode, expectFieldError } from '../support/assertions';
+import { countOutcomes, deleteRoute, listAllPages, listOwnRoutes } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();

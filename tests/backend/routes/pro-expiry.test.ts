@@ -1,13 +1,7 @@
 import { expect, test } from 'vitest';
 import { postRoute, postStoreEvent, subscribe } from '../support/carpool';
-import {
-  addRider,
-  deleteRoute,
-  editRoute,
-  expectErrorCode,
-  listNotices,
-  listOwnRoutes,
-} from '../support/route-api';
+import { expectErrorCode } from '../support/assertions';
+import { addRider, deleteRoute, editRoute, listNotices, listOwnRoutes } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const world = setUpSharedWorld();

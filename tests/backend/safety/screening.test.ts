@@ -1,5 +1,6 @@
 import { test } from 'vitest';
-import { createAcceptedRequest, expectFieldError, setPickup } from '../support/route-api';
+import { expectFieldError } from '../support/assertions';
+import { createAcceptedRequest, setPickup } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
 const SLUR = 'no wetbacks';

@@ -1,6 +1,5 @@
 // Fixtures and API wrappers for the route and request tests.
 
-import { expect } from 'vitest';
 import { postRoute, requestSeat, SEARCH, seatRider } from './carpool';
 import type { World } from './world';
 
@@ -49,9 +48,10 @@ export const unblockUser = (user, { id }) =>
 export const listRequests = async (user, as = 'rider', filter = {}) =>
   (await user.call('GET /api/requests', { query: { as, ...filter } })).items;
 
+/** Oldest first. */
 export async function listNotices(user, kind) {
   const { items } = await user.call('GET /api/notices');
-  return items.filter((notice) => notice.kind === kind);
+  return items.filter((notice) => notice.kind === kind).reverse();
 }
 
 export async function listAllPages(user, endpoint, query = {}) {
@@ -71,11 +71,6 @@ export async function isSearchable(user, { id, departTime }) {
   const { items } = await user.call('POST /api/routes/search', { body });
   return items.some((route) => route.id === id);
 }
-
-export const expectErrorCode = (call, code) => expect(call).rejects.toMatchObject({ code });
-
-export const expectFieldError = (call, fields) =>
-  expect(call).rejects.toMatchObject({ code: 'INVALID_INPUT', fields });
 
 /** Maps each outcome of the calls, `OK` or an error code, to its count. */
 export async function countOutcomes(calls) {

@@ -26,9 +26,6 @@ export async function postNumberedRoutes(driver: TestUser, routeCount: number) {
   return routes;
 }
 
-export const listOwnRoutes = async (driver: TestUser) =>
-  (await driver.call('GET /api/routes/mine')).items;
-
 export const getRouteCard = (page: Page, destination = '') =>
   page.getByRole('group', { name: new RegExp(`^From .* to ${destination}`) });
 

@@ -20,5 +20,5 @@ export async function setOffline(page: Page, isOffline: boolean) {
 export const readStorage = (page: Page) =>
   page.evaluate(() => Object.entries(localStorage).join('\n'));
 
-export const waitUntilStored = (page: Page, text: string) =>
-  expect.poll(() => readStorage(page)).toContain(text);
+export const waitUntilStored = (page: Page, expected: string | RegExp) =>
+  expect.poll(() => readStorage(page)).toMatch(expected);
