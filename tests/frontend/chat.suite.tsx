@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import * as chatSync from '@/services/chat/chat-sync';
 import { ReconnectingSocket } from '@/services/socket/reconnecting-socket';
 import { SocketClient } from '../../dev/server/socket-client';
 import { postRoute, requestSeat } from '../backend/support/carpool';
 import { getAllMessages, getConversation } from '../backend/support/conversation';
 import { createUser, enterText, pressControl, renderApp, setAppActive } from './support/app';
-import { holdRequests } from './support/request-faults';
+import { failRequests, holdRequests } from './support/request-faults';
 
 let driverSocket;
 
@@ -48,6 +49,42 @@ test('a message sent before the history has loaded is shown', async () => {
   await pressControl('On my way');
 
   expect(await screen.findByRole('button', { name: /^You: On my way/ })).toBeOnTheScreen();
+});
+
+describe('when a gap in the history fails to load', () => {
+  /** Sends "On my way" after a missed frame. Returns a function that ends the failure. */
+  async function sendAfterGap() {
+    const { id } = await renderRiderApp();
+    await act(() => driverSocket.sendMessage(id, 'Good morning'));
+    await waitFor(() => expect(driverSocket.getFrames('read')).toHaveLength(1));
+    const restoreRequests = failRequests('GET /api/conversations/:id/messages');
+    jest.spyOn(chatSync, 'syncHistory').mockResolvedValue();
+    const receiveMessage = jest.spyOn(chatSync, 'receiveMessage').mockResolvedValueOnce();
+    await act(() => driverSocket.sendMessage(id, 'Meet me at the bank'));
+    await waitFor(() => expect(receiveMessage).toHaveBeenCalledTimes(1));
+
+    await pressControl('On my way');
+    // The sender gets both `message:ack` and `message:new`.
+    await waitFor(() => expect(receiveMessage).toHaveBeenCalledTimes(3));
+    await act(() => Promise.all(receiveMessage.mock.results.map(({ value }) => value)));
+    return restoreRequests;
+  }
+
+  test('the sent message stays in the chat', async () => {
+    await sendAfterGap();
+
+    expect(screen.getByRole('button', { name: /^You: On my way/ })).toBeOnTheScreen();
+  });
+
+  test('a retry shows the missing message', async () => {
+    const restoreRequests = await sendAfterGap();
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+    restoreRequests();
+    await act(async () => fireEvent.press(retryButton));
+
+    expect(await screen.findByRole('button', { name: /^Marta: Meet me/ })).toBeOnTheScreen();
+  });
 });
 
 test('a queued message that is deleted is never delivered', async () => {

@@ -18,6 +18,7 @@ export const chat = defineStrings({
       unread_one: '{{count}} unread message',
       unread_other: '{{count}} unread messages',
     },
+    refreshFailed: 'Some messages may be missing.',
     emptyTitle: 'Say hello',
     emptyBody:
       'Agree on a public place and a time to meet. Quick replies show in each person’s own language.',
@@ -67,6 +68,7 @@ export const chat = defineStrings({
       unread_one: '{{count}} mensaje sin leer',
       unread_other: '{{count}} mensajes sin leer',
     },
+    refreshFailed: 'Puede que falten mensajes.',
     emptyTitle: 'Manda un saludo',
     emptyBody:
       'Acuerden un lugar público y una hora para verse. Cada quien ve las respuestas rápidas en su idioma.',

@@ -17,14 +17,19 @@ export function refreshConversation(id: string): void {
   }
 }
 
+/** A sent message stays in the outbox until the history has it, since fetching a gap can fail. */
+async function cacheMessage(message: Message): Promise<void> {
+  await addToHistory(message);
+  removeMessages(getCachedMessages(message.conversationId).map(({ clientId }) => clientId));
+}
+
 /** Idempotent: the sender gets each message twice, as `message:ack` and as `message:new`. */
 export async function receiveMessage(message: Message): Promise<void> {
   const { conversationId, clientId } = message;
   if (getCachedMessages(conversationId).at(-1)?.id !== message.id)
     refreshConversation(conversationId);
   markMessageSent(clientId);
-  await addToHistory(message);
-  removeMessages([clientId]);
+  await cacheMessage(message);
 }
 
 /** Brings the cached history up to date with `conversation`. */
@@ -39,7 +44,7 @@ export async function syncHistory({
   if (getCachedMessages(id).some(({ senderId }) => !currentSenderIds.includes(senderId))) {
     await clearHistory(id);
   }
-  if (lastMessage) await addToHistory(lastMessage);
+  if (lastMessage) await cacheMessage(lastMessage);
 }
 
 /** Caches the latest threads, so that they can be read offline even if they were never opened. */

@@ -25,3 +25,14 @@ export function failNextRequest(failingEndpoint) {
         : callApi(endpoint, input),
     );
 }
+
+/** Rejects the app's calls to `failingEndpoints` until the returned function is called. */
+export function failRequests(...failingEndpoints) {
+  const { callApi } = apiClient;
+  const spy = jest.spyOn(apiClient, 'callApi').mockImplementation(async (endpoint, input) => {
+    // Unlike `INTERNAL`, this code is not retried with backoff.
+    if (failingEndpoints.includes(endpoint)) throw new ApiError('NOT_FOUND');
+    return callApi(endpoint, input);
+  });
+  return () => spy.mockRestore();
+}
