@@ -20,3 +20,18 @@ test('a sheet that focuses its input gives the focus back', async ({ world, open
 
   await expect(opener).toBeFocused();
 });
+
+test("the Home tab opens after a link to another tab and the browser's Back", async ({
+  world,
+  openApp,
+}) => {
+  const page = await openApp(await world.createUser(), '/profile');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.waitForURL('**/settings');
+  await page.goBack();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('heading', { name: 'Find a ride' })).toBeFocused();
+});
