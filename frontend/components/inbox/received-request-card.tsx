@@ -11,11 +11,13 @@ import { Card } from '@/components/shared/card';
 import { Divider, Row } from '@/components/shared/layout';
 import { PersonRow } from '@/components/shared/person-row';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useInitialFocus } from '@/hooks/use-initial-focus';
 import { AcceptWarning } from './accept-warning';
 import { RequestSummary } from './request-summary';
 
 interface RequestCardProps {
   request: SeatRequest;
+  autoFocus?: boolean;
   onOpenSafety: () => void;
 }
 
@@ -29,15 +31,19 @@ interface PendingRequestCardProps extends RequestCardProps {
 
 function RiderCard({
   request,
+  autoFocus = false,
   onOpenSafety,
   children,
 }: PropsWithChildren<RequestCardProps>): ReactNode {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
+  const ref = useInitialFocus(autoFocus);
   const { rider } = request;
   const date = formatInstantDate(request.createdAt, 'dayMonth');
   return (
     <Card
+      ref={ref}
+      tabIndex={-1}
       role="group"
       aria-label={t('inbox.card', { name: rider?.displayName ?? t('common.deletedUser') })}
     >
@@ -93,10 +99,14 @@ export function PendingRequestCard({
   );
 }
 
-export function AnsweredRequestCard({ request, onOpenSafety }: RequestCardProps): ReactNode {
+export function AnsweredRequestCard({
+  request,
+  autoFocus,
+  onOpenSafety,
+}: RequestCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <RiderCard request={request} onOpenSafety={onOpenSafety}>
+    <RiderCard request={request} autoFocus={autoFocus} onOpenSafety={onOpenSafety}>
       <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
       <QuotedText label={t('requests.reason')} text={request.declineReason} />

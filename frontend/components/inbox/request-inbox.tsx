@@ -24,6 +24,7 @@ export function RequestInbox(): ReactNode {
   const [wasJustAccepting] = useDebounce(acceptance.isPending, DOUBLE_TAP_WINDOW_MS, {
     leading: true,
   });
+  const isAcceptInProgress = acceptance.isPending || wasJustAccepting;
   const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
   const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
   // A refusal is outdated once the driver has left to edit the route.
@@ -32,15 +33,21 @@ export function RequestInbox(): ReactNode {
 
   function renderRequest(request: SeatRequest): ReactNode {
     const openSafety = (): void => setSafetyTarget(request.rider);
-    if (request.status !== 'pending') {
-      return <AnsweredRequestCard request={request} onOpenSafety={openSafety} />;
-    }
     const isAcceptTarget = acceptance.variables?.params.id === request.id;
+    if (request.status !== 'pending') {
+      return (
+        <AnsweredRequestCard
+          request={request}
+          autoFocus={isAcceptTarget && isAcceptInProgress}
+          onOpenSafety={openSafety}
+        />
+      );
+    }
     return (
       <PendingRequestCard
         request={request}
         isAccepting={isAcceptTarget && acceptance.isPending}
-        isAcceptDisabled={acceptance.isPending || wasJustAccepting}
+        isAcceptDisabled={!isAcceptTarget && isAcceptInProgress}
         acceptError={isAcceptTarget ? acceptance.error : null}
         onAccept={() => acceptance.mutate({ params: { id: request.id }, body: {} })}
         onDecline={() => setRequestToDecline(request)}
