@@ -3,7 +3,6 @@ import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/shared/button';
 import { Dialog } from '@/components/shared/dialog';
 import { ownRoutesQuery } from '@/services/api/routes';
 
@@ -26,16 +25,13 @@ export function UpgradeDialog({ onClose }: { onClose: () => void }): ReactNode {
       title={t('pro.upgrade.title', { limit: FREE_ROUTES })}
       message={t(canSwapRoutes ? 'pro.upgrade.swapBody' : 'pro.upgrade.body')}
       confirmButton={{ label: t('pro.seePro'), onPress: () => openScreen('/pro') }}
+      secondaryButton={
+        canSwapRoutes
+          ? { label: t('pro.keep.choose'), onPress: () => openScreen('/keep-routes') }
+          : undefined
+      }
       cancelLabel={t('pro.notNow')}
       onClose={onClose}
-    >
-      {canSwapRoutes && (
-        <Button
-          variant="outlined"
-          label={t('pro.keep.choose')}
-          onPress={() => openScreen('/keep-routes')}
-        />
-      )}
-    </Dialog>
+    />
   );
 }

@@ -18,6 +18,8 @@ interface DialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmButton: ButtonProps;
+  /** A second choice, under the confirm button. */
+  secondaryButton?: ButtonProps;
   cancelLabel?: string;
   error?: unknown;
   onClose: () => void;
@@ -29,6 +31,7 @@ export function Dialog({
   title,
   message,
   confirmButton,
+  secondaryButton,
   cancelLabel,
   error,
   onClose,
@@ -63,7 +66,10 @@ export function Dialog({
         <View style={styles.footer}>
           <ErrorBanner error={error} />
           <Column gap="xs">
-            <Button variant={tone === 'error' ? 'danger' : 'primary'} {...confirmButton} />
+            <Column gap="sm">
+              <Button variant={tone === 'error' ? 'danger' : 'primary'} {...confirmButton} />
+              {secondaryButton && <Button variant="outlined" {...secondaryButton} />}
+            </Column>
             <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
           </Column>
         </View>
