@@ -36,11 +36,16 @@ test('Home leads with the next ride, one tap from its chat', async ({ world, ope
   await expect(page).toHaveURL(`/chat/${rider.request.conversationId}`);
 });
 
-test('Home shows the ride back in the middle of a night shift', async ({ world, openApp }) => {
+test('Home and My week show the ride back in the middle of a night shift', async ({
+  world,
+  openApp,
+}) => {
   const { rider } = await createCarpool(world, { departTime: '22:00', returnTime: '06:30' });
   await world.setClock('2027-03-02T03:00:00-08:00');
   const page = await openApp(rider);
   await expect(getNextRide(page)).toContainText(/Your ride back.*Today · 6:30\sAM/);
+  await page.getByRole('button', { name: 'My week' }).click();
+  await expect(page.getByText(/^Returns today, 6:30\sAM/)).toBeVisible();
 });
 
 test("a rider acknowledges a driver's skip, and the driver sees it", async ({ world, openApp }) => {

@@ -43,7 +43,7 @@ export function RouteFactsCard({ route }: { route: Route }): ReactNode {
         <FactCell
           icon="cash-outline"
           label={capitalizeFirstLetter(t('common.cashToDriver'))}
-          value={t('routeDetail.pricePerSeat', { price: formatPrice(route.pricePerSeat) })}
+          value={t('routeDetail.pricePerDay', { price: formatPrice(route.pricePerSeat) })}
         />
         <FactCell
           icon="locate-outline"

@@ -50,7 +50,6 @@ export function TripSection({ control }: { control: RouteFormControl }): ReactNo
             <Button
               compact
               variant="text"
-              icon="close"
               label={t('routeEditor.clearReturn')}
               onPress={() => returnTime.onChange(null)}
             />

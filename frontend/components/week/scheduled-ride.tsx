@@ -1,3 +1,4 @@
+import { returnsNextDay } from '@tuleruta/contract/calendar';
 import { isCompleted, getMeeting } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
@@ -49,6 +50,11 @@ export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): Reac
   const meeting = getMeeting(ride);
   const status = getRideStatus(ride);
   const listedDate = ride.date < today ? today : ride.date;
+  // Last night's shift is listed under today, where "next day" would read as tomorrow.
+  const returnText =
+    ride.date < today && ride.returnTime && returnsNextDay(ride.departTime, ride.returnTime)
+      ? t('schedule.returnsToday', { time: formatTime(ride.returnTime) })
+      : returnTrip;
 
   return (
     <Card testID="scheduled-ride">
@@ -65,7 +71,7 @@ export function ScheduledRide({ ride, today, onSkip }: ScheduledRideProps): Reac
       </Row>
       <Column gap="sm">
         <TripLine trip={{ originLabel: meeting.place, destLabel: ride.destLabel }} />
-        {!ride.skipped && <Fact gap="sm" icon="return-down-back" text={returnTrip} />}
+        {!ride.skipped && <Fact gap="sm" icon="return-down-back" text={returnText} />}
         {isSharedRide(ride) && <RideFacts ride={ride} />}
       </Column>
       <Divider />

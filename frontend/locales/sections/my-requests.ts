@@ -40,7 +40,7 @@ export const myRequests = defineStrings({
     },
     dropDays: {
       title: 'Drop a day',
-      body: 'Tap the days you no longer need. They’re dropped every week, and you keep the rest. Getting one back takes a new request.',
+      body: 'Tap the days you no longer need. They’re dropped every week, and you keep the rest. To get one back, you’d have to cancel this request and ask again.',
       keptDays: 'Days you keep',
       noDays: 'Keep at least one day, or cancel the request instead.',
       confirm_zero: 'Drop days',
@@ -88,7 +88,7 @@ export const myRequests = defineStrings({
     },
     dropDays: {
       title: 'Quitar días',
-      body: 'Toca los días que ya no necesitas. Se quitan de todas las semanas y conservas los demás. Para recuperar uno, tendrás que hacer otra solicitud.',
+      body: 'Toca los días que ya no necesitas. Se quitan de todas las semanas y conservas los demás. Para recuperar uno, tendrías que cancelar esta solicitud y hacer otra.',
       keptDays: 'Días que conservas',
       noDays: 'Conserva al menos un día, o mejor cancela la solicitud.',
       confirm_zero: 'Quitar días',

@@ -4,6 +4,7 @@ export const schedule = defineStrings({
   en: {
     leaves: 'Leaves {{time}}',
     returns: 'Returns {{time}}',
+    returnsToday: 'Returns today, {{time}}',
     nextDay: '{{time}} next day',
     afterMidnight: 'This leaves after midnight, so {{day}}’s ride is late {{night}} night.',
     oneWay: 'One way',
@@ -14,6 +15,7 @@ export const schedule = defineStrings({
   es: {
     leaves: 'Sale {{time}}',
     returns: 'Regresa {{time}}',
+    returnsToday: 'Regresa hoy, {{time}}',
     nextDay: '{{time}} al otro día',
     afterMidnight:
       'Sale pasada la medianoche: el viaje del {{day}} es la noche del {{night}} al {{day}}.',
