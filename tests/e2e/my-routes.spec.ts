@@ -16,6 +16,7 @@ test('acceptance check 1: a free driver creates two routes, and a third shows th
   const driver = await world.createUser({ defaultRole: 'driver' });
   const page = await openApp(driver);
   await addRouteThroughScreens(page, { isFirstRoute: true });
+  await expect(page.getByRole('main').locator(':focus')).toHaveRole('heading');
   await addRouteThroughScreens(page, { destination: 'University of the Pacific' });
 
   await page.getByRole('button', { name: 'Add route' }).click();

@@ -71,3 +71,14 @@ test('Home says that a route is paused until it is resumed', async () => {
   await editRoute(driver, route, { status: 'active' });
   await waitFor(() => expect(screen.queryAllByText(/^Marta paused the route/).length).toBe(0));
 });
+
+test('Home shows a changed departure until the rider acknowledges it', async () => {
+  const { driver, rider, route } = await createDailyCarpool();
+  await editRoute(driver, route, { departTime: '06:00' });
+  await renderApp(rider);
+  await screen.findByText(/^Marta changed the route.*now 6:00\sAM/);
+
+  await pressControl('Got it');
+
+  await waitFor(() => expect(screen.queryAllByText(/^Marta changed the route/).length).toBe(0));
+});

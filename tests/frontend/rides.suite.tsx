@@ -4,6 +4,7 @@ import { Linking, NativeModules, Platform, Share } from 'react-native';
 import { listRides, listSkippedDates, setPickup } from '../backend/rides/support';
 import { CAR } from '../backend/support/carpool';
 import { createDailyCarpool, pressControl, renderApp } from './support/app';
+import { failRequests } from './support/request-faults';
 
 async function pickDate(fieldName, date) {
   const timestamp = new Date(`${date}T12:00:00`).getTime();
@@ -28,6 +29,20 @@ test('three taps from Home complete today without the rider who stayed home', as
 
   await screen.findByText('Ride completed: +10 points');
   expect((await driver.call('GET /api/completions')).items).toMatchObject([{ riderId: rider.id }]);
+});
+
+test("a single retry reloads both a driver's routes and the next drive", async () => {
+  const { driver } = await createDailyCarpool();
+  const restoreRequests = failRequests('GET /api/routes/mine', 'GET /api/rides');
+  await renderApp(driver);
+  await pressControl('Driver', 'radio');
+  await screen.findByText('This didn’t load');
+
+  restoreRequests();
+  await pressControl('Try again');
+
+  expect(await screen.findByText('My routes')).toBeOnTheScreen();
+  expect(await screen.findByTestId('next-ride')).toBeOnTheScreen();
 });
 
 test('completing a ride before its departure warns that it is final', async () => {

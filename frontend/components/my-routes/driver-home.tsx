@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/shared/empty-state';
 import { PagedList } from '@/components/shared/paged-list';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { useIsAtRouteLimit } from '@/hooks/routes/use-route-limit';
+import { invalidateTopics } from '@/services/api/invalidation';
 import { ownRoutesQuery } from '@/services/api/routes';
 import { OwnRouteCard } from './own-route-card';
 import { RouteListHeader } from './route-list-header';
@@ -24,8 +25,11 @@ export function DriverHome(): ReactNode {
   const isAtRouteLimit = useIsAtRouteLimit();
   const [selectedRoute, setSelectedRoute] = useState<OwnRoute | null>(null);
   const [isUpgradePromptOpen, setIsUpgradePromptOpen] = useState(false);
+  // The first route replaces the empty state, whose button had the focus.
+  const [isAddingFirstRoute, setIsAddingFirstRoute] = useState(false);
 
   function addRoute(): void {
+    setIsAddingFirstRoute(routes.length === 0);
     if (isAtRouteLimit) setIsUpgradePromptOpen(true);
     else router.navigate('/route/new');
   }
@@ -39,16 +43,21 @@ export function DriverHome(): ReactNode {
         renderItem={(route) => (
           <OwnRouteCard route={route} onOpenOptions={() => setSelectedRoute(route)} />
         )}
+        onRefetch={() => void invalidateTopics(['rides'])}
         hero={
           <RoleHero title={t('myRoutes.heroTitle')}>
-            <NextRideStrip />
+            <NextRideStrip hidesLoadError={query.isLoadingError} />
             <GraceBanner>
               <Chip label={t('pro.fixPayment')} onPress={() => router.navigate('/pro')} />
             </GraceBanner>
             <ChooseRoutesBanner />
           </RoleHero>
         }
-        header={routes.length > 0 && <RouteListHeader routes={routes} onAddRoute={addRoute} />}
+        header={
+          routes.length > 0 && (
+            <RouteListHeader routes={routes} autoFocus={isAddingFirstRoute} onAddRoute={addRoute} />
+          )
+        }
         empty={
           <EmptyState
             subject="routes"

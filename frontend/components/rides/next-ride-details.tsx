@@ -1,5 +1,5 @@
 import { getMeeting } from '@tuleruta/contract/rides';
-import type { RideSeat } from '@tuleruta/contract/schemas/rides';
+import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +11,19 @@ import type { RideLeg } from '@/utils/rides';
 import { DriverRow } from './driver-row';
 import { RideFacts } from './ride-facts';
 
-export function NextRideDetails({ ride, leg }: RideLeg): ReactNode {
+export function NextRideTrip({ ride, leg }: RideLeg): ReactNode {
   const destLabel = leg.isReturn ? getMeeting(ride).place : ride.destLabel;
   return (
+    <Column gap="sm">
+      <TripLine trip={{ originLabel: leg.place, destLabel }} />
+      <RideFacts ride={ride} isReturn={leg.isReturn} />
+    </Column>
+  );
+}
+
+export function NextRidePeople({ ride }: { ride: Ride }): ReactNode {
+  return (
     <>
-      <Column gap="sm">
-        <TripLine trip={{ originLabel: leg.place, destLabel }} />
-        <RideFacts ride={ride} isReturn={leg.isReturn} />
-      </Column>
       <Divider />
       {ride.role === 'rider' ? <DriverRow ride={ride} /> : <RiderChips seats={ride.seats} />}
     </>

@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactNode;
+  /** Called on a pull to refresh or a retry, to refetch what `hero` shows. */
+  onRefetch?: () => void;
 }
 
 /** A virtualized list with its loading, empty, error and offline states, paging and pull to refresh. */
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   header,
   footer,
   empty,
+  onRefetch,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -57,6 +60,7 @@ export function PagedList<Item>({
   const canLoadNextPage = !isFetching && hasNextPage;
 
   function refreshItems(): void {
+    onRefetch?.();
     if (!isEnabled) return;
     setIsRefreshing(true);
     void refetch().then(() => setIsRefreshing(false));
@@ -84,7 +88,9 @@ export function PagedList<Item>({
         </>
       }
       ListEmptyComponent={
-        <View style={styles.block}>{items ? empty : <QueryFallback query={query} />}</View>
+        <View style={styles.block}>
+          {items ? empty : <QueryFallback query={{ error, refetch: refreshItems }} />}
+        </View>
       }
       ListFooterComponent={
         <View style={styles.block}>

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { getNoticesQuery } from '@/services/api/notices';
 import { useLanguage } from '@/services/language';
-import { listUnseenRideEndings } from '@/utils/notices';
+import { listUnseenRideChanges } from '@/utils/notices';
 import { AcknowledgementBanner } from './acknowledgement-banner';
 
-/** Explains why a route's rides have gone from Home, until the rider has seen it. */
-export function EndedRidesBanners(): ReactNode {
+/** Explains why a route's rides have changed or gone from Home, until the rider has seen it. */
+export function RideChangeBanners(): ReactNode {
   const { data: notices = [] } = useInfiniteQuery(getNoticesQuery(useLanguage()));
-  return listUnseenRideEndings(notices).map((notice) => (
+  return listUnseenRideChanges(notices).map((notice) => (
     <NoticeBanner key={notice.id} notice={notice} />
   ));
 }
