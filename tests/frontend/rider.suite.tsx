@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Share } from 'react-native';
 import { clearSession } from '@/services/session';
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
 import { createUser, enterText, pressControl, renderApp, signIn } from './support/app';
+import { dropNextResponse } from './support/request-faults';
 
 // All suites share one backend, and no other suite posts a route from Lodi to Manteca.
 const LODI_TO_MANTECA = {
@@ -117,4 +118,20 @@ test('the next account opens on Home, not on the route that the previous account
   await act(() => signIn(nextRider));
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
+test('dropping a day can be retried after a lost response', async () => {
+  const rider = await createUser({ displayName: 'Luis' });
+  const route = await postRoute(await createUser({ displayName: 'Marta' }));
+  await requestSeat(rider, route, { days: [1, 2] });
+  await renderApp(rider, '/requests');
+  await pressControl('Drop a day');
+  await pressControl('Monday', 'checkbox');
+  dropNextResponse('PATCH /api/requests/:id');
+  await pressControl('Drop Monday');
+  await waitFor(() => expect(screen.queryAllByRole('checkbox').length).toBe(1));
+
+  await pressControl('Drop Monday');
+
+  expect(await screen.findByText('Your days are updated')).toBeOnTheScreen();
 });

@@ -19,9 +19,11 @@ export function DropDaysSheet({
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
   const update = useRequestDaysUpdate(onClose);
+  // After a lost response, `request.days` lacks the dropped days, and the retry must stay enabled.
+  const [initialDays] = useState(request.days);
   const [checkedDays, setCheckedDays] = useState(request.days);
   const keptDays = request.days.filter((day) => checkedDays.includes(day));
-  const droppedDays = request.days.filter((day) => !checkedDays.includes(day));
+  const droppedDays = initialDays.filter((day) => !checkedDays.includes(day));
 
   const footer = (
     <>

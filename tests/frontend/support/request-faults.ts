@@ -36,3 +36,14 @@ export function failRequests(...failingEndpoints) {
   });
   return () => spy.mockRestore();
 }
+
+/** The app's next call to `failingEndpoint` reaches the server, and then fails with a network error. */
+export function dropNextResponse(failingEndpoint) {
+  const { callApi } = apiClient;
+  const spy = jest.spyOn(apiClient, 'callApi').mockImplementation(async (endpoint, input) => {
+    const output = await callApi(endpoint, input);
+    if (endpoint !== failingEndpoint) return output;
+    spy.mockRestore();
+    throw new ApiError('NETWORK');
+  });
+}
