@@ -57,6 +57,7 @@ export const en: PageText = {
         'Location',
         'The app reads your position only when you tap “Use my location”, never in the background. We use the places in a search to answer it, and keep them only if you save an alert. No other person sees them. Your recent places stay on your phone.',
         'The ends of a route that you post are visible to everyone who is signed in, so the app has you choose a public corner or place instead of a home.',
+        'In the phone app, maps come from Apple on an iPhone and from Google on Android. They receive the area shown, your IP address and details of your device, under their own privacy policies.',
       ],
       [
         'What you create',

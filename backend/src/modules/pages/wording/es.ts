@@ -57,6 +57,7 @@ export const es: PageText = {
         'Ubicación',
         'La app lee tu posición solo cuando tocas “Usar mi ubicación”, nunca en segundo plano. Usamos los sitios de una búsqueda para responderla y los guardamos solo si creas una alerta. Ninguna otra persona los ve. Tus sitios recientes se quedan en tu celular.',
         'Cualquier persona con cuenta puede ver el origen y el destino de una ruta que publiques. Por eso la app te pide elegir una esquina o un lugar público en vez de una casa.',
+        'En la app del celular, los mapas son de Apple en iPhone y de Google en Android. Esas empresas reciben la zona que se muestra, tu dirección IP y datos de tu dispositivo, según sus propias políticas de privacidad.',
       ],
       [
         'Lo que tú creas',
