@@ -6,7 +6,7 @@ import { moveFocus } from '@/services/move-focus';
 export function useInitialFocus(isEnabled: boolean): RefObject<View | null> {
   const viewRef = useRef<View>(null);
   useEffect(() => {
-    if (isEnabled && viewRef.current) moveFocus(viewRef.current);
+    if (isEnabled) moveFocus(viewRef);
   }, [isEnabled]);
   return viewRef;
 }

@@ -1,6 +1,7 @@
 // What the shared components ask of VoiceOver and TalkBack.
 
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { setTimeout as waitForNextTask } from 'node:timers/promises';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/shared/button';
 import { LiveText } from '@/components/shared/live-text';
@@ -23,6 +24,7 @@ const TestScreen = ({ isFocused }) => (
 
 test('a covered screen is silent', async () => {
   await renderAsync(<TestScreen isFocused={false} />);
+  await waitForNextTask();
 
   expect(getAnnouncements()).toEqual([]);
   expect(sendAccessibilityEvent).not.toHaveBeenCalled();
@@ -30,8 +32,15 @@ test('a covered screen is silent', async () => {
 
 test('a screen moves the focus to its title', async () => {
   await renderAsync(<TestScreen isFocused />);
+  await waitForNextTask();
 
   expect(sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
+});
+
+test('the focus does not move in the task that renders the title, before its native view exists', () => {
+  render(<TestScreen isFocused />);
+
+  expect(sendAccessibilityEvent).not.toHaveBeenCalled();
 });
 
 test('returning to a screen does not repeat its announcement', async () => {
@@ -47,6 +56,12 @@ test('an error is announced with the label of its field', async () => {
   await renderAsync(<TextField label="Price" value="" error="This is required." />);
 
   expect(getAnnouncements()).toEqual(['Price: This is required.']);
+});
+
+test('a loading button has an explicit label, since Android would name it "busy"', async () => {
+  await renderAsync(<Button label="Save" loading />);
+
+  expect(screen.getByRole('button')).toHaveProp('accessibilityLabel', 'Save');
 });
 
 test('a loading button ignores a press', async () => {

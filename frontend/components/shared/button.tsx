@@ -53,7 +53,8 @@ export function Button({
   return (
     <Column gap="xs" style={compact && styles.compactContainer}>
       <Touchable
-        aria-label={accessibleLabel}
+        // Without a label, Android names a loading button "busy" and keeps that name afterwards.
+        aria-label={accessibleLabel ?? label}
         aria-busy={loading}
         disabled={disabled || isBlockedOffline}
         // A loading button stays enabled, because a browser takes the focus from a disabled one.
