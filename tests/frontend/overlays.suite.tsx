@@ -26,6 +26,12 @@ function AutofocusedInput() {
 const mockFocusedInput = (input) =>
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
 
+function dragSheet(distance) {
+  const title = screen.getByText('Sheet');
+  fireEvent(title, 'responderGrant', { nativeEvent: { pageY: 400 } });
+  fireEvent(title, 'responderRelease', { nativeEvent: { pageY: 400 + distance } });
+}
+
 test('a dialog inside a sheet is not a second Modal on iOS', async () => {
   await renderAsync(<Sheet hasUnsavedChanges />);
 
@@ -57,6 +63,32 @@ test.each(['requestClose', 'accessibilityEscape'])('%s closes a sheet', async (e
   fireEvent(screen.getByText('Sheet'), eventName);
 
   expect(onClose).toHaveBeenCalled();
+});
+
+test.each([
+  { distance: 100, expectedCloseCount: 1 },
+  { distance: 20, expectedCloseCount: 0 },
+  { distance: -100, expectedCloseCount: 0 },
+])(
+  'a sheet dragged by $distance closes $expectedCloseCount times',
+  async ({ distance, expectedCloseCount }) => {
+    const onClose = jest.fn();
+    await renderAsync(<Sheet onClose={onClose} />);
+
+    dragSheet(distance);
+
+    expect(onClose).toHaveBeenCalledTimes(expectedCloseCount);
+  },
+);
+
+test('a sheet with unsaved changes asks before a drag closes it', async () => {
+  const onClose = jest.fn();
+  await renderAsync(<Sheet hasUnsavedChanges onClose={onClose} />);
+
+  dragSheet(100);
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 test('a sheet closes the keyboard of the input that it covers', async () => {

@@ -1,7 +1,9 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToClose } from '@/hooks/use-drag-to-close';
 import { AppText } from './app-text';
 import { DiscardDialog } from './discard-dialog';
 import { FormScrollView } from './form-scroll-view';
@@ -33,19 +35,27 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = (): void => (hasUnsavedChanges ? setIsConfirmingClose(true) : onClose());
+  const { handleProps, dragStyle } = useDragToClose(requestClose);
 
   return (
     <Overlay label={title} position="bottom" onClose={requestClose}>
-      <View
-        style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
+      <Animated.View
+        style={[
+          styles.sheet,
+          fullHeight && styles.fullHeight,
+          { paddingBottom: insets.bottom },
+          dragStyle,
+        ]}
       >
-        <View style={styles.handle} />
-        <Row spaceBetween style={styles.header}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
-        </Row>
+        <View {...handleProps} style={styles.dragArea}>
+          <View style={styles.handle} />
+          <Row spaceBetween style={styles.header}>
+            <AppText role="heading" variant="title" numberOfLines={3}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+          </Row>
+        </View>
         {fullHeight ? (
           children
         ) : (
@@ -54,7 +64,7 @@ export function BottomSheet({
           </FormScrollView>
         )}
         {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-      </View>
+      </Animated.View>
       {isConfirmingClose && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingClose(false)} />
       )}

@@ -12,8 +12,13 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// Reanimated's own mock compiles the whole library, of which the app uses only this.
-jest.mock('react-native-reanimated', () => ({ View: require('react-native').View }));
+// Reanimated's own mock compiles the whole library, of which the app uses only these.
+jest.mock('react-native-reanimated', () => ({
+  View: require('react-native').View,
+  useSharedValue: (value) => ({ get: () => value, set: jest.fn() }),
+  useAnimatedStyle: (getStyle) => getStyle(),
+  withTiming: (value) => value,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

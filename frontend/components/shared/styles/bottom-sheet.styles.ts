@@ -13,6 +13,8 @@ export const useStyles = createStyles(({ colors, pageMargin }) => ({
     backgroundColor: colors.page,
   },
   fullHeight: { flex: 1 },
+  // A browser would otherwise select the title, or pull the page to refresh it.
+  dragArea: { userSelect: 'none', touchAction: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,
