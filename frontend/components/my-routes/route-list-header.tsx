@@ -50,15 +50,14 @@ export function RouteListHeader({
           {describeUsage()}
         </AppText>
       </Column>
-      <Column>
-        <Button
-          compact
-          icon="add"
-          label={t('myRoutes.add')}
-          requiresConnection
-          onPress={onAddRoute}
-        />
-      </Column>
+      <Button
+        compact
+        fitContent
+        icon="add"
+        label={t('myRoutes.add')}
+        requiresConnection
+        onPress={onAddRoute}
+      />
     </Row>
   );
 }

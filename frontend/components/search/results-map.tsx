@@ -36,17 +36,16 @@ export function ResultsMap({ search, selectedId, onSelect }: ResultsMapProps): R
               {t('search.map.partial', { count: routes.length })}
             </AppText>
           </Column>
-          <Column>
-            <Button
-              compact
-              variant="text"
-              label={t('common.showMore')}
-              aria-label={t('search.map.showMore')}
-              loading={isLoading}
-              requiresConnection
-              onPress={showNextPage}
-            />
-          </Column>
+          <Button
+            compact
+            fitContent
+            variant="text"
+            label={t('common.showMore')}
+            aria-label={t('search.map.showMore')}
+            loading={isLoading}
+            requiresConnection
+            onPress={showNextPage}
+          />
         </Row>
       )}
       <ErrorBanner error={error} />

@@ -26,6 +26,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** For several buttons in a wrapping `Row`, which share its width. */
   compact?: boolean;
+  /** Keeps a compact button as wide as its label. In a `Column`, Yoga would stretch its height. */
+  fitContent?: boolean;
   loading?: boolean;
   disabled?: boolean;
   /** Disables the button while offline. A full-size button also says why. */
@@ -39,6 +41,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact,
+  fitContent,
   loading,
   disabled,
   requiresConnection,
@@ -51,7 +54,7 @@ export function Button({
   const color = LABEL_COLORS[variant];
 
   return (
-    <Column gap="xs" style={compact && styles.compactContainer}>
+    <Column gap="xs" style={compact && [styles.compactContainer, !fitContent && styles.grow]}>
       <Touchable
         // Without a label, Android names a loading button "busy" and keeps that name afterwards.
         aria-label={accessibleLabel ?? label}

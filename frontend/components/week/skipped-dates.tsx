@@ -55,19 +55,16 @@ function SkipRow({ skip }: { skip: Skip }): ReactNode {
           </AppText>
         </Column>
         {isOwn && (
-          <Column>
-            <Button
-              compact
-              variant="outlined"
-              label={t('week.skip.undo')}
-              aria-label={t('week.skip.undoDates', { dates })}
-              loading={undoMutation.isPending}
-              requiresConnection
-              onPress={() =>
-                undoMutation.mutate({ params: { id: routeId, date }, query: { until } })
-              }
-            />
-          </Column>
+          <Button
+            compact
+            fitContent
+            variant="outlined"
+            label={t('week.skip.undo')}
+            aria-label={t('week.skip.undoDates', { dates })}
+            loading={undoMutation.isPending}
+            requiresConnection
+            onPress={() => undoMutation.mutate({ params: { id: routeId, date }, query: { until } })}
+          />
         )}
       </Row>
       <ErrorBanner error={undoMutation.error} />

@@ -7,19 +7,20 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
   // Large text puts the feature on a line of its own, above its values. Centred cells on
   // wrapped lines would overflow their row on phones.
   featureCell: {
-    flexGrow: 4,
-    flexBasis: isLargeText ? '100%' : 0,
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '36%',
     justifyContent: isLargeText ? 'flex-start' : 'center',
     paddingVertical: SPACE.sm,
   },
   valueCell: {
-    flex: 3,
-    minWidth: '25%',
+    flexGrow: 1,
+    // Not `minWidth`, to which Yoga adds the cell's share of the free space.
+    flexBasis: '27%',
     alignItems: 'center',
     justifyContent: isLargeText ? 'flex-start' : 'center',
     paddingVertical: 10,
   },
-  proCell: { flex: 4, backgroundColor: colors.warningTint },
+  proCell: { flexBasis: '36%', backgroundColor: colors.warningTint },
   firstProCell: { borderTopLeftRadius: RADIUS.field, borderTopRightRadius: RADIUS.field },
   lastProCell: { borderBottomLeftRadius: RADIUS.field, borderBottomRightRadius: RADIUS.field },
 }));
