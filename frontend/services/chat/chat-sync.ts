@@ -24,12 +24,14 @@ async function cacheMessage(message: Message): Promise<void> {
 }
 
 /** Idempotent: the sender gets each message twice, as `message:ack` and as `message:new`. */
-export async function receiveMessage(message: Message): Promise<void> {
-  const { conversationId, clientId } = message;
-  if (getCachedMessages(conversationId).at(-1)?.id !== message.id)
-    refreshConversation(conversationId);
-  markMessageSent(clientId);
+export async function confirmMessage(message: Message): Promise<void> {
+  markMessageSent(message.clientId);
   await cacheMessage(message);
+}
+
+export async function receiveMessage(message: Message): Promise<void> {
+  refreshConversation(message.conversationId);
+  await confirmMessage(message);
 }
 
 /** Brings the cached history up to date with `conversation`. */

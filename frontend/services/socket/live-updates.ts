@@ -4,7 +4,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { ServerFrame } from '@tuleruta/contract/socket';
 import { API_URL } from '@/constants/config';
 import { invalidateAfterFetch, invalidateTopics } from '../api/invalidation';
-import { prefetchRecentChats, receiveMessage, refreshConversation } from '../chat/chat-sync';
+import {
+  confirmMessage,
+  prefetchRecentChats,
+  receiveMessage,
+  refreshConversation,
+} from '../chat/chat-sync';
 import { confirmRead, removeSentMessages } from '../chat/outbox';
 import { OutboxSender } from '../chat/outbox-sender';
 import { checkConnection } from '../connection';
@@ -45,6 +50,8 @@ export function startLiveUpdates(userId: string): () => void {
         void invalidateTopics(frame.topics);
         break;
       case 'message:ack':
+        void confirmMessage(frame.message);
+        break;
       case 'message:new':
         void receiveMessage(frame.message);
         break;
