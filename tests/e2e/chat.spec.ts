@@ -182,6 +182,17 @@ test.describe('a long thread', () => {
     expect(await page.getByRole('button', { name: /^Marta: / }).count()).toBeLessThan(50);
   });
 
+  test('is traversed in message order by the Tab key', async ({ world, openApp }) => {
+    const { page } = await openLongThread(world, openApp, 30);
+    await scrollUpTo(page, 'message 1');
+    await getBubble(page, 'Marta', 'message 1').focus();
+
+    for (const body of createBodies(10).slice(1)) {
+      await page.keyboard.press('Tab');
+      await expect(getBubble(page, 'Marta', body)).toBeFocused();
+    }
+  });
+
   test('keeps its position when a message arrives, and offers to go to it', async ({
     world,
     openApp,

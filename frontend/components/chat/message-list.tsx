@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { IconButton } from '@/components/shared/icon-button';
+import { ListCell } from '@/components/shared/list-cell';
 import type { OlderMessages } from '@/hooks/chat/use-chat-messages';
 import { AUTOSCROLL_THRESHOLD, useChatScroll } from '@/hooks/chat/use-chat-scroll';
 import { useMessageText } from '@/hooks/chat/use-message-text';
@@ -86,6 +87,7 @@ export function MessageList({
         data={items}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) => (
           <MessageRow
             item={item}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
+import { ListCell } from './list-cell';
 import { QueryFallback } from './query-fallback';
 import { RetryBanner } from './retry-banner';
 import { Skeleton } from './skeleton';
@@ -75,6 +76,7 @@ export function PagedList<Item>({
       data={items ?? []}
       keyExtractor={getKey}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => <View style={styles.block}>{renderItem(item, index)}</View>}
       ListHeaderComponent={
         <>
