@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/shared/reason-sheet';
 import { useRequestDecision } from '@/hooks/inbox/use-request-decision';
 
-const SUGGESTED_REASONS = ['full', 'tooFar', 'schedule'] as const;
-
 interface DeclineSheetProps {
   request: SeatRequest;
   onClose: () => void;
@@ -18,7 +16,7 @@ export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactNode
     <ReasonSheet
       title={t('inbox.declineSheet.title')}
       message={t('inbox.declineSheet.body', { name: request.rider?.displayName })}
-      suggestions={SUGGESTED_REASONS.map((reason) => t(`inbox.declineSheet.reasons.${reason}`))}
+      presets={['carFull', 'tooFar', 'scheduleChanged']}
       confirmLabel={t('inbox.declineSheet.confirm')}
       mutation={mutation}
       onConfirm={(reason) => mutation.mutate({ params: { id: request.id }, body: { reason } })}

@@ -2,6 +2,7 @@ import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageButton } from '@/components/requests/message-button';
+import { QuotedReason } from '@/components/requests/quoted-reason';
 import { QuotedText } from '@/components/requests/quoted-text';
 import { TrackRecordFacts } from '@/components/requests/track-record';
 import { SafetyButton } from '@/components/safety/safety-button';
@@ -109,7 +110,7 @@ export function AnsweredRequestCard({
     <RiderCard request={request} autoFocus={autoFocus} onOpenSafety={onOpenSafety}>
       <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
-      <QuotedText label={t('requests.reason')} text={request.declineReason} />
+      <QuotedReason reason={request.declineReason} />
       <MessageButton conversationId={request.conversationId} />
     </RiderCard>
   );

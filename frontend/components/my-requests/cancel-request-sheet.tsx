@@ -18,7 +18,7 @@ export function CancelRequestSheet({
     <ReasonSheet
       title={t(`myRequests.cancel.${status}.title`)}
       message={t(`myRequests.cancel.${status}.body`, { name: request.route.driver?.displayName })}
-      suggestions={[t('myRequests.cancel.scheduleChanged'), t('myRequests.cancel.foundRide')]}
+      presets={['scheduleChanged', 'foundRide']}
       confirmLabel={t(`myRequests.cancel.${status}.confirm`)}
       mutation={cancellation}
       onConfirm={(reason) => cancellation.mutate({ params: { id: request.id }, body: { reason } })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FullDaysWarning } from '@/components/requests/full-days-warning';
 import { MessageButton } from '@/components/requests/message-button';
+import { QuotedReason } from '@/components/requests/quoted-reason';
 import { QuotedText } from '@/components/requests/quoted-text';
 import { SafetyButton } from '@/components/safety/safety-button';
 import { Button } from '@/components/shared/button';
@@ -39,7 +40,7 @@ export function OwnRequestCard({ request, onAction }: OwnRequestCardProps): Reac
           <QuotedText label={t('myRequests.note')} text={request.note} />
         </>
       )}
-      {!isOpen && <QuotedText label={t('requests.reason')} text={request.declineReason} />}
+      {!isOpen && <QuotedReason reason={request.declineReason} />}
       <Divider />
       <PersonRow
         person={route.driver}

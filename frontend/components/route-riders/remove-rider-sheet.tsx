@@ -5,8 +5,6 @@ import { ReasonSheet } from '@/components/shared/reason-sheet';
 import { useApiMutation } from '@/hooks/use-api-mutation';
 import { showToast } from '@/services/toast';
 
-const REASON_KEYS = ['absent', 'detour', 'seat'] as const;
-
 interface RemoveRiderSheetProps {
   request: SeatRequest;
   onClose: () => void;
@@ -27,7 +25,7 @@ export function RemoveRiderSheet({ request, onClose }: RemoveRiderSheetProps): R
     <ReasonSheet
       title={t('routeRiders.remove.title', { name })}
       message={t('routeRiders.remove.message')}
-      suggestions={REASON_KEYS.map((key) => t(`routeRiders.remove.reasons.${key}`))}
+      presets={['noShow', 'tooFar', 'seatNeeded']}
       confirmLabel={t('routeRiders.remove.action')}
       mutation={mutation}
       onConfirm={(reason) => mutation.mutate({ params: { id: request.id }, body: { reason } })}

@@ -1,6 +1,8 @@
 import { LIMITS } from '@tuleruta/contract/limits';
+import { PRESET_REASONS, type PresetReason } from '@tuleruta/contract/preset-reasons';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/services/language';
 import { AppText } from './app-text';
 import { ErrorBanner } from './banner';
 import { BottomSheet } from './bottom-sheet';
@@ -12,7 +14,7 @@ interface ReasonSheetProps extends PropsWithChildren {
   title: string;
   message: string;
   /** Common reasons, which fill the text field in one tap. */
-  suggestions?: string[];
+  presets?: PresetReason[];
   reasonLabel?: string;
   confirmLabel: string;
   confirmVariant?: 'danger' | 'primary';
@@ -25,7 +27,7 @@ interface ReasonSheetProps extends PropsWithChildren {
 export function ReasonSheet({
   title,
   message,
-  suggestions = [],
+  presets = [],
   reasonLabel,
   confirmLabel,
   confirmVariant = 'danger',
@@ -35,7 +37,9 @@ export function ReasonSheet({
   children,
 }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [reason, setReason] = useState('');
+  const suggestions = presets.map((preset) => PRESET_REASONS[preset][language]);
   const footer = (
     <>
       <ErrorBanner error={mutation.error} />

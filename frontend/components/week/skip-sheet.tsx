@@ -1,3 +1,4 @@
+import type { PresetReason } from '@tuleruta/contract/preset-reasons';
 import { isLateSkip } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
@@ -9,7 +10,10 @@ import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/services/toast';
 import { LateSkipWarning } from './late-skip-warning';
 
-const REASON_KEYS = { rider: ['sick', 'schedule'], driver: ['sick', 'schedule', 'car'] } as const;
+const PRESETS_BY_ROLE: Record<Ride['role'], PresetReason[]> = {
+  rider: ['sick', 'scheduleChanged'],
+  driver: ['sick', 'scheduleChanged', 'carTrouble'],
+};
 
 export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +30,7 @@ export function SkipSheet({ ride, onClose }: { ride: Ride; onClose: () => void }
     <ReasonSheet
       title={t('week.skip.title')}
       message={t(`week.skip.message.${ride.role}`, { name: ride.driver.displayName })}
-      suggestions={REASON_KEYS[ride.role].map((key) => t(`week.skip.reasons.${key}`))}
+      presets={PRESETS_BY_ROLE[ride.role]}
       confirmLabel={t('week.skip.confirm')}
       mutation={mutation}
       onConfirm={(reason) =>

@@ -27,11 +27,6 @@ export const inbox = defineStrings({
     declineSheet: {
       title: 'Decline this request?',
       body: 'We’ll tell {{name}} now, with your reason, so they can look for another ride.',
-      reasons: {
-        full: 'My car is full',
-        tooFar: 'It’s too far out of my way',
-        schedule: 'My schedule is changing',
-      },
       confirm: 'Decline request',
     },
   },
@@ -61,11 +56,6 @@ export const inbox = defineStrings({
     declineSheet: {
       title: '¿Rechazar la solicitud?',
       body: 'Le avisaremos a {{name}} ahora, con tu motivo, para que pueda buscar otro raite.',
-      reasons: {
-        full: 'Mi carro ya va lleno',
-        tooFar: 'Me queda muy lejos',
-        schedule: 'Mi horario va a cambiar',
-      },
       confirm: 'Rechazar solicitud',
     },
   },

@@ -34,8 +34,6 @@ export const myRequests = defineStrings({
         body: 'This ends your seat for every week, and we’ll tell {{name}}. To miss just one date, use My week on Home.',
         confirm: 'Give up seat',
       },
-      scheduleChanged: 'My schedule changed',
-      foundRide: 'I found another ride',
       done: 'Request cancelled',
     },
     dropDays: {
@@ -82,8 +80,6 @@ export const myRequests = defineStrings({
         body: 'Dejas tu lugar de todas las semanas y le avisaremos a {{name}}. Para faltar solo una fecha, usa Mi semana en Inicio.',
         confirm: 'Dejar mi lugar',
       },
-      scheduleChanged: 'Cambió mi horario',
-      foundRide: 'Conseguí otro raite',
       done: 'Solicitud cancelada',
     },
     dropDays: {

@@ -35,11 +35,6 @@ export const routeRiders = defineStrings({
       actionFor: 'Remove rider {{name}}',
       title: 'Remove {{name}}?',
       message: 'They lose their seat on every day of this route, and we tell them right away.',
-      reasons: {
-        absent: 'Didn’t show up',
-        detour: 'The pickup is too far out of my way',
-        seat: 'I need the seat',
-      },
       success: '{{name}} was removed',
     },
   },
@@ -77,11 +72,6 @@ export const routeRiders = defineStrings({
       actionFor: 'Quitar de la ruta a {{name}}',
       title: '¿Quitar a {{name}}?',
       message: 'Pierde su lugar todos los días de esta ruta y le avisamos de inmediato.',
-      reasons: {
-        absent: 'No llegó',
-        detour: 'Me desvío demasiado',
-        seat: 'Necesito el lugar',
-      },
       success: 'Quitaste a {{name}}',
     },
   },

@@ -57,6 +57,11 @@ test('an edit gives each new value and the old one', () => {
   );
 });
 
+test('a preset reason is translated into the language of the reader', () => {
+  const details = { reason: 'Mi carro ya va lleno' };
+  expect(renderNotice('request_declined', 'en', { details })).toContain('“My car is full”');
+});
+
 test('a long skip is told by its ends, with its reason', () => {
   const dates = ['2027-03-05', '2027-03-02', '2027-03-03', '2027-03-04'];
   expect(

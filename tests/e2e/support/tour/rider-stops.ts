@@ -98,7 +98,7 @@ export const RIDER_STOPS: TourStop[] = [
     name: 'cancel request',
     file: 'components/my-requests/cancel-request-sheet.tsx',
     steps: [closeOverlay, pressControl('common.cancel')],
-    expectedText: 'myRequests.cancel.foundRide',
+    expectedText: 'common.optionalReason',
   },
   {
     name: 'chats',

@@ -1,6 +1,7 @@
 // Renders the text of a notice, which the notice list, the push and the e-mail share.
 
 import type { Language } from '@tuleruta/contract/language';
+import { translateReason } from '@tuleruta/contract/preset-reasons';
 import type { NoticeKind } from '@tuleruta/contract/schemas/notices';
 import type { NoticeRow } from '../repository';
 import type { NoticeDetails } from '../rules';
@@ -40,7 +41,9 @@ export function formatNotice(row: NoticeContent, language: Language): NoticeText
   const { title, body } = applyTemplate(catalog, row.kind, params, details);
   const changes = 'after' in details ? describeChanges(details, catalog, language) : [];
   const reason =
-    'reason' in details && details.reason ? [`${catalog.reason}: “${details.reason}”`] : [];
+    'reason' in details && details.reason
+      ? [`${catalog.reason}: “${translateReason(details.reason, language)}”`]
+      : [];
   return { title, body: [...changes, body, ...reason].map(toSentence).join(' ') };
 }
 
