@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
 import { listRides, listSkippedDates, setPickup } from '../backend/rides/support';
@@ -37,9 +37,10 @@ test("a single retry reloads both a driver's routes and the next drive", async (
   await renderApp(driver);
   await pressControl('Driver', 'radio');
   await screen.findByText('This didn’t load');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
   restoreRequests();
-  await pressControl('Try again');
+  await fireEventAsync.press(retryButton);
 
   expect(await screen.findByText('My routes')).toBeOnTheScreen();
   expect(await screen.findByTestId('next-ride')).toBeOnTheScreen();

@@ -1,4 +1,7 @@
+import { createReadStream } from 'node:fs';
 import { screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { API_URL } from '@/constants/config';
 import * as apiClient from '@/services/api/client';
 import * as photoPicker from '@/services/files/pick-photo';
 import { formatContact } from '@/utils/format-contact';
@@ -30,17 +33,24 @@ test('the car is saved', async () => {
 });
 
 describe('after a profile save that uploaded the photo and then failed', () => {
+  // React Native's FormData reads its file in native code, so Node uploads one instead.
+  async function uploadPhoto({ token }) {
+    const photo = createReadStream(require.resolve('@/assets/icon.png'));
+    const headers = { authorization: `Bearer ${token}` };
+    return (await axios.putForm(`${API_URL}/api/me/photo`, { photo }, { headers })).data;
+  }
+
   async function failSaveAfterUpload() {
     const rider = await createUser({ displayName: 'Ana' });
-    const userWithPhoto = { ...(await rider.call('GET /api/me')), photoUrl: '/api/photos/new' };
     jest.spyOn(photoPicker, 'pickPhoto').mockResolvedValue('file:///photo.jpg');
-    jest.spyOn(apiClient, 'uploadForm').mockResolvedValue(userWithPhoto);
+    jest.spyOn(apiClient, 'uploadForm').mockImplementation(() => uploadPhoto(rider));
     failNextRequest('PATCH /api/me');
     await renderApp(rider, '/settings/profile');
     await pressControl(/Add a photo/);
     await screen.findByText('Change photo');
     await pressControl('Save');
     await screen.findByText(/^We can’t reach TuleRuta/);
+    return rider;
   }
 
   test('saving again does not repeat the upload', async () => {
@@ -53,13 +63,13 @@ describe('after a profile save that uploaded the photo and then failed', () => {
   });
 
   test('removing the photo deletes it from the server', async () => {
-    await failSaveAfterUpload();
+    const rider = await failSaveAfterUpload();
 
     await pressControl('Remove photo');
     await pressControl('Save');
     await screen.findByText('Profile saved');
 
-    expect(apiClient.callApi).toHaveBeenCalledWith('DELETE /api/me/photo');
+    expect((await rider.call('GET /api/me')).photoUrl).toBeNull();
   });
 });
 

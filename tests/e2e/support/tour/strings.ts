@@ -2,6 +2,7 @@
 
 import { createRequire } from 'node:module';
 import type { Language } from '@tuleruta/contract/language';
+import { PRESET_REASONS } from '@tuleruta/contract/preset-reasons';
 
 // The frontend is a CommonJS package, whose TypeScript Playwright compiles only under `require`.
 const { getTranslations } = createRequire(import.meta.url)('../../../../frontend/locales');
@@ -14,10 +15,12 @@ function flattenStrings(tree: object, prefix = ''): [string, string][] {
   );
 }
 
-export const STRINGS: Record<Language, Record<string, string>> = {
-  en: Object.fromEntries(flattenStrings(getTranslations('en'))),
-  es: Object.fromEntries(flattenStrings(getTranslations('es'))),
-};
+function getStrings(language: Language): Record<string, string> {
+  const presetReasons = Object.values(PRESET_REASONS).map((reason) => reason[language]);
+  return Object.fromEntries(flattenStrings({ ...getTranslations(language), presetReasons }));
+}
+
+export const STRINGS = { en: getStrings('en'), es: getStrings('es') };
 
 export const PLACEHOLDER = /{{.+?}}/g;
 
