@@ -9,7 +9,14 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   // Not equal quarters, which would cut off "Solicitudes" on a narrow screen with large text.
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACE.sm,
+    paddingBottom: 6,
+  },
   indicator: {
     paddingHorizontal: 18,
     paddingVertical: SPACE.xs,
