@@ -2,13 +2,11 @@ import { FREE_ROUTES } from '@tuleruta/contract/limits';
 import type { OwnRoute } from '@tuleruta/contract/schemas/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
+import { FocusableHeading } from '@/components/shared/focusable-heading';
 import { Column, Row } from '@/components/shared/layout';
 import { useAccount } from '@/contexts/account';
-import { useInitialFocus } from '@/hooks/use-initial-focus';
-import { NO_OUTLINE } from '@/styles/no-outline';
 
 interface RouteListHeaderProps {
   routes: OwnRoute[];
@@ -23,7 +21,6 @@ export function RouteListHeader({
 }: RouteListHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isPro } = useAccount();
-  const headingRef = useInitialFocus(autoFocus);
 
   function describeUsage(): string {
     if (isPro) return t('myRoutes.unlimited');
@@ -36,16 +33,9 @@ export function RouteListHeader({
   return (
     <Row wrap spaceBetween>
       <Column>
-        <View
-          ref={headingRef}
-          accessible
-          role="heading"
-          aria-level={2}
-          tabIndex={-1}
-          style={NO_OUTLINE}
-        >
+        <FocusableHeading aria-level={2} autoFocus={autoFocus}>
           <AppText variant="title">{t('myRoutes.title')}</AppText>
-        </View>
+        </FocusableHeading>
         <AppText variant="caption" color="muted">
           {describeUsage()}
         </AppText>
