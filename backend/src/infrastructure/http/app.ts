@@ -9,6 +9,7 @@ import type { Clock } from '../services';
 import type { Settings } from '../settings';
 import { sendErrorResponse } from './errors';
 import { MAX_BODY_BYTES, registerBodyParsers } from './json-body';
+import { closeConnectionsOnShutdown } from './shutdown';
 
 // Long enough to upload a photo on a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -37,16 +38,12 @@ export async function createApp(settings: Settings, clock: Clock): Promise<Fasti
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendErrorResponse);
   registerBodyParsers(app);
+  closeConnectionsOnShutdown(app);
 
   // The app derives dates from this header, because a phone's clock may be wrong.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-server-time', clock.now().toISOString());
     done();
-  });
-
-  // A connection that is busy when shutdown starts would otherwise stay open after its response.
-  app.addHook('preClose', async () => {
-    app.server.keepAliveTimeout = 1;
   });
 
   const isSecure = settings.PUBLIC_URL.startsWith('https:');
