@@ -85,6 +85,22 @@ test("nobody loses Pro because the store can't be asked", async () => {
   expect((await getProfile(driver)).proExpiresAt).toMatch(/^2027-05-01/);
 });
 
+test('the store is asked once when the clock is set back during the check', async () => {
+  const { receipt } = await createProDriver();
+  const purchasedAt = world.clock.now();
+  const verifyReceipt = world.store.verify.bind(world.store);
+  using verify = vi.spyOn(world.store, 'verify').mockImplementation((checkedReceipt) => {
+    if (checkedReceipt === receipt) world.clock.set(purchasedAt);
+    return verifyReceipt(checkedReceipt);
+  });
+
+  await world.advanceClock(DAY_MS);
+
+  expect(verify.mock.calls.filter(([checkedReceipt]) => checkedReceipt === receipt)).toHaveLength(
+    1,
+  );
+});
+
 test("restoring an old, expired receipt doesn't end a newer subscription", async () => {
   const { driver, receipt } = await createProDriver();
   await postStoreEvent(driver, receipt, 'expire');

@@ -105,8 +105,9 @@ export const checkSubscriptions: Sweep = {
   name: 'check subscriptions with the store',
   everySeconds: 2,
   async run(context) {
-    const now = context.clock.now();
     for (;;) {
+      // Read on each iteration: after the clock is set back, every `checkAt` precedes an older `now`.
+      const now = context.clock.now();
       const due = await subscriptions.claimDueCheck(
         context.db,
         now,
