@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: findChromium(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: {
+    // The tabs of a context share one renderer process, which ContextPool keeps alive.
+    launchOptions: { ...findChromium(), args: ['--process-per-site', '--disable-gpu'] },
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
 });

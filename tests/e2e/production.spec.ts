@@ -6,7 +6,7 @@ import { startProductionProcess } from '../../dev/server/production-process';
 import { Outbox } from '../../dev/server/stand-ins/outbox';
 import { completeProfile, signInThroughScreens } from './support/account-steps';
 import { addRouteThroughScreens, getInboxCard } from './support/driver-steps';
-import { expect, test as base } from './support/fixtures';
+import { expect, PORT, test as base } from './support/fixtures';
 import { getRequestCard, getResultCards, runSearch } from './support/rider-steps';
 
 const test = base.extend({
@@ -16,6 +16,7 @@ const test = base.extend({
     const { child, client, exit } = await startProductionProcess(
       [resolveBackendPath('dist/main.js')],
       {
+        PORT,
         DATABASE_URL: database.url,
         SMTP_URL: await outbox.start(),
       },

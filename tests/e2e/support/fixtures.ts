@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getSignedInStorage } from '../../../dev/server/signed-in-storage';
 import { startWorld, type TestUser, type World } from '../../backend/support/world';
+import { ContextPool } from './context-pool';
 import { DEV_APP } from './export-apps';
 
 type OpenApp = (
@@ -9,34 +10,33 @@ type OpenApp = (
   contextOptions?: BrowserContextOptions,
 ) => Promise<Page>;
 
-// The time zone is far from Stockton's, so that code that uses the device's zone fails a test.
-const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, timezoneId: 'Pacific/Auckland' };
+// Constant within a worker, because a context is tied to one origin. Below the ephemeral range, so
+// that no other socket takes it between two tests.
+export const PORT = String(10_000 + (process.pid % 5000));
+
 // The browser itself logs every failed request and lost connection, which tests cause on purpose.
 const NETWORK_ERROR_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
-export const test = base.extend<{ world: World; openApp: OpenApp }>({
+export const test = base.extend<{ world: World; openApp: OpenApp }, { contextPool: ContextPool }>({
+  contextPool: [
+    ({ browser }, use) => use(new ContextPool(browser, `http://127.0.0.1:${PORT}`)),
+    { scope: 'worker' },
+  ],
+
   async world({}, use) {
-    const world = await startWorld({ webRoot: DEV_APP });
+    const world = await startWorld({ webRoot: DEV_APP, environment: { PORT } });
     await use(world);
     await world.stop();
   },
 
-  /** Opens the app in a new browser context. A console error or warning fails the test. */
-  async openApp({ browser, world }, use) {
-    const contexts = [];
+  /** Opens the app as on a phone of its own. A console error or warning fails the test. */
+  async openApp({ contextPool, world }, use) {
     const consoleProblems = [];
-    await use(async (user, path = '/', contextOptions = {}) => {
-      const localStorage = user
+    await use(async (user, path = '/', contextOptions) => {
+      const storageItems = user
         ? getSignedInStorage(user.token, await user.call('GET /api/me'))
         : [];
-      const context = await browser.newContext({
-        ...PHONE_OPTIONS,
-        baseURL: world.url,
-        reducedMotion: 'reduce',
-        storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
-        ...contextOptions,
-      });
-      contexts.push(context);
+      const context = await contextPool.acquire(storageItems, contextOptions);
       context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
       context.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
@@ -44,10 +44,10 @@ export const test = base.extend<{ world: World; openApp: OpenApp }>({
           consoleProblems.push(message.text());
       });
       const page = await context.newPage();
-      await page.goto(path);
+      await page.goto(new URL(path, world.url).href);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await contextPool.releaseAll();
     expect(consoleProblems).toEqual([]);
   },
 });
