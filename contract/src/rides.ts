@@ -20,7 +20,10 @@ export interface Meeting {
 }
 
 /** The pickup agreed for a seat, or else the route's own start. */
-export function getPickup(ride: Ride, seat?: RideSeat): Meeting {
+export function getPickup(
+  ride: Pick<Ride, 'date' | 'departTime' | 'originLabel'>,
+  seat?: Pick<RideSeat, 'pickup'>,
+): Meeting {
   const time = seat?.pickup.time ?? ride.departTime;
   // A ride that departs at 23:50 makes its 00:05 pickup on the next date.
   const daysApart = Math.round((toMinutes(ride.departTime) - toMinutes(time)) / MINUTES_PER_DAY);
@@ -40,8 +43,11 @@ export const getMeeting = (ride: Ride): Meeting => getPickup(ride, getOwnSeat(ri
 /** Whether the viewer made the skip, and can therefore undo it. */
 export const isOwnSkip = (ride: Ride): boolean => (getOwnSeat(ride) ?? ride).skipped;
 
+/** A rider who was accepted late is on neither leg, unless the driver marks that they rode. */
+export const hasMissedRide = (seat: RideSeat): boolean => seat.acceptedLate && !seat.completed;
+
 export const getAttendingSeats = (ride: Ride): RideSeat[] =>
-  ride.seats.filter((seat) => !seat.skipped);
+  ride.seats.filter((seat) => !seat.skipped && !hasMissedRide(seat));
 
 export const isCompleted = (ride: Ride): boolean => ride.seats.some((seat) => seat.completed);
 

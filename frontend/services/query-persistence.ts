@@ -10,7 +10,7 @@ import { deviceStorage } from './storage/device-storage';
 import { ACCOUNT_PREFIX } from './storage/persisted-store';
 
 // Raise this when a cached response changes shape. The cache is then refetched.
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 // Android cannot read a stored item larger than 2 MB.
 const MAX_STORED_PAGE_COUNT = 3;
 

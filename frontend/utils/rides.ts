@@ -7,6 +7,7 @@ import {
   isCompleted,
   getOwnSeat,
   getPickup,
+  hasMissedRide,
   type Leg,
   type Meeting,
 } from '@tuleruta/contract/rides';
@@ -81,8 +82,16 @@ export function isUnseenCancellation(ride: Ride): boolean {
   return seat?.sawSkip === false && !seat.skipped;
 }
 
+/** The ride left before the viewer had a seat on it. */
+export const isMissedByViewer = (ride: Ride): boolean =>
+  ride.role === 'rider' && ride.seats.some(hasMissedRide);
+
 export const listCompletableSeats = (ride: Ride): RideSeat[] =>
-  ride.skipped ? [] : getAttendingSeats(ride).filter((seat) => !seat.completed);
+  ride.skipped ? [] : ride.seats.filter((seat) => !seat.skipped && !seat.completed);
+
+/** The completable seats whose riders were expected in the car. */
+export const listSeatsAwaitingCompletion = (ride: Ride): RideSeat[] =>
+  listCompletableSeats(ride).filter((seat) => !hasMissedRide(seat));
 
 /** A skip outranks the day's other rides, since it is what needs a new plan. */
 export function getDayStatus(rides: Ride[]): DayStatus {

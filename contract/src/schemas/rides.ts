@@ -13,6 +13,8 @@ const rideSeat = z.object({
   /** This rider said that they can't go. */
   skipped: z.boolean(),
   completed: z.boolean(),
+  /** The request was accepted on this date, after both the departure and this seat's pickup. */
+  acceptedLate: z.boolean(),
   /** Whether they have seen that the driver skips this date; null if the driver doesn't. */
   sawSkip: z.boolean().nullable(),
 });

@@ -21,9 +21,10 @@ export function CompletionSheet({ ride, onClose }: CompletionSheetProps): ReactN
   const { selectedIds, setSelected, mutation, submitCompletion } = useCompletion(ride, onClose);
   const hasDeparted = isBeforeInstant(getPickup(ride), useNow());
 
-  function describeSeat({ completed, skipped }: RideSeat): string | undefined {
+  function describeSeat({ completed, skipped, acceptedLate }: RideSeat): string | undefined {
     if (completed) return t('rides.completion.alreadyCompleted');
-    return skipped ? t('rides.completion.skipped') : undefined;
+    if (skipped) return t('rides.completion.skipped');
+    return acceptedLate ? t('rides.acceptedLate') : undefined;
   }
 
   const footer = (

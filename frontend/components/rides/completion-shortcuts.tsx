@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/button';
 import { useFormatters } from '@/hooks/use-formatters';
-import { getRideKey, groupRidesByRoute, listCompletableSeats } from '@/utils/rides';
+import { getRideKey, groupRidesByRoute, listSeatsAwaitingCompletion } from '@/utils/rides';
 import { CompletionSheet } from './completion-sheet';
 
 interface CompletionShortcutsProps {
@@ -19,7 +19,7 @@ export function CompletionShortcuts({ rides, today }: CompletionShortcutsProps):
   const [rideToComplete, setRideToComplete] = useState<Ride | null>(null);
   const unmarkedRides = rides
     .filter((ride) => ride.role === 'driver' && ride.date <= today)
-    .filter((ride) => !isCompleted(ride) && listCompletableSeats(ride).length > 0);
+    .filter((ride) => !isCompleted(ride) && listSeatsAwaitingCompletion(ride).length > 0);
   const offeredRides = groupRidesByRoute(unmarkedRides).map(({ firstRide }) => firstRide);
 
   function getLabel({ date, departTime }: Ride): string {

@@ -1,5 +1,5 @@
-import { getMeeting } from '@tuleruta/contract/rides';
-import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
+import { getAttendingSeats, getMeeting } from '@tuleruta/contract/rides';
+import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,29 +25,27 @@ export function NextRidePeople({ ride }: { ride: Ride }): ReactNode {
   return (
     <>
       <Divider />
-      {ride.role === 'rider' ? <DriverRow ride={ride} /> : <RiderChips seats={ride.seats} />}
+      {ride.role === 'rider' ? <DriverRow ride={ride} /> : <RiderChips ride={ride} />}
     </>
   );
 }
 
-function RiderChips({ seats }: { seats: RideSeat[] }): ReactNode {
+function RiderChips({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
       <Row wrap>
-        {seats
-          .filter((seat) => !seat.skipped)
-          .map(({ requestId, conversationId, rider }) => (
-            <Chip
-              key={requestId}
-              icon="chatbubble-outline"
-              label={rider.displayName}
-              aria-label={t('rides.message', { name: rider.displayName })}
-              onPress={() => router.push(`/chat/${conversationId}`)}
-            />
-          ))}
+        {getAttendingSeats(ride).map(({ requestId, conversationId, rider }) => (
+          <Chip
+            key={requestId}
+            icon="chatbubble-outline"
+            label={rider.displayName}
+            aria-label={t('rides.message', { name: rider.displayName })}
+            onPress={() => router.push(`/chat/${conversationId}`)}
+          />
+        ))}
       </Row>
-      {seats
+      {ride.seats
         .filter((seat) => seat.skipped)
         .map(({ requestId, rider }) => (
           <Fact

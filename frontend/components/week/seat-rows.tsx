@@ -1,4 +1,4 @@
-import { getPickup } from '@tuleruta/contract/rides';
+import { getPickup, hasMissedRide } from '@tuleruta/contract/rides';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ export function SeatRows({ ride }: { ride: Ride }): ReactNode {
   function describeSeat(seat: RideSeat): string {
     if (seat.skipped) return t('week.seat.skipped');
     if (seat.completed) return t('week.status.completed');
+    if (hasMissedRide(seat)) return t('rides.acceptedLate');
     if (ride.skipped) return t(seat.sawSkip ? 'week.seat.seen' : 'week.seat.unseen');
     const { time, place } = getPickup(ride, seat);
     return `${formatTime(time)} · ${shortenPlaceLabel(place)}`;

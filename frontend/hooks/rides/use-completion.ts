@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, type ApiMutation } from '@/hooks/use-api-mutation';
 import { showToast } from '@/services/toast';
-import { listCompletableSeats } from '@/utils/rides';
+import { listSeatsAwaitingCompletion } from '@/utils/rides';
 import { useSelection, type Selection } from './use-selection';
 
 interface CompletionForm extends Selection {
@@ -15,7 +15,7 @@ interface CompletionForm extends Selection {
 export function useCompletion(ride: Ride, onCompleted: () => void): CompletionForm {
   const { t } = useTranslation();
   const { selectedIds, setSelected } = useSelection(
-    listCompletableSeats(ride).map((seat) => seat.rider.id),
+    listSeatsAwaitingCompletion(ride).map((seat) => seat.rider.id),
   );
   const [clientId, setClientId] = useState(randomUUID);
   const mutation = useApiMutation('POST /api/routes/:id/completions', {

@@ -4,6 +4,7 @@ import { isUpcomingRide } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { useNow } from '@/hooks/use-now';
 import { upcomingRidesQuery } from '@/services/api/rides';
+import { isMissedByViewer } from '@/utils/rides';
 
 export interface UpcomingRides {
   query: UseInfiniteQueryResult<Ride[]>;
@@ -16,6 +17,7 @@ export function useUpcomingRides(): UpcomingRides {
   const now = useNow();
   const query = useInfiniteQuery(upcomingRidesQuery);
   // Offline, the cached list can be days old.
-  const rides = query.data?.filter((ride) => isUpcomingRide(ride, now)) ?? [];
+  const upcomingRides = query.data?.filter((ride) => isUpcomingRide(ride, now)) ?? [];
+  const rides = upcomingRides.filter((ride) => !isMissedByViewer(ride));
   return { query, rides, now, today: toStocktonDate(now) };
 }

@@ -13,6 +13,7 @@ export const rides = defineStrings({
     plate: 'plate {{plate}}',
     message: 'Message {{name}}',
     riderSkipped: '{{name}} can’t go',
+    acceptedLate: 'Joined after this ride left',
     loadFailed: 'We couldn’t load your next rides.',
     lastUpdated: 'Last updated {{date}}, {{time}}. Your rides may have changed since.',
     cancellation: {
@@ -46,6 +47,7 @@ export const rides = defineStrings({
     plate: 'placas {{plate}}',
     message: 'Escribir a {{name}}',
     riderSkipped: '{{name}} no puede ir',
+    acceptedLate: 'Se unió después de la salida',
     loadFailed: 'No pudimos cargar tus próximos raites.',
     lastUpdated: 'Tus raites pueden haber cambiado. Última actualización: {{date}}, {{time}}',
     cancellation: {

@@ -136,9 +136,11 @@ describe('notices', () => {
     expect(await listNotices(rider, 'ride_skipped')).toHaveLength(1);
   });
 
-  test('a newly accepted rider is notified of earlier skips', async () => {
+  test('a newly accepted rider is notified of the skips that are still ahead', async () => {
     const { driver, route, addRider } = await createCarpool(world);
+    await skipDate(driver, route, MONDAY);
     await skipDate(driver, route, WEDNESDAY);
+    world.clock.set(new Date(`${MONDAY}T10:00:00-08:00`));
     expect(await listNotices(await addRider(), 'ride_skipped')).toMatchObject([
       { date: WEDNESDAY },
     ]);

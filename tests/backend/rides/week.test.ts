@@ -1,3 +1,4 @@
+import { getAttendingSeats } from '@tuleruta/contract/rides';
 import { describe, expect, test } from 'vitest';
 import { postRoute, requestSeat } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
@@ -78,6 +79,51 @@ test('a paused route has no rides until it resumes', async () => {
   expect([await listRides(driver), await listRides(rider)]).toEqual([[], []]);
   await editRoute(driver, route, { status: 'active' });
   expect(await listRides(rider)).toHaveLength(10);
+});
+
+describe('a second rider who is accepted on the Monday of a 07:30 ride with a 16:00 return', () => {
+  async function acceptSecondRider(time: string) {
+    const { driver, route, addRider } = await createCarpool(world, { returnTime: '16:00' });
+    world.clock.set(new Date(`2027-03-01T${time}:00-08:00`));
+    return { driver, route, newRider: await addRider() };
+  }
+
+  const countAttendingSeats = async (driver, date = '2027-03-01') =>
+    getAttendingSeats(await findRide(driver, date)).length;
+
+  test.each([
+    ['07:30', 2],
+    ['07:31', 1],
+    ['23:59', 1],
+  ])('at %s leaves Monday with %i in the car', async (time, expectedCount) => {
+    const { driver } = await acceptSecondRider(time);
+    expect(await countAttendingSeats(driver)).toBe(expectedCount);
+  });
+
+  test('after the departure attends on Tuesday', async () => {
+    const { driver } = await acceptSecondRider('10:00');
+    expect(await countAttendingSeats(driver, '2027-03-02')).toBe(2);
+  });
+
+  test('after the departure attends if their pickup is later still', async () => {
+    const { driver, newRider } = await acceptSecondRider('07:40');
+    await setPickup(driver, newRider, { place: '', time: '07:50' });
+    expect(await countAttendingSeats(driver)).toBe(2);
+  });
+
+  test('after the departure counts once marked completed', async () => {
+    const { driver, route, newRider } = await acceptSecondRider('10:00');
+    await completeRide(driver, route, '2027-03-01', [newRider]);
+    expect(await countAttendingSeats(driver)).toBe(2);
+  });
+
+  test("after the departure still gets Monday's ride from the API", async () => {
+    const { newRider } = await acceptSecondRider('10:00');
+    expect(await findRide(newRider, '2027-03-01')).toMatchObject({
+      skipped: false,
+      seats: [{ acceptedLate: true }],
+    });
+  });
 });
 
 describe('with the server in another time zone', () => {

@@ -7,6 +7,7 @@ import {
   TIME_ZONE,
   getWeekday,
 } from '@tuleruta/contract/calendar';
+import { getPickup, isBeforeInstant } from '@tuleruta/contract/rides';
 import type { Ride, RideSeat } from '@tuleruta/contract/schemas/rides';
 import { DateTime } from 'luxon';
 import { LruMap } from 'toad-cache';
@@ -17,7 +18,10 @@ export interface DateRange {
   to: string;
 }
 
-interface RecurringSeat extends Omit<RideSeat, 'skipped' | 'completed' | 'sawSkip'> {
+interface RecurringSeat extends Pick<
+  RideSeat,
+  'requestId' | 'conversationId' | 'rider' | 'pickup'
+> {
   days: number[];
   acceptedAt: Date;
 }
@@ -44,8 +48,7 @@ export function toStocktonDateTime(date: string, time: string = '00:00'): DateTi
   return dateTime;
 }
 
-function createDateFilter(days: number[], since: Date): (date: string) => boolean {
-  const firstDate = toStocktonDate(since);
+function createDateFilter(days: number[], firstDate: string): (date: string) => boolean {
   return (date) => date >= firstDate && days.includes(getWeekday(date));
 }
 
@@ -58,16 +61,27 @@ function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: str
   );
 }
 
+function isAcceptedLate(
+  trip: Schedule['trip'],
+  date: string,
+  seat: Pick<RideSeat, 'pickup'>,
+  acceptedAt: Date,
+): boolean {
+  const ride = { ...trip, date };
+  const stops = [getPickup(ride), getPickup(ride, seat)];
+  return stops.every((stop) => isBeforeInstant(stop, acceptedAt));
+}
+
 function expandDriverRides({ trip, range, skips, completions, ...route }: Schedule): Ride[] {
   const findSkip = (userId: string, date: string): Schedule['skips'][number] | undefined =>
     skips.find((skip) => skip.userId === userId && skip.date === date);
-  const seats = route.seats.map(({ days, acceptedAt, ...seat }) => ({
-    seat,
-    isHeldOn: createDateFilter(days, acceptedAt),
-  }));
+  const seats = route.seats.map(({ days, acceptedAt, ...seat }) => {
+    const firstDate = toStocktonDate(acceptedAt);
+    return { seat, acceptedAt, firstDate, isHeldOn: createDateFilter(days, firstDate) };
+  });
 
   return listDatesBetween(range.from, range.to)
-    .filter(createDateFilter(route.days, route.createdAt))
+    .filter(createDateFilter(route.days, toStocktonDate(route.createdAt)))
     .filter((date) => !isDuringPause(route.pauses, date, trip.departTime))
     .map((date) => {
       const cancellation = findSkip(trip.driver.id, date);
@@ -79,12 +93,13 @@ function expandDriverRides({ trip, range, skips, completions, ...route }: Schedu
         skippedBy: cancellation ? 'driver' : null,
         seats: seats
           .filter(({ isHeldOn }) => isHeldOn(date))
-          .map(({ seat }) => ({
+          .map(({ seat, acceptedAt, firstDate }) => ({
             ...seat,
             skipped: findSkip(seat.rider.id, date) !== undefined,
             completed: completions.some(
               (completion) => completion.date === date && completion.riderId === seat.rider.id,
             ),
+            acceptedLate: date === firstDate && isAcceptedLate(trip, date, seat, acceptedAt),
             sawSkip: cancellation?.seenBy.includes(seat.rider.id) ?? null,
           })),
       };

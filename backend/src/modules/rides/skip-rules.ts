@@ -27,10 +27,15 @@ export function listNewSkips(rides: Ride[]): Ride[] {
   return rides.filter((ride) => !isCompleted(ride) && !isOwnSkip(ride));
 }
 
+export const keepAttendingSeats = (ride: Ride): Ride => ({
+  ...ride,
+  seats: getAttendingSeats(ride),
+});
+
 /** The rides of `ownSkips` that an undo restores. The other party's skips still apply. */
 export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
   ownSkips.flatMap((ride) => {
-    if (ride.role === 'driver') return { ...ride, seats: getAttendingSeats(ride) };
+    if (ride.role === 'driver') return keepAttendingSeats(ride);
     return ride.skippedBy === 'driver' ? [] : ride;
   });
 

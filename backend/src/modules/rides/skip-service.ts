@@ -12,6 +12,7 @@ import { findRoute, hasSeat, findRouteSchedules } from './ride-repository';
 import { expandRides, type DateRange } from './ride-rules';
 import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
 import {
+  keepAttendingSeats,
   listRestoredRides,
   listNewSkips,
   listSkipRecipients,
@@ -117,7 +118,8 @@ export async function announceSkips(
   });
   if (!schedule?.skips.length) return;
   const driverId = schedule.trip.driver.id;
-  const recipients = listSkipRecipients(expandRides(schedule, driverId).filter(isOwnSkip));
+  const skippedRides = expandRides(schedule, driverId).filter(isOwnSkip);
+  const recipients = listSkipRecipients(skippedRides.map(keepAttendingSeats));
   await notifySkipRecipients(
     work,
     'ride_skipped',
