@@ -1,8 +1,9 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { addDays } from '@tuleruta/contract/calendar';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
+import { invalidateTopics } from '@/services/api/invalidation';
 import { listRides, listSkippedDates, setPickup } from '../backend/rides/support';
-import { CAR } from '../backend/support/carpool';
+import { CAR, postRoute } from '../backend/support/carpool';
 import { createDailyCarpool, pressControl, renderApp } from './support/app';
 import { failRequests } from './support/request-faults';
 
@@ -44,6 +45,24 @@ test("a single retry reloads both a driver's routes and the next drive", async (
 
   expect(await screen.findByText('My routes')).toBeOnTheScreen();
   expect(await screen.findByTestId('next-ride')).toBeOnTheScreen();
+});
+
+test("after a failed refresh, a single retry reloads a driver's routes with the rides", async () => {
+  const { driver } = await createDailyCarpool();
+  await renderApp(driver);
+  await pressControl('Driver', 'radio');
+  await screen.findByText('My routes');
+  await screen.findByTestId('next-ride');
+  const restoreRequests = failRequests('GET /api/routes/mine', 'GET /api/rides');
+  await postRoute(driver, { destLabel: 'Cannery' });
+  await act(() => invalidateTopics(['routes', 'rides']));
+  await screen.findByText(/^Last updated/);
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  restoreRequests();
+  await fireEventAsync.press(retryButton);
+
+  expect(await screen.findByText('Cannery')).toBeOnTheScreen();
 });
 
 test('completing a ride before its departure warns that it is final', async () => {

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { Icon } from '@/components/shared/icon';
+import { useIsRetryHidden } from '@/contexts/retry-hidden';
 import { useTheme } from '@/contexts/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getBasemapQuery } from '@/services/api/places';
@@ -26,6 +27,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isRetryHidden = useIsRetryHidden();
   const leaflet = useQuery(leafletQuery);
   const basemap = useQuery(getBasemapQuery('main'));
 
@@ -51,7 +53,9 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       <AppText color="muted" centered>
         {t(isOnline ? 'map.failed' : 'map.offline')}
       </AppText>
-      {isOnline && <Button variant="text" label={t('map.reload')} onPress={reloadMap} />}
+      {isOnline && !isRetryHidden && (
+        <Button variant="text" label={t('map.reload')} onPress={reloadMap} />
+      )}
     </View>
   );
 }

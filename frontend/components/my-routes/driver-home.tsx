@@ -9,10 +9,9 @@ import { NextRideStrip } from '@/components/rides/next-ride-strip';
 import { Button } from '@/components/shared/button';
 import { Chip } from '@/components/shared/chip';
 import { EmptyState } from '@/components/shared/empty-state';
-import { PagedList } from '@/components/shared/paged-list';
+import { HomeList } from '@/components/tabs/home-list';
 import { RoleHero } from '@/components/tabs/role-hero';
 import { useIsAtRouteLimit } from '@/hooks/routes/use-route-limit';
-import { invalidateTopics } from '@/services/api/invalidation';
 import { ownRoutesQuery } from '@/services/api/routes';
 import { OwnRouteCard } from './own-route-card';
 import { RouteListHeader } from './route-list-header';
@@ -36,17 +35,16 @@ export function DriverHome(): ReactNode {
 
   return (
     <>
-      <PagedList
+      <HomeList
         query={query}
         items={query.data}
         getKey={(route) => route.id}
         renderItem={(route) => (
           <OwnRouteCard route={route} onOpenOptions={() => setSelectedRoute(route)} />
         )}
-        onRefetch={() => void invalidateTopics(['rides'])}
         hero={
           <RoleHero title={t('myRoutes.heroTitle')}>
-            <NextRideStrip hidesLoadError={query.isLoadingError} />
+            <NextRideStrip />
             <GraceBanner>
               <Chip label={t('pro.fixPayment')} onPress={() => router.navigate('/pro')} />
             </GraceBanner>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/shared/card';
 import { RetryBanner } from '@/components/shared/retry-banner';
 import { useUpcomingRides } from '@/hooks/rides/use-upcoming-rides';
+import { refetchFailedQueries } from '@/services/api/invalidation';
 import { findNextLeg, groupRidesByRoute, isUnseenCancellation } from '@/utils/rides';
 import { CancellationBanner } from './cancellation-banner';
 import { CompletionShortcuts } from './completion-shortcuts';
@@ -13,12 +14,10 @@ import { WeekLink } from './week-link';
 
 interface NextRideStripProps {
   isCollapsed?: boolean;
-  /** For a screen that already shows an error, whose retry also refetches the rides. */
-  hidesLoadError?: boolean;
 }
 
 /** Leads Home for both roles. A person without rides gets no card. */
-export function NextRideStrip({ isCollapsed, hidesLoadError }: NextRideStripProps): ReactNode {
+export function NextRideStrip({ isCollapsed }: NextRideStripProps): ReactNode {
   const { t } = useTranslation();
   const { query, rides, now, today } = useUpcomingRides();
   const nextLeg = findNextLeg(rides, now);
@@ -29,8 +28,11 @@ export function NextRideStrip({ isCollapsed, hidesLoadError }: NextRideStripProp
       {groupRidesByRoute(rides.filter(isUnseenCancellation)).map((route) => (
         <CancellationBanner key={route.firstRide.routeId} {...route} />
       ))}
-      {rides.length === 0 && !hidesLoadError && (
-        <RetryBanner query={query} message={t('rides.loadFailed')} />
+      {rides.length === 0 && (
+        <RetryBanner
+          query={{ error: query.error, refetch: refetchFailedQueries }}
+          message={t('rides.loadFailed')}
+        />
       )}
       {rides.length > 0 && (
         <Card testID="next-ride">

@@ -2,8 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IS_MAP_AVAILABLE } from '@/components/map/map-availability';
-import { PagedList } from '@/components/shared/paged-list';
-import { invalidateTopics } from '@/services/api/invalidation';
+import { HomeList } from '@/components/tabs/home-list';
 import { getSearchResultsQuery } from '@/services/api/search';
 import type { TripSearch } from '@/utils/trip-search';
 import { AlertButton } from './alert-button';
@@ -47,13 +46,12 @@ export function SearchResults({ hero, search, onSearch }: SearchResultsProps): R
   );
 
   return (
-    <PagedList
+    <HomeList
       query={query}
       items={routes?.filter((route) => route !== selectedRoute)}
       getKey={(route) => route.id}
       renderItem={(route) => search && <ResultCard route={route} search={search} />}
       hero={hero}
-      onRefetch={() => void invalidateTopics(['rides'])}
       header={header}
       footer={footer}
       empty={search && !selectedRoute && <NoResults search={search} onSearch={onSearch} />}

@@ -12,7 +12,7 @@ import { RetryBanner } from './retry-banner';
 import { Skeleton } from './skeleton';
 import { useStyles } from './styles/page.styles';
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<unknown>;
   /** `query.data`, or rows derived from it. Undefined until it has loaded. */
   items: readonly Item[] | undefined;

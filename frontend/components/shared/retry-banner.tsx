@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsRetryHidden } from '@/contexts/retry-hidden';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { Banner } from './banner';
@@ -16,7 +17,8 @@ export function RetryBanner({ query, message }: RetryBannerProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const errorMessage = useErrorMessage(query.error);
-  if (!errorMessage || !isOnline) return null;
+  const isRetryHidden = useIsRetryHidden();
+  if (!errorMessage || !isOnline || isRetryHidden) return null;
   return (
     <Banner tone="error" message={message ?? errorMessage}>
       <Button compact variant="dangerOutlined" label={t('common.retry')} onPress={query.refetch} />

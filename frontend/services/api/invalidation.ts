@@ -20,6 +20,13 @@ export async function invalidateTopics(topics: readonly Topic[]): Promise<void> 
   );
 }
 
+export function refetchFailedQueries(): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
+
 /**
  * Invalidates each matching query once its fetch in flight, if any, has finished. A burst of calls
  * therefore shares one refetch, and never restarts a slow request.
