@@ -10,7 +10,8 @@ import { ErrorBanner } from '@/components/shared/banner';
 import { Button } from '@/components/shared/button';
 import { Column } from '@/components/shared/layout';
 import { LiveText } from '@/components/shared/live-text';
-import { QueryFallback } from '@/components/shared/query-fallback';
+import { QueryFallbackScreen } from '@/components/shared/query-fallback-screen';
+import { RetryBanner } from '@/components/shared/retry-banner';
 import { Screen } from '@/components/shared/screen';
 import { ScrollPage } from '@/components/shared/scroll-page';
 import { TopBar } from '@/components/shared/top-bar';
@@ -30,8 +31,9 @@ export default function KeepRoutesScreen(): ReactNode {
   const excessCount = selectedIds.length - FREE_ROUTES;
 
   if (isPro || routes?.length === 0) return <Redirect href="/pro" />;
+  if (!routes) return <QueryFallbackScreen title={t('pro.keep.title')} query={query} />;
 
-  const footer = routes && (
+  const footer = (
     <>
       <ErrorBanner error={mutation.error} />
       <LiveText variant="label" color={excessCount > 0 ? 'error' : 'muted'} centered>
@@ -54,9 +56,9 @@ export default function KeepRoutesScreen(): ReactNode {
       <TopBar title={t('pro.keep.title')} />
       <ScrollPage>
         <AppText color="muted">{t('pro.keep.body', { limit: FREE_ROUTES })}</AppText>
-        {!routes && <QueryFallback query={query} />}
+        {!mutation.error && <RetryBanner query={query} message={t('pro.keep.refreshFailed')} />}
         <Column gap="md">
-          {routes?.map((route) => (
+          {routes.map((route) => (
             <RouteChoice
               key={route.id}
               route={route}
