@@ -17,7 +17,7 @@ export interface MapContent {
 export type MapMarker = { key: string; point: Point } & (
   | { kind: 'origin' | 'destination' | 'dropOff' }
   | { kind: 'result'; nextResultId: string; resultCount: number }
-  | { kind: 'selectedResult'; nextResultId: string }
+  | { kind: 'selectedResult' | 'resultDot'; nextResultId: string }
 );
 
 export interface MapBounds {
@@ -28,7 +28,7 @@ export interface MapBounds {
 }
 
 export interface MapOverlays {
-  /** From back to front. */
+  /** From back to front: the trip's ends, results from last to first, then the selected result. */
   markers: MapMarker[];
   /** An arc, so that nobody takes it for the roads that the driver uses. Empty without both ends. */
   line: Point[];
@@ -40,7 +40,7 @@ export interface MapOverlays {
 const CITY_VIEW_RADIUS_KM = 6;
 const MIN_VIEW_RADIUS_KM = 0.6;
 /** More results than this overlap at the scale of the trip, so the map fits only their origins. */
-const MAX_TRIP_VIEW_RESULT_COUNT = 8;
+const MAX_TRIP_VIEW_RESULT_COUNT = 4;
 const ARC_SEGMENT_COUNT = 10;
 /** The arc's height as a fraction of its chord. */
 const ARC_BEND = 0.12;
@@ -153,7 +153,7 @@ export function createOverlays(content: MapContent): MapOverlays {
       ...createEndMarkers('dropOff', selectedTrip?.destination),
       ...createEndMarkers('origin', origin),
       ...createEndMarkers('destination', destination),
-      ...resultMarkers.filter(({ kind }) => kind === 'result'),
+      ...resultMarkers.filter(({ kind }) => kind === 'result').reverse(),
       ...resultMarkers.filter(({ kind }) => kind === 'selectedResult'),
     ],
     bounds: getBounds(getPointsToFit(content)),

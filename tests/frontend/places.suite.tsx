@@ -11,6 +11,7 @@ import * as mapAvailability from '@/components/map/map-availability';
 import { RouteMap } from '@/components/map/route-map';
 import { PlaceField } from '@/components/places/place-field';
 import { queryClient } from '@/services/query-client';
+import { TRIP } from '../backend/support/carpool';
 import { createUser, enterText, pressControl, signIn } from './support/app';
 import { mapCommands } from './support/maps-mock';
 
@@ -178,6 +179,28 @@ describe('RouteMap', () => {
     const [[, northEast]] = mapCommands.fitToCoordinates.mock.lastCall;
     expect(haversineKm(HOME, { ...HOME, lat: northEast.latitude })).toBeCloseTo(2);
   });
+
+  test.each([
+    [0.5, 1],
+    [0.05, 0],
+  ])(
+    'across %f degrees, two nearby results have %i dots',
+    async (longitudeDelta, expectedCount) => {
+      enableMap();
+      const results = [
+        { ...TRIP, id: 'first' },
+        { ...TRIP, id: 'second', originLng: TRIP.originLng + 0.01 },
+      ];
+      await renderAsync(<RouteMap results={results} />);
+
+      const layout = { width: 340, height: 220 };
+      fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } });
+      fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { longitudeDelta });
+
+      const dots = screen.queryAllByTestId('map-marker-resultDot', { includeHiddenElements: true });
+      expect(dots).toHaveLength(expectedCount);
+    },
+  );
 
   test.each([
     [null, 'first'],

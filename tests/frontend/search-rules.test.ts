@@ -1,5 +1,6 @@
 import { selectFittingBoxes } from '@/components/map/leaflet/label-placement';
 import { createOverlays } from '@/utils/map-overlays';
+import { collapseOverlappingResults } from '@/utils/marker-collisions';
 import { getAdjustedLatest, getMatchingDays } from '@/utils/trip-search';
 import { TRIP } from '../backend/support/carpool';
 
@@ -43,6 +44,39 @@ describe('the results map of a southbound trip', () => {
 
   test('zooms to the origins when there are many', () => {
     expect(getSouthEdge(20)).toBeCloseTo(origin.lat, 1);
+  });
+});
+
+describe('three results that start in a row', () => {
+  const LNG_SPACING = 0.01;
+  const results = ['first', 'second', 'third'].map((id, index) => ({
+    ...TRIP,
+    id,
+    originLng: TRIP.originLng + index * LNG_SPACING,
+  }));
+
+  function listDotIds(pixelSpacing, selectedId?) {
+    const { markers } = createOverlays({ results, selectedId });
+    return collapseOverlappingResults(markers, pixelSpacing / LNG_SPACING)
+      .filter(({ kind }) => kind === 'resultDot')
+      .map(({ nextResultId }) => nextResultId)
+      .sort();
+  }
+
+  test('keep their markers when none overlap', () => {
+    expect(listDotIds(23)).toEqual([]);
+  });
+
+  test('keep only the best-ranked marker when all overlap', () => {
+    expect(listDotIds(5)).toEqual(['second', 'third']);
+  });
+
+  test('keep a marker whose only close neighbour became a dot', () => {
+    expect(listDotIds(15)).toEqual(['second']);
+  });
+
+  test('keep the selected marker whatever its rank', () => {
+    expect(listDotIds(5, 'third')).toEqual(['first', 'second']);
   });
 });
 

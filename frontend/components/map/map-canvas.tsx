@@ -9,9 +9,11 @@ import MapView, {
   Polyline,
   type LatLng,
   type MapPressEvent,
+  type Region,
 } from 'react-native-maps';
 import { MAP_COLORS } from '@/constants/map-colors';
 import { useTheme } from '@/contexts/theme';
+import { collapseOverlappingResults } from '@/utils/marker-collisions';
 import type { MapCanvasProps } from './map-canvas-props';
 import { MarkerSymbol } from './marker-symbol';
 
@@ -34,8 +36,14 @@ function NativeMap({
   const { scheme, colors } = useTheme();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
-  const { markers, line, circle } = overlays;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [visibleLngSpan, setVisibleLngSpan] = useState<number>();
+  const hasSize = size.height > 0;
+  const markers =
+    hasSize && visibleLngSpan
+      ? collapseOverlappingResults(overlays.markers, size.width / visibleLngSpan)
+      : overlays.markers;
+  const { line, circle } = overlays;
   const { south, west, north, east } = overlays.bounds;
   const { top, right, bottom, left } = padding;
 
@@ -53,6 +61,11 @@ function NativeMap({
 
   function centerOnPress({ nativeEvent }: MapPressEvent): void {
     mapRef.current?.setCamera({ center: nativeEvent.coordinate });
+  }
+
+  function handleRegionChange({ latitude, longitude, longitudeDelta }: Region): void {
+    setVisibleLngSpan(longitudeDelta);
+    onCenterChange?.({ lat: latitude, lng: longitude });
   }
 
   return (
@@ -74,11 +87,9 @@ function NativeMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onPress={onCenterChange && centerOnPress}
-      onRegionChangeComplete={({ latitude, longitude }) =>
-        onCenterChange?.({ lat: latitude, lng: longitude })
-      }
+      onRegionChangeComplete={handleRegionChange}
     >
       {circle && (
         <Circle

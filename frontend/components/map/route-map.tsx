@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACE } from '@/constants/theme';
 import { createOverlays, type MapContent } from '@/utils/map-overlays';
 import { IS_MAP_AVAILABLE } from './map-availability';
 import { MapCanvas } from './map-canvas';
@@ -30,9 +30,11 @@ export function RouteMap({
   const styles = useStyles();
   if (!IS_MAP_AVAILABLE) return null;
 
+  // The credit is a link, whose touch target would intercept taps on a marker under it.
+  const creditClearance = onSelect ? MIN_TARGET_SIZE + SPACE.sm : SPACE.xl;
   const padding = {
     top: PIN_HEIGHT + SPACE.xs,
-    bottom: insets.bottom + SPACE.xl,
+    bottom: insets.bottom + creditClearance,
     left: insets.left + SPACE.xl,
     right: insets.right + SPACE.xl,
   };

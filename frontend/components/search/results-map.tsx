@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/shared/layout';
 import { useMapResults } from '@/hooks/search/use-map-results';
 import type { TripSearch } from '@/utils/trip-search';
 
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = 220;
 
 interface ResultsMapProps {
   search: TripSearch;

@@ -1,12 +1,13 @@
 import 'leaflet/dist/leaflet.css';
 import type { Basemap } from '@tuleruta/contract/basemap';
-import type { LeafletMouseEvent, Map as MapInstance, Point as Pixel } from 'leaflet';
+import { CRS, type LeafletMouseEvent, type Map as MapInstance, type Point as Pixel } from 'leaflet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '@/components/shared/icon-button';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { MapMarker } from '@/utils/map-overlays';
+import { collapseOverlappingResults } from '@/utils/marker-collisions';
 import type { MapCanvasProps } from '../map-canvas-props';
 import { MapCredit } from '../map-credit';
 import { MarkerSymbol } from '../marker-symbol';
@@ -15,6 +16,7 @@ import { createMap } from './create-map';
 import { LeafletMarker } from './leaflet-marker';
 import { useMapEvent } from './use-map-event';
 import { useBasemapLayers, useTripLayers } from './use-map-layers';
+import { useMapZoom } from './use-map-zoom';
 
 // The z-index keeps Leaflet's panes under the buttons.
 const CONTAINER_STYLE = { flex: 1, zIndex: 0, background: 'none', outlineOffset: -2 };
@@ -68,7 +70,7 @@ export function LeafletMap(props: LeafletMapProps): ReactNode {
   );
 }
 
-/** Markers overlap at city scale, so a tap goes to the nearest one instead of the topmost. */
+/** Markers are smaller than a touch target, so a tap goes to the nearest one. */
 function findTappedResultId(
   map: MapInstance,
   markers: MapMarker[],
@@ -94,6 +96,8 @@ function MapContent({
 }: LeafletMapProps & { map: MapInstance }): ReactNode {
   const { south, west, north, east } = overlays.bounds;
   const { top, right, bottom, left } = padding;
+  const pixelsPerDegreeLng = CRS.EPSG3857.scale(useMapZoom(map)) / 360;
+  const markers = collapseOverlappingResults(overlays.markers, pixelsPerDegreeLng);
 
   useMapEvent(map, 'moveend', () => {
     const { lat, lng } = map.getCenter();
@@ -101,7 +105,7 @@ function MapContent({
   });
   useMapEvent(map, 'click', ({ latlng, containerPoint }: LeafletMouseEvent) => {
     if (onCenterChange) map.panTo(latlng, { animate: false });
-    const resultId = findTappedResultId(map, overlays.markers, containerPoint);
+    const resultId = findTappedResultId(map, markers, containerPoint);
     if (resultId) onSelect?.(resultId);
   });
   useEffect(() => {
@@ -116,7 +120,7 @@ function MapContent({
   useBasemapLayers(map, basemap, bottom);
   useTripLayers(map, overlays);
 
-  return overlays.markers.map((marker, index) => (
+  return markers.map((marker, index) => (
     <LeafletMarker key={marker.key} map={map} point={marker.point} zIndex={index}>
       <MarkerSymbol marker={marker} />
     </LeafletMarker>

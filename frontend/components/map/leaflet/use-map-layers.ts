@@ -3,23 +3,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINOR_DETAIL_ZOOM, type Basemap } from '@tuleruta/contract/basemap';
 import { circle as createCircle, layerGroup, polyline, type Map as LeafletMap } from 'leaflet';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { MAP_COLORS } from '@/constants/map-colors';
 import { useTheme } from '@/contexts/theme';
 import { getBasemapQuery } from '@/services/api/places';
 import type { MapOverlays } from '@/utils/map-overlays';
 import { drawBasemapLabels } from './basemap-labels';
 import { drawBasemapShapes } from './basemap-shapes';
+import { useMapZoom } from './use-map-zoom';
 
 export function useBasemapLayers(map: LeafletMap, basemap: Basemap, coveredHeight: number): void {
   const colors = MAP_COLORS[useTheme().scheme];
-  const isZoomedIn = useSyncExternalStore(
-    (onChange) => {
-      map.on('zoomend', onChange);
-      return () => void map.off('zoomend', onChange);
-    },
-    () => map.getZoom() >= MINOR_DETAIL_ZOOM,
-  );
+  const isZoomedIn = useMapZoom(map) >= MINOR_DETAIL_ZOOM;
   const { data: minorDetail } = useQuery({ ...getBasemapQuery('minor'), enabled: isZoomedIn });
 
   const detail = isZoomedIn ? minorDetail : undefined;
