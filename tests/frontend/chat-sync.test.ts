@@ -1,14 +1,37 @@
 import { waitFor } from '@testing-library/react-native';
+import { ApiError } from '@/services/api/api-error';
 import { conversationsQuery } from '@/services/api/chat';
-import { receiveMessage } from '@/services/chat/chat-sync';
+import * as apiClient from '@/services/api/client';
+import { confirmMessage, receiveMessage } from '@/services/chat/chat-sync';
 import { getHistoryQuery } from '@/services/chat/history';
+import { useOutboxStore } from '@/services/chat/outbox';
+import { startOutboxPruning } from '@/services/chat/outbox-pruning';
 import { queryClient } from '@/services/query-client';
 
-afterEach(() => queryClient.clear());
+const historyQuery = getHistoryQuery('chat');
+
+const createMessage = (seq) => ({
+  id: `message ${seq}`,
+  clientId: `client ${seq}`,
+  conversationId: 'chat',
+  seq,
+});
+const setHistory = (...messages) => queryClient.setQueryData(historyQuery.queryKey, { messages });
+/** `items` are newest first, as the server sends them. */
+const mockNextPage = (...items) =>
+  jest.spyOn(apiClient, 'callApi').mockResolvedValueOnce({ items });
+// Unlike `INTERNAL`, this code is not retried with backoff.
+const failNextPage = () =>
+  jest.spyOn(apiClient, 'callApi').mockRejectedValueOnce(new ApiError('NOT_FOUND'));
+
+afterEach(() => {
+  queryClient.clear();
+  jest.restoreAllMocks();
+});
 
 test('a message invalidates the thread list although a history fetch has already cached it', async () => {
-  const message = { id: 'message', clientId: 'client', conversationId: 'chat', seq: 1 };
-  queryClient.setQueryData(getHistoryQuery('chat').queryKey, { messages: [message] });
+  const message = createMessage(1);
+  setHistory(message);
   queryClient.setQueryData(conversationsQuery.queryKey, { pages: [], pageParams: [] });
 
   await receiveMessage(message);
@@ -16,4 +39,42 @@ test('a message invalidates the thread list although a history fetch has already
   await waitFor(() =>
     expect(queryClient.getQueryState(conversationsQuery.queryKey).isInvalidated).toBe(true),
   );
+});
+
+describe('a message in the outbox', () => {
+  const [earlierMessage, ownMessage] = [1, 2].map(createMessage);
+  const getOutbox = () => useOutboxStore.getState().messages;
+  let stopPruning;
+
+  beforeEach(() => {
+    useOutboxStore.setState({ messages: [{ ...ownMessage, status: 'sending' }] });
+    stopPruning = startOutboxPruning();
+  });
+
+  afterEach(() => stopPruning());
+
+  test('is removed when its acknowledgement appends it to the history', async () => {
+    setHistory(earlierMessage);
+    await confirmMessage(ownMessage);
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('is removed without an acknowledgement when a fetched history has it', async () => {
+    mockNextPage(ownMessage, earlierMessage);
+    await queryClient.fetchQuery(historyQuery);
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('is removed at startup when a restored history has it', () => {
+    stopPruning();
+    setHistory(earlierMessage, ownMessage);
+    stopPruning = startOutboxPruning();
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('stays after its acknowledgement when the history fails to load', async () => {
+    failNextPage();
+    await confirmMessage(ownMessage);
+    expect(getOutbox()).toMatchObject([{ clientId: ownMessage.clientId, status: 'sent' }]);
+  });
 });

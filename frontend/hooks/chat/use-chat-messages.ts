@@ -5,7 +5,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { buildChatItems, isOwnMessage, type ChatItem } from '@/services/chat/chat-items';
 import { syncHistory } from '@/services/chat/chat-sync';
 import { getHistoryQuery, loadOlderMessages } from '@/services/chat/history';
-import { removeMessages, useOutboxStore, type OutboxMessage } from '@/services/chat/outbox';
+import { useOutboxStore, type OutboxMessage } from '@/services/chat/outbox';
 
 export interface OlderMessages {
   exist: boolean;
@@ -44,10 +44,6 @@ export function useChatMessages(conversation: Conversation): ChatMessages {
   const messages = history?.messages ?? getFallbackMessages(conversation, outbox, isOnline);
 
   useEffect(() => void syncHistory(conversation), [conversation]);
-  // A message can be stored although every acknowledgement of it was lost.
-  useEffect(() => {
-    if (history) removeMessages(history.messages.map(({ clientId }) => clientId));
-  }, [history]);
 
   const hasOlderMessages = (messages?.[0]?.seq ?? 1) > 1;
   return {

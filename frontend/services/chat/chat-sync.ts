@@ -6,7 +6,7 @@ import { invalidateAfterFetch } from '../api/invalidation';
 import { badgesQuery } from '../api/notices';
 import { queryClient } from '../query-client';
 import { addToHistory, clearHistory, getCachedMessages } from './history';
-import { markMessageSent, removeMessages } from './outbox';
+import { markMessageSent } from './outbox';
 
 const PREFETCHED_CHAT_COUNT = 5;
 
@@ -17,16 +17,10 @@ export function refreshConversation(id: string): void {
   }
 }
 
-/** A sent message stays in the outbox until the history has it, since fetching a gap can fail. */
-async function cacheMessage(message: Message): Promise<void> {
-  await addToHistory(message);
-  removeMessages(getCachedMessages(message.conversationId).map(({ clientId }) => clientId));
-}
-
 /** Idempotent: the sender gets each message twice, as `message:ack` and as `message:new`. */
 export async function confirmMessage(message: Message): Promise<void> {
   markMessageSent(message.clientId);
-  await cacheMessage(message);
+  await addToHistory(message);
 }
 
 export async function receiveMessage(message: Message): Promise<void> {
@@ -46,7 +40,7 @@ export async function syncHistory({
   if (getCachedMessages(id).some(({ senderId }) => !currentSenderIds.includes(senderId))) {
     await clearHistory(id);
   }
-  if (lastMessage) await cacheMessage(lastMessage);
+  if (lastMessage) await addToHistory(lastMessage);
 }
 
 /** Caches the latest threads, so that they can be read offline even if they were never opened. */

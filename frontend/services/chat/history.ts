@@ -106,8 +106,8 @@ export async function clearHistory(conversationId: string): Promise<void> {
   setCachedMessages(conversationId, []);
 }
 
-export const isMessageHistory = (data: object): data is MessageHistory =>
-  'messages' in data && Array.isArray(data.messages);
+export const isMessageHistory = (data: unknown): data is MessageHistory =>
+  typeof data === 'object' && data !== null && 'messages' in data && Array.isArray(data.messages);
 
 /** The part of a history that is saved on the device. */
 export const limitHistory = ({ messages }: MessageHistory): MessageHistory => ({

@@ -11,6 +11,7 @@ import {
   refreshConversation,
 } from '../chat/chat-sync';
 import { confirmRead, removeSentMessages } from '../chat/outbox';
+import { startOutboxPruning } from '../chat/outbox-pruning';
 import { OutboxSender } from '../chat/outbox-sender';
 import { checkConnection } from '../connection';
 import { clearSession, getSessionToken } from '../session';
@@ -70,6 +71,7 @@ export function startLiveUpdates(userId: string): () => void {
   removeSentMessages();
   socket.ensureConnected();
   const stopCallbacks = [
+    startOutboxPruning(),
     outboxSender.start(),
     focusManager.subscribe((isFocused) => isFocused && socket.ensureConnected()),
     onlineManager.subscribe((isOnline) => isOnline && socket.ensureConnected()),
