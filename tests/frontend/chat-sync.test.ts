@@ -3,7 +3,7 @@ import { ApiError } from '@/services/api/api-error';
 import { conversationsQuery } from '@/services/api/chat';
 import * as apiClient from '@/services/api/client';
 import { confirmMessage, receiveMessage } from '@/services/chat/chat-sync';
-import { getHistoryQuery } from '@/services/chat/history';
+import { getCachedMessages, getHistoryQuery, loadOlderMessages } from '@/services/chat/history';
 import { useOutboxStore } from '@/services/chat/outbox';
 import { startOutboxPruning } from '@/services/chat/outbox-pruning';
 import { queryClient } from '@/services/query-client';
@@ -38,6 +38,21 @@ test('a message invalidates the thread list although a history fetch has already
 
   await waitFor(() =>
     expect(queryClient.getQueryState(conversationsQuery.queryKey).isInvalidated).toBe(true),
+  );
+});
+
+test('loading an older page repeats a failed fetch of the newest messages', async () => {
+  const [olderMessage, cachedMessage, missingMessage] = [1, 2, 3].map(createMessage);
+  setHistory(cachedMessage);
+  failNextPage();
+  await queryClient.prefetchQuery(historyQuery);
+  mockNextPage(olderMessage);
+  mockNextPage(missingMessage, cachedMessage);
+
+  await loadOlderMessages('chat');
+
+  await waitFor(() =>
+    expect(getCachedMessages('chat')).toEqual([olderMessage, cachedMessage, missingMessage]),
   );
 });
 

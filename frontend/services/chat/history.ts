@@ -69,16 +69,20 @@ export function getHistoryQuery(id: string): ApiQuery<MessageHistory> {
 
 /** Loads the page before the cached messages, or the newest page if none are cached. */
 export async function loadOlderMessages(conversationId: string): Promise<void> {
+  const query = getHistoryQuery(conversationId);
   const [oldestMessage] = getCachedMessages(conversationId);
   if (!oldestMessage) {
-    await queryClient.fetchQuery(getHistoryQuery(conversationId));
+    await queryClient.fetchQuery(query);
     return;
   }
   const olderMessages = await fetchMessages(conversationId, { before: oldestMessage.seq });
   const cachedMessages = getCachedMessages(conversationId);
   // The cache is empty after a `clearHistory` during the request.
-  if (cachedMessages.length > 0)
-    setCachedMessages(conversationId, joinMessages(olderMessages, cachedMessages));
+  if (cachedMessages.length === 0) return;
+  const hasFetchFailed = queryClient.getQueryState(query.queryKey)?.status === 'error';
+  setCachedMessages(conversationId, joinMessages(olderMessages, cachedMessages));
+  // That write clears the query's error, although the newest messages may still be missing.
+  if (hasFetchFailed) void queryClient.prefetchQuery(query);
 }
 
 /** Returns false if the history has to be fetched before it can include `message`. */
