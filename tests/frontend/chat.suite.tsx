@@ -77,7 +77,7 @@ describe('when a gap in the history fails to load', () => {
 
   test('a retry shows the missing message', async () => {
     const restoreRequests = await sendAfterGap();
-    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    const retryButton = await screen.findByRole('button', { name: 'Refresh', busy: false });
 
     restoreRequests();
     await act(async () => fireEvent.press(retryButton));

@@ -19,6 +19,7 @@ export const chat = defineStrings({
       unread_other: '{{count}} unread messages',
     },
     refreshFailed: 'Some messages may be missing.',
+    refresh: 'Refresh',
     emptyTitle: 'Say hello',
     emptyBody:
       'Agree on a public place and a time to meet. Quick replies show in each person’s own language.',
@@ -69,6 +70,7 @@ export const chat = defineStrings({
       unread_other: '{{count}} mensajes sin leer',
     },
     refreshFailed: 'Puede que falten mensajes.',
+    refresh: 'Actualizar',
     emptyTitle: 'Manda un saludo',
     emptyBody:
       'Acuerden un lugar público y una hora para verse. Cada quien ve las respuestas rápidas en su idioma.',
