@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { build } from 'esbuild';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const ROOT = path.join(import.meta.dirname, '..', '..');
@@ -21,14 +22,23 @@ export function runExpo(
   });
 }
 
-/** Exports a workspace's web app, to be served by the server that it calls. */
-export async function exportWebApp(
-  workspace: 'dev' | 'frontend',
-  outputDirectory: string,
-): Promise<void> {
-  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
-  const [status] = await once(runExpo(workspace, args, { API_URL: '' }), 'exit');
+/** Exports the web app with its stand-ins, to be served by the server that it calls. */
+export async function exportDevApp(outputDirectory: string): Promise<void> {
+  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
+  const [status] = await once(runExpo('dev', args, { API_URL: '' }), 'exit');
   if (status !== 0) throw new Error('Expo could not export the web app');
+  // Metro's minifier would take a third of the export's time, and unminified pages load slowly.
+  await build({
+    absWorkingDir: outputDirectory,
+    entryPoints: ['**/*.js'],
+    outbase: '.',
+    outdir: '.',
+    allowOverwrite: true,
+    minify: true,
+    // Otherwise the `strict` option in dev/tsconfig.json adds "use strict" to every bundle.
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
 }
 
 /** Runs `npm run build`, for a web app that is served by the server that it calls. */

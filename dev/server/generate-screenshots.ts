@@ -8,7 +8,7 @@ import { findChromium } from './chromium';
 import { createTemporaryDatabase } from './databases';
 import { seedDemoCity } from './demo/city';
 import { startDevServer } from './dev-server';
-import { exportWebApp } from './expo';
+import { exportDevApp } from './expo';
 import { captureScreens } from './screenshots/capture';
 import { composeStrip } from './screenshots/strip';
 
@@ -16,7 +16,7 @@ const OUTPUT_FILE = path.join(import.meta.dirname, '../../docs/images/screens.we
 const MONDAY_MORNING = new Date('2027-03-01T06:10:00-08:00');
 
 const webRoot = process.env.WEB_BUILD ?? path.join(import.meta.dirname, '../dist');
-if (!process.env.WEB_BUILD) await exportWebApp('dev', webRoot);
+if (!process.env.WEB_BUILD) await exportDevApp(webRoot);
 
 const browser = await chromium.launch(findChromium());
 const database = await createTemporaryDatabase();

@@ -24,7 +24,7 @@ const SETTINGS = {
 /** Resolves once the server listens. `nodeArguments` name the built entry point, or its source. */
 export async function startProductionProcess(
   nodeArguments: string[],
-  environment: { DATABASE_URL: string; SMTP_URL: string; PORT?: string; PLACES_DIR?: string },
+  environment: { DATABASE_URL: string; SMTP_URL: string; PLACES_DIR?: string },
 ): Promise<ProductionProcess> {
   const child = spawn(process.execPath, nodeArguments, {
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -2,8 +2,17 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../../dev/server/chromium';
 
+const CHROMIUM_ARGUMENTS = [
+  // The tabs of a context share one renderer process, which ContextPool keeps alive.
+  '--process-per-site',
+  // Streaming would parse scripts that the process has already compiled.
+  '--js-flags=--no-script-streaming',
+  // An emulated GPU is slower than software rendering.
+  '--disable-gpu',
+];
+
 export default defineConfig({
-  globalSetup: ['../backend/support/global-setup.ts', './support/export-apps.ts'],
+  globalSetup: ['../backend/support/global-setup.ts', './support/export-app.ts'],
   outputDir: '../../test-results',
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
@@ -11,8 +20,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    // The tabs of a context share one renderer process, which ContextPool keeps alive.
-    launchOptions: { ...findChromium(), args: ['--process-per-site', '--disable-gpu'] },
+    launchOptions: { ...findChromium(), args: CHROMIUM_ARGUMENTS },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

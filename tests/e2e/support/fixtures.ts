@@ -2,41 +2,54 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { getSignedInStorage } from '../../../dev/server/signed-in-storage';
 import { startWorld, type TestUser, type World } from '../../backend/support/world';
 import { ContextPool } from './context-pool';
-import { DEV_APP } from './export-apps';
+import { DEV_APP } from './export-app';
+import { resetWorld } from './reset-world';
 
-type OpenApp = (
-  user: TestUser | null,
-  path?: string,
-  contextOptions?: BrowserContextOptions,
-) => Promise<Page>;
+interface TestFixtures {
+  /** A server with an empty database, and its clock at START_TIME. */
+  world: World;
+  /** Opens the app as on a separate phone. A console error or warning fails the test. */
+  openApp: (user: TestUser | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
 
-// Constant within a worker, because a context is tied to one origin. Below the ephemeral range, so
-// that no other socket takes it between two tests.
-export const PORT = String(10_000 + (process.pid % 5000));
+interface WorkerFixtures {
+  workerWorld: World;
+  contextPool: ContextPool;
+}
 
 // The browser itself logs every failed request and lost connection, which tests cause on purpose.
 const NETWORK_ERROR_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
-export const test = base.extend<{ world: World; openApp: OpenApp }, { contextPool: ContextPool }>({
-  contextPool: [
-    ({ browser }, use) => use(new ContextPool(browser, `http://127.0.0.1:${PORT}`)),
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  workerWorld: [
+    async ({}, use) => {
+      const world = await startWorld({ webRoot: DEV_APP });
+      await use(world);
+      await world.stop();
+    },
     { scope: 'worker' },
   ],
 
-  async world({}, use) {
-    const world = await startWorld({ webRoot: DEV_APP, environment: { PORT } });
-    await use(world);
-    await world.stop();
-  },
+  contextPool: [
+    ({ browser, workerWorld }, use) => use(new ContextPool(browser, workerWorld.url)),
+    { scope: 'worker' },
+  ],
 
-  /** Opens the app as on a phone of its own. A console error or warning fails the test. */
-  async openApp({ contextPool, world }, use) {
+  world: [
+    async ({ workerWorld }, use) => {
+      await resetWorld(workerWorld);
+      await use(workerWorld);
+    },
+    { auto: true },
+  ],
+
+  async openApp({ contextPool }, use) {
     const consoleProblems = [];
-    await use(async (user, path = '/', contextOptions) => {
+    await use(async (user, path = '/', options) => {
       const storageItems = user
         ? getSignedInStorage(user.token, await user.call('GET /api/me'))
         : [];
-      const context = await contextPool.acquire(storageItems, contextOptions);
+      const context = await contextPool.acquire(storageItems, options);
       context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
       context.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
@@ -44,7 +57,7 @@ export const test = base.extend<{ world: World; openApp: OpenApp }, { contextPoo
           consoleProblems.push(message.text());
       });
       const page = await context.newPage();
-      await page.goto(new URL(path, world.url).href);
+      await page.goto(path);
       return page;
     });
     await contextPool.releaseAll();

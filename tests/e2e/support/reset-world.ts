@@ -1,0 +1,23 @@
+import { transactExclusively } from '@tuleruta/backend/infrastructure/transaction';
+import { sql } from 'kysely';
+import { START_TIME, type World } from '../../backend/support/world';
+
+const DELETE_STATEMENTS_QUERY = `
+  SELECT format('deleted_%s AS (DELETE FROM %I.%I)', tablename, schemaname, tablename) AS statement
+  FROM pg_tables WHERE schemaname IN ('public', 'dev') AND tablename NOT LIKE 'kysely%'`;
+
+async function deleteAllRows({ context }: World) {
+  const { rows } = await context.pool.query(DELETE_STATEMENTS_QUERY);
+  // Foreign keys are checked at the end of a statement, so the order of the tables is irrelevant.
+  const query = sql.raw(`WITH ${rows.map(({ statement }) => statement).join()} SELECT`);
+  await transactExclusively(context, ({ db }) => query.execute(db));
+}
+
+/** Returns `world` to its initial state, in a fraction of the time that starting another takes. */
+export async function resetWorld(world: World) {
+  await world.runDueWork();
+  await deleteAllRows(world);
+  world.outbox.items.length = 0;
+  world.context.verifier = world.store;
+  world.clock.set(new Date(START_TIME));
+}
