@@ -1,4 +1,4 @@
-// Runs every test under both the iOS and the Android preset.
+// Runs the tests under both the iOS and the Android preset.
 
 const path = require('node:path');
 const babelConfig = require('../../frontend/babel.config');
