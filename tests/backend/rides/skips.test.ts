@@ -130,6 +130,14 @@ describe('notices', () => {
     expect(await listNotices(fridayRider, 'ride_skipped')).toEqual([]);
   });
 
+  test('a rider is not notified of a ride that left before their acceptance', async () => {
+    const { driver, route, addRider } = await createCarpool(world);
+    world.clock.set(new Date(`${MONDAY}T10:00:00-08:00`));
+    const newRider = await addRider();
+    await skipDate(driver, route, MONDAY, { until: TUESDAY });
+    expect(await listNotices(newRider, 'ride_skipped')).toMatchObject([{ date: TUESDAY }]);
+  });
+
   test('concurrent identical skips notify once', async () => {
     const { driver, rider, route } = await createCarpool(world);
     await Promise.all([1, 2, 3].map(() => skipDate(driver, route, TUESDAY)));

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@tuleruta/contract/calendar';
 import { SKIP_AHEAD_DAYS } from '@tuleruta/contract/limits';
-import { getAttendingSeats, isCompleted, isOwnSkip } from '@tuleruta/contract/rides';
+import { getAttendingSeats, hasMissedRide, isCompleted, isOwnSkip } from '@tuleruta/contract/rides';
 import type { Role } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
 import { refuse, refuseField } from '../../infrastructure/refusal';
@@ -27,15 +27,10 @@ export function listNewSkips(rides: Ride[]): Ride[] {
   return rides.filter((ride) => !isCompleted(ride) && !isOwnSkip(ride));
 }
 
-export const keepAttendingSeats = (ride: Ride): Ride => ({
-  ...ride,
-  seats: getAttendingSeats(ride),
-});
-
 /** The rides of `ownSkips` that an undo restores. The other party's skips still apply. */
 export const listRestoredRides = (ownSkips: Ride[]): Ride[] =>
   ownSkips.flatMap((ride) => {
-    if (ride.role === 'driver') return keepAttendingSeats(ride);
+    if (ride.role === 'driver') return { ...ride, seats: getAttendingSeats(ride) };
     return ride.skippedBy === 'driver' ? [] : ride;
   });
 
@@ -54,11 +49,11 @@ export function groupSkips(rides: Ride[]): Skip[] {
   return ranges;
 }
 
-/** The other party of each seat in `rides`, with the dates of that seat. */
+/** The other party of each seat in `rides`, with the dates that its rider has not missed. */
 export function listSkipRecipients(rides: Ride[]): SkipRecipient[] {
   const bySeat = new Map<string, SkipRecipient>();
   for (const { role, driver, routeId, date, seats } of rides) {
-    for (const { requestId, rider } of seats) {
+    for (const { requestId, rider } of seats.filter((seat) => !hasMissedRide(seat))) {
       const other: Pick<SkipRecipient, 'userId' | 'role'> =
         role === 'driver'
           ? { userId: rider.id, role: 'rider' }

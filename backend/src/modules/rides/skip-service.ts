@@ -12,7 +12,6 @@ import { findRoute, hasSeat, findRouteSchedules } from './ride-repository';
 import { expandRides, type DateRange } from './ride-rules';
 import { deleteSkips, insertAcknowledgements, insertSkips } from './skip-repository';
 import {
-  keepAttendingSeats,
   listRestoredRides,
   listNewSkips,
   listSkipRecipients,
@@ -118,8 +117,7 @@ export async function announceSkips(
   });
   if (!schedule?.skips.length) return;
   const driverId = schedule.trip.driver.id;
-  const skippedRides = expandRides(schedule, driverId).filter(isOwnSkip);
-  const recipients = listSkipRecipients(skippedRides.map(keepAttendingSeats));
+  const recipients = listSkipRecipients(expandRides(schedule, driverId).filter(isOwnSkip));
   await notifySkipRecipients(
     work,
     'ride_skipped',
