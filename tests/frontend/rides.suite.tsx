@@ -2,7 +2,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 import { addDays } from '@tuleruta/contract/calendar';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
 import { invalidateTopics } from '@/services/api/invalidation';
-import { listRides, listSkippedDates, setPickup } from '../backend/rides/support';
+import { listRides, listSkippedDates, setPickup, skipDate } from '../backend/rides/support';
 import { CAR, postRoute } from '../backend/support/carpool';
 import { createDailyCarpool, pressControl, renderApp } from './support/app';
 import { failRequests } from './support/request-faults';
@@ -63,6 +63,25 @@ test("after a failed refresh, a single retry reloads a driver's routes with the 
   await fireEventAsync.press(retryButton);
 
   expect(await screen.findByText('Cannery')).toBeOnTheScreen();
+});
+
+test('a single retry on My week reloads the skipped dates with the rides', async () => {
+  const { rider, route } = await createDailyCarpool();
+  const [, { date: tomorrow }] = await listRides(rider);
+  await skipDate(rider, route, tomorrow);
+  const restoreSkipRequests = failRequests('GET /api/skips');
+  await renderApp(rider, '/week');
+  await screen.findByRole('button', { name: 'Try again' });
+  restoreSkipRequests();
+  const restoreRequests = failRequests('GET /api/skips', 'GET /api/rides');
+  await act(() => invalidateTopics(['rides']));
+  await screen.findByText(/^Last updated/);
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  restoreRequests();
+  await fireEventAsync.press(retryButton);
+
+  expect(await screen.findByText('Skipped dates')).toBeOnTheScreen();
 });
 
 test('completing a ride before its departure warns that it is final', async () => {

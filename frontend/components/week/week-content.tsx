@@ -12,6 +12,7 @@ import { MenuGroup } from '@/components/shared/menu-group';
 import { MenuRow } from '@/components/shared/menu-row';
 import { QueryFallback } from '@/components/shared/query-fallback';
 import { ScrollPage } from '@/components/shared/scroll-page';
+import { RetryHiddenContext } from '@/contexts/retry-hidden';
 import { useWeek } from '@/hooks/rides/use-week';
 import { useFormatters } from '@/hooks/use-formatters';
 import { capitalizeFirstLetter } from '@/utils/capitalize-first-letter';
@@ -41,6 +42,12 @@ export function WeekContent(): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const hasRides = rides.length > 0;
+  // When the rides fail too, the retry in `StaleRidesWarning` refetches both.
+  const skippedDates = (
+    <RetryHiddenContext value={query.isError}>
+      <SkippedDates />
+    </RetryHiddenContext>
+  );
 
   return (
     <>
@@ -64,7 +71,7 @@ export function WeekContent(): ReactNode {
         {hasRides && (
           <Column gap="md">
             <StaleRidesWarning query={query} />
-            {isLinkedDateBeyondDays && <SkippedDates />}
+            {isLinkedDateBeyondDays && skippedDates}
             <AppText role="heading" variant="section">
               {selectedDate === today && `${t('rides.today')} · `}
               {capitalizeFirstLetter(formatDate(selectedDate, 'long'))}
@@ -80,7 +87,7 @@ export function WeekContent(): ReactNode {
                 onSkip={() => setSheet({ kind: 'skip', ride })}
               />
             ))}
-            {!isLinkedDateBeyondDays && <SkippedDates />}
+            {!isLinkedDateBeyondDays && skippedDates}
           </Column>
         )}
         <MenuGroup>
