@@ -80,6 +80,12 @@ describe('a message in the outbox', () => {
     expect(getOutbox()).toEqual([]);
   });
 
+  test('is removed on acknowledgement if it is older than every cached message', async () => {
+    setHistory(createMessage(ownMessage.seq + 1));
+    await confirmMessage(ownMessage);
+    expect(getOutbox()).toEqual([]);
+  });
+
   test('is removed at startup when a restored history has it', () => {
     stopPruning();
     setHistory(earlierMessage, ownMessage);

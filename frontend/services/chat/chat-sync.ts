@@ -5,8 +5,8 @@ import { conversationsQuery, getConversationQuery } from '../api/chat';
 import { invalidateAfterFetch } from '../api/invalidation';
 import { badgesQuery } from '../api/notices';
 import { queryClient } from '../query-client';
-import { addToHistory, clearHistory, getCachedMessages } from './history';
-import { markMessageSent } from './outbox';
+import { addToHistory, clearHistory, getCachedMessages, isBeforeHistory } from './history';
+import { markMessageSent, removeMessages } from './outbox';
 
 const PREFETCHED_CHAT_COUNT = 5;
 
@@ -21,6 +21,8 @@ export function refreshConversation(id: string): void {
 export async function confirmMessage(message: Message): Promise<void> {
   markMessageSent(message.clientId);
   await addToHistory(message);
+  // Pruning would not remove it until its page loads, and the chat would list it as the newest.
+  if (isBeforeHistory(message)) removeMessages([message.clientId]);
 }
 
 export async function receiveMessage(message: Message): Promise<void> {

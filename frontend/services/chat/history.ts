@@ -85,6 +85,12 @@ export async function loadOlderMessages(conversationId: string): Promise<void> {
   if (hasFetchFailed) void queryClient.prefetchQuery(query);
 }
 
+/** Whether `message` belongs to an older page that is not cached. */
+export function isBeforeHistory(message: Message): boolean {
+  const [oldestMessage] = getCachedMessages(message.conversationId);
+  return oldestMessage !== undefined && message.seq < oldestMessage.seq;
+}
+
 /** Returns false if the history has to be fetched before it can include `message`. */
 function appendMessage(message: Message): boolean {
   const messages = getCachedMessages(message.conversationId);
@@ -94,7 +100,7 @@ function appendMessage(message: Message): boolean {
     setCachedMessages(message.conversationId, [...messages, message]);
     return true;
   }
-  return message.seq < messages[0].seq || messages.some(({ id }) => id === message.id);
+  return isBeforeHistory(message) || messages.some(({ id }) => id === message.id);
 }
 
 /** Adds `message` to its history, fetching any that are missing before it. Never rejects. */
