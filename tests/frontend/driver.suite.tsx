@@ -1,7 +1,9 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { invalidateTopics } from '@/services/api/invalidation';
 import { postRoute, requestSeat, ROUTE } from '../backend/support/carpool';
 import { listOwnRoutes } from '../backend/support/route-api';
 import { createUser, enterText, pressControl, renderApp } from './support/app';
+import { failRequests } from './support/request-faults';
 
 const PREFILL = new URLSearchParams({ ...ROUTE, originKind: 'corner', destKind: 'place' });
 const OFFERS = [{ plan: 'monthly', priceDollars: 2.99 }];
@@ -190,6 +192,32 @@ test('a driver chooses which routes stay active', async () => {
   await pressControl('Keep these');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('the routes to keep load on a retry after a failure', async () => {
+  const driver = await createDriver();
+  await postRoute(driver);
+  const restoreRequests = failRequests('GET /api/routes/mine');
+  await renderApp(driver, '/keep-routes');
+  await screen.findByText('This didn’t load');
+
+  restoreRequests();
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('checkbox', { name: /Airport/ })).toBeOnTheScreen();
+});
+
+test('a failed refresh of the routes to keep warns and preserves the selection', async () => {
+  const driver = await createDriver();
+  await postRoute(driver, { status: 'paused' });
+  await renderApp(driver, '/keep-routes');
+  await pressControl(/Airport/, 'checkbox');
+
+  failRequests('GET /api/routes/mine');
+  await act(() => invalidateTopics(['routes']));
+
+  expect(await screen.findByText(/^We couldn’t refresh this list/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: /Airport/ })).toBeChecked();
 });
 
 test('a Pro driver is told of routes that are still paused', async () => {
