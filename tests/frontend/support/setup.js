@@ -1,12 +1,15 @@
 // Replaces native modules with the mocks that their libraries publish, or with in-memory ones.
 
-/* global beforeEach, jest */
+/* global beforeAll, beforeEach, jest */
+const { globalAgent } = require('node:http');
 const { configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 30_000 });
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 globalThis.WebSocket = require('ws');
+// Test files share this agent, whose idle connections can expire while Jest compiles the next file.
+beforeAll(() => globalAgent.destroy());
 // The real server causes renders at any time, so they cannot all happen inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
