@@ -46,6 +46,10 @@ export const isOwnSkip = (ride: Ride): boolean => (getOwnSeat(ride) ?? ride).ski
 /** A rider who was accepted late is on neither leg, unless the driver marks that they rode. */
 export const hasMissedRide = (seat: RideSeat): boolean => seat.acceptedLate && !seat.completed;
 
+/** The ride left before the viewer had a seat on it. */
+export const isMissedByViewer = (ride: Ride): boolean =>
+  ride.role === 'rider' && ride.seats.some(hasMissedRide);
+
 export const getAttendingSeats = (ride: Ride): RideSeat[] =>
   ride.seats.filter((seat) => !seat.skipped && !hasMissedRide(seat));
 

@@ -82,10 +82,6 @@ export function isUnseenCancellation(ride: Ride): boolean {
   return seat?.sawSkip === false && !seat.skipped;
 }
 
-/** The ride left before the viewer had a seat on it. */
-export const isMissedByViewer = (ride: Ride): boolean =>
-  ride.role === 'rider' && ride.seats.some(hasMissedRide);
-
 export const listCompletableSeats = (ride: Ride): RideSeat[] =>
   ride.skipped ? [] : ride.seats.filter((seat) => !seat.skipped && !seat.completed);
 

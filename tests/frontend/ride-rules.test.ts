@@ -1,9 +1,5 @@
-import {
-  findNextLeg,
-  isMissedByViewer,
-  listCompletableSeats,
-  listSeatsAwaitingCompletion,
-} from '@/utils/rides';
+import { isMissedByViewer } from '@tuleruta/contract/rides';
+import { findNextLeg, listCompletableSeats, listSeatsAwaitingCompletion } from '@/utils/rides';
 
 describe('a ride whose only rider was accepted late', () => {
   const seat = {

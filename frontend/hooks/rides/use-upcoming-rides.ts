@@ -1,10 +1,9 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { toStocktonDate } from '@tuleruta/contract/calendar';
-import { isUpcomingRide } from '@tuleruta/contract/rides';
+import { isMissedByViewer, isUpcomingRide } from '@tuleruta/contract/rides';
 import type { Ride } from '@tuleruta/contract/schemas/rides';
 import { useNow } from '@/hooks/use-now';
 import { upcomingRidesQuery } from '@/services/api/rides';
-import { isMissedByViewer } from '@/utils/rides';
 
 export interface UpcomingRides {
   query: UseInfiniteQueryResult<Ride[]>;

@@ -11,6 +11,7 @@ import {
   listRides,
   removeRider,
   setPickup,
+  skipDate,
 } from './support';
 
 const world = setUpSharedWorld();
@@ -109,6 +110,25 @@ describe('a second rider who is accepted on the Monday of a 07:30 ride with a 16
     const { driver, newRider } = await acceptSecondRider('07:40');
     await setPickup(driver, newRider, { place: '', time: '07:50' });
     expect(await countAttendingSeats(driver)).toBe(2);
+  });
+
+  test('before the departure attends although the departure is then moved earlier', async () => {
+    const { driver, route } = await acceptSecondRider('07:00');
+    await editRoute(driver, route, { departTime: '06:30' });
+    expect(await countAttendingSeats(driver)).toBe(2);
+  });
+
+  test('after the departure attends if the departure is then moved past the acceptance', async () => {
+    const { driver, route } = await acceptSecondRider('07:40');
+    await editRoute(driver, route, { departTime: '08:00' });
+    expect(await countAttendingSeats(driver)).toBe(2);
+  });
+
+  test("after the departure gets the driver's skipped dates from Tuesday on", async () => {
+    const { driver, route, newRider } = await acceptSecondRider('10:00');
+    await skipDate(driver, route, '2027-03-01', { until: '2027-03-03' });
+    const { items } = await newRider.call('GET /api/skips');
+    expect(items).toMatchObject([{ date: '2027-03-02', until: '2027-03-03' }]);
   });
 
   test('after the departure counts once marked completed', async () => {

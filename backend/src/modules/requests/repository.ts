@@ -101,7 +101,9 @@ export async function updateStatuses(
 ): Promise<void> {
   await sql`
     UPDATE seat_requests
-    SET status = input.status, decided_at = ${decision.decidedAt}, decline_reason = ${decision.reason}
+    SET status = input.status, decided_at = ${decision.decidedAt}, decline_reason = ${decision.reason},
+      accepted_depart_time = (
+        SELECT depart_time FROM routes WHERE routes.id = route_id AND input.status = 'accepted')
     FROM unnest(
       ${updates.map(({ id }) => id)}::uuid[],
       ${updates.map(({ status }) => status)}::request_status[]) AS input (id, status)

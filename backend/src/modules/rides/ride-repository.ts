@@ -67,7 +67,7 @@ async function readSchedules(
           )
           .select(['rider.id', 'rider.displayName', 'rider.photoId', 'chat.id as conversationId'])
           .select(['seat.id as requestId', 'seat.days', 'seat.pickupPlace', 'seat.pickupTime'])
-          .select(sql<string>`seat.decided_at`.as('acceptedAt'))
+          .select([sql<string>`seat.decided_at`.as('acceptedAt'), 'seat.acceptedDepartTime'])
           .whereRef('seat.routeId', '=', 'routes.id')
           .where('seat.status', '=', 'accepted')
           .orderBy('seat.decidedAt'),
@@ -109,6 +109,7 @@ async function readSchedules(
         pickup: { place: seat.pickupPlace, time: seat.pickupTime },
         days: seat.days,
         acceptedAt: new Date(seat.acceptedAt),
+        acceptedDepartTime: seat.acceptedDepartTime ?? trip.departTime,
       })),
       days,
       createdAt,

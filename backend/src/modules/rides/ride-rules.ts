@@ -24,6 +24,8 @@ interface RecurringSeat extends Pick<
 > {
   days: number[];
   acceptedAt: Date;
+  /** The route's `departTime` at `acceptedAt`. */
+  acceptedDepartTime: string;
 }
 
 /** An active route, with its skips, completions and pauses within `range`. */
@@ -61,23 +63,24 @@ function isDuringPause(pauses: Schedule['pauses'], date: string, departTime: str
   );
 }
 
-function isAcceptedLate(
-  trip: Schedule['trip'],
-  date: string,
-  seat: Pick<RideSeat, 'pickup'>,
-  acceptedAt: Date,
-): boolean {
+function isAcceptedLate(trip: Schedule['trip'], date: string, seat: RecurringSeat): boolean {
   const ride = { ...trip, date };
-  const stops = [getPickup(ride), getPickup(ride, seat)];
-  return stops.every((stop) => isBeforeInstant(stop, acceptedAt));
+  const stops = [
+    getPickup(ride),
+    getPickup(ride, seat),
+    // A later edit to an earlier departure does not make the rider late.
+    getPickup({ ...ride, departTime: seat.acceptedDepartTime }),
+  ];
+  return stops.every((stop) => isBeforeInstant(stop, seat.acceptedAt));
 }
 
 function expandDriverRides({ trip, range, skips, completions, ...route }: Schedule): Ride[] {
   const findSkip = (userId: string, date: string): Schedule['skips'][number] | undefined =>
     skips.find((skip) => skip.userId === userId && skip.date === date);
-  const seats = route.seats.map(({ days, acceptedAt, ...seat }) => {
+  const seats = route.seats.map((recurringSeat) => {
+    const { days, acceptedAt, acceptedDepartTime, ...seat } = recurringSeat;
     const firstDate = toStocktonDate(acceptedAt);
-    return { seat, acceptedAt, firstDate, isHeldOn: createDateFilter(days, firstDate) };
+    return { seat, recurringSeat, firstDate, isHeldOn: createDateFilter(days, firstDate) };
   });
 
   return listDatesBetween(range.from, range.to)
@@ -93,13 +96,13 @@ function expandDriverRides({ trip, range, skips, completions, ...route }: Schedu
         skippedBy: cancellation ? 'driver' : null,
         seats: seats
           .filter(({ isHeldOn }) => isHeldOn(date))
-          .map(({ seat, acceptedAt, firstDate }) => ({
+          .map(({ seat, recurringSeat, firstDate }) => ({
             ...seat,
             skipped: findSkip(seat.rider.id, date) !== undefined,
             completed: completions.some(
               (completion) => completion.date === date && completion.riderId === seat.rider.id,
             ),
-            acceptedLate: date === firstDate && isAcceptedLate(trip, date, seat, acceptedAt),
+            acceptedLate: date === firstDate && isAcceptedLate(trip, date, recurringSeat),
             sawSkip: cancellation?.seenBy.includes(seat.rider.id) ?? null,
           })),
       };

@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@tuleruta/contract/api';
 import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
-import { isUpcomingRide } from '@tuleruta/contract/rides';
+import { isMissedByViewer, isUpcomingRide } from '@tuleruta/contract/rides';
 import { SKIP_AHEAD_DAYS, UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
@@ -63,7 +63,10 @@ export async function listSkips(
 ): Promise<Page<Skip>> {
   const from = toStocktonDate(context.clock.now());
   const range = { from, to: addDays(from, SKIP_AHEAD_DAYS) };
-  const skips = (await listRidesByRoute(context, userId, range)).flatMap(groupSkips);
+  const ridesByRoute = await listRidesByRoute(context, userId, range);
+  const skips = ridesByRoute.flatMap((rides) =>
+    groupSkips(rides.filter((ride) => !isMissedByViewer(ride))),
+  );
   return paginateByKey(skips, (skip) => `${skip.date} ${skip.routeId}`, cursor);
 }
 
