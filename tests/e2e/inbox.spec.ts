@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { postRoute, requestSeat, seatRider } from '../backend/support/carpool';
 import type { TestUser, World } from '../backend/support/world';
 import { createConfirmedDriver, getInboxCard } from './support/driver-steps';
@@ -56,6 +57,19 @@ test('Accept seats one rider and leaves the next request ready to answer', async
   await getInboxCard(page, 'Ben').getByRole('button', { name: 'Accept' }).click();
 
   await expect(getInboxCard(page, 'Ben')).toContainText('Accepted');
-  await expect(getInboxCard(page, 'Ben')).toBeFocused();
   await expect(getInboxCard(page, 'Ana').getByRole('button', { name: 'Accept' })).toBeEnabled();
+});
+
+test('an accepted request takes the focus, also on a slow connection', async ({
+  world,
+  openApp,
+}) => {
+  const driver = await createConfirmedDriver(world);
+  await requestSeat(await world.createUser({ displayName: 'Ana' }), await postRoute(driver));
+  const page = await openApp(driver, '/requests');
+  await page.route('**/accept', (route) => sleep(1000).then(() => route.continue()));
+
+  await getInboxCard(page, 'Ana').getByRole('button', { name: 'Accept' }).press('Enter');
+
+  await expect(getInboxCard(page, 'Ana')).toBeFocused();
 });

@@ -19,6 +19,7 @@ import { RequestSummary } from './request-summary';
 interface RequestCardProps {
   request: SeatRequest;
   autoFocus?: boolean;
+  onAutoFocus?: () => void;
   onOpenSafety: () => void;
 }
 
@@ -33,12 +34,13 @@ interface PendingRequestCardProps extends RequestCardProps {
 function RiderCard({
   request,
   autoFocus = false,
+  onAutoFocus,
   onOpenSafety,
   children,
 }: PropsWithChildren<RequestCardProps>): ReactNode {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
-  const ref = useInitialFocus(autoFocus);
+  const ref = useInitialFocus(autoFocus, onAutoFocus);
   const { rider } = request;
   const date = formatInstantDate(request.createdAt, 'dayMonth');
   return (
@@ -100,14 +102,11 @@ export function PendingRequestCard({
   );
 }
 
-export function AnsweredRequestCard({
-  request,
-  autoFocus,
-  onOpenSafety,
-}: RequestCardProps): ReactNode {
+export function AnsweredRequestCard(props: RequestCardProps): ReactNode {
+  const { request } = props;
   const { t } = useTranslation();
   return (
-    <RiderCard request={request} autoFocus={autoFocus} onOpenSafety={onOpenSafety}>
+    <RiderCard {...props}>
       <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
       <QuotedReason reason={request.declineReason} />

@@ -25,11 +25,18 @@ export function RequestInbox(): ReactNode {
     leading: true,
   });
   const isAcceptInProgress = acceptance.isPending || wasJustAccepting;
+  // Cleared once used, because a recycled row would take the focus each time it scrolls into view.
+  const [requestIdToFocus, setRequestIdToFocus] = useState<string | null>(null);
   const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
   const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
   // A refusal is outdated once the driver has left to edit the route.
   const { reset: resetAcceptance } = acceptance;
   useFocusEffect(useCallback(() => resetAcceptance, [resetAcceptance]));
+
+  function acceptRequest({ id }: SeatRequest): void {
+    setRequestIdToFocus(id);
+    acceptance.mutate({ params: { id }, body: {} });
+  }
 
   function renderRequest(request: SeatRequest): ReactNode {
     const openSafety = (): void => setSafetyTarget(request.rider);
@@ -38,7 +45,8 @@ export function RequestInbox(): ReactNode {
       return (
         <AnsweredRequestCard
           request={request}
-          autoFocus={isAcceptTarget && isAcceptInProgress}
+          autoFocus={request.id === requestIdToFocus}
+          onAutoFocus={() => setRequestIdToFocus(null)}
           onOpenSafety={openSafety}
         />
       );
@@ -49,7 +57,7 @@ export function RequestInbox(): ReactNode {
         isAccepting={isAcceptTarget && acceptance.isPending}
         isAcceptDisabled={!isAcceptTarget && isAcceptInProgress}
         acceptError={isAcceptTarget ? acceptance.error : null}
-        onAccept={() => acceptance.mutate({ params: { id: request.id }, body: {} })}
+        onAccept={() => acceptRequest(request)}
         onDecline={() => setRequestToDecline(request)}
         onOpenSafety={openSafety}
       />
