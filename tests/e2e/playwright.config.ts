@@ -2,11 +2,21 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../../dev/server/chromium';
 
+const V8_FLAGS = [
+  // Streaming would parse scripts that the process has already compiled.
+  '--no-script-streaming',
+  // A page lives for seconds, which is too short to repay optimizing compilers.
+  '--no-maglev',
+  '--no-turbofan',
+  // The workers already use every core, and a small heap is collected often.
+  '--single-threaded-gc',
+  '--initial-old-space-size=512',
+];
+
 const CHROMIUM_ARGUMENTS = [
   // The tabs of a context share one renderer process, which ContextPool keeps alive.
   '--process-per-site',
-  // Streaming would parse scripts that the process has already compiled.
-  '--js-flags=--no-script-streaming',
+  `--js-flags=${V8_FLAGS.join(' ')}`,
   // An emulated GPU is slower than software rendering.
   '--disable-gpu',
 ];

@@ -7,7 +7,13 @@ export const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22
 export async function findViolations(page: Page, runOnly: string[]): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async (runOnly) => {
-    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+    const { violations } = await window.axe.run({
+      runOnly,
+      resultTypes: ['violations'],
+      // Both defaults are slow. Only an experimental rule reads preloaded CSS, and a failure shows HTML.
+      preload: { assets: ['media'] },
+      selectors: false,
+    });
     return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
   }, runOnly);
 }
