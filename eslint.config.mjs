@@ -104,8 +104,8 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
-    // Playwright requires a fixture to destructure its first parameter, even if it uses none.
-    files: ['tests/e2e/**'],
+    // Playwright and Vitest require a fixture to destructure its first parameter, even if unused.
+    files: ['tests/e2e/**', 'tests/backend/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 );

@@ -29,4 +29,8 @@ export class LocalPush extends EventEmitter<{ push: [SentPush] }> implements Pus
   listSent(userId: string | undefined): SentPush[] {
     return this.sent.filter((push) => !userId || push.userId === userId).reverse();
   }
+
+  clearSent(): void {
+    this.sent.length = 0;
+  }
 }

@@ -10,10 +10,10 @@ import { countLockWaits, findTablesContaining } from '../support/database-scan';
 import { createBlankImage, uploadPhoto } from '../support/photos';
 import { createScenario, PRIVATE_TEXT } from '../support/scenario';
 import { completeRide, skipDate } from '../rides/support';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 
 // The production rate limiter, because it writes user ids to a table.
-const world = setUpSharedWorld({
+const world = setUpDedicatedWorld({
   services: { rateLimiter: undefined },
   environment: { LOG_LEVEL: 'error' },
 });

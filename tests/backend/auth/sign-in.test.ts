@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 
-const world = setUpSharedWorld({
+const world = setUpDedicatedWorld({
   environment: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' },
 });
 

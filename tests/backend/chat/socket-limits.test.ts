@@ -3,12 +3,12 @@ import { MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SocketClient } from '../../../dev/server/socket-client';
 import { createBodies, getAllMessages, getBodies } from '../support/conversation';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 import { startWorld } from '../support/world';
 import { connectSocket, createConnectedConversation, pingServer } from './support';
 
 describe('with the production rate limiter', () => {
-  const world = setUpSharedWorld({ services: { rateLimiter: undefined } });
+  const world = setUpDedicatedWorld({ services: { rateLimiter: undefined } });
 
   async function floodConversation() {
     const chat = await createConnectedConversation(world);

@@ -13,10 +13,10 @@ import {
   getReceivedBodies,
   sendAll,
 } from '../support/conversation';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 import { connectSocket } from './support';
 
-const world = setUpSharedWorld();
+const world = setUpDedicatedWorld();
 let firstServer;
 let secondServer;
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 
-const world = setUpSharedWorld({ appOrigins: ['http://localhost:8081'] });
+const world = setUpDedicatedWorld({ appOrigins: ['http://localhost:8081'] });
 
 const openLink = (path) =>
   fetch(world.url + path, { headers: { accept: 'text/html' }, redirect: 'manual' });

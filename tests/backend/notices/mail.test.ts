@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@tuleruta/contract/calendar';
 import { describe, expect, test } from 'vitest';
 import { retryFailedJobs } from '../support/jobs';
 import { blockUser, createPendingRequest, decideRequest } from '../support/route-api';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld, setUpSharedWorld } from '../support/shared-world';
 import {
   allowPush,
   createNoticeFixture,
@@ -13,7 +13,7 @@ import {
 } from './support';
 
 describe('a notice that no push delivered', () => {
-  const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
+  const world = setUpSharedWorld({ logLevel: 'error' });
 
   test('goes by e-mail once, after two minutes, with a link to its screen', async () => {
     const { rider, route, notifyRider } = await createNoticeFixture(world);
@@ -119,7 +119,7 @@ describe('a notice that no push delivered', () => {
 });
 
 describe('on a server without push', () => {
-  const world = setUpSharedWorld({
+  const world = setUpDedicatedWorld({
     services: { push: undefined, rateLimiter: undefined },
     environment: { SMS_NOTICES_PER_DAY: '2' },
   });

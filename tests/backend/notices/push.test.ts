@@ -12,7 +12,7 @@ import {
   setNotificationSettings,
 } from './support';
 
-const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
+const world = setUpSharedWorld({ logLevel: 'error' });
 const listPushedTokens = (user) => world.push.listSent(user.id).map(({ token }) => token);
 afterEach(() => void vi.restoreAllMocks());
 

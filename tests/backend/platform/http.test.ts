@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer } from '../../../dev/server/dev-server';
-import { setUpSharedWorld } from '../support/shared-world';
+import { setUpDedicatedWorld } from '../support/shared-world';
 
 const METRICS_TOKEN = 'sixteen-characters';
 const PRODUCTION_SERVICES = {
@@ -15,7 +15,10 @@ const PRODUCTION_SERVICES = {
 };
 
 describe('with no optional service', () => {
-  const world = setUpSharedWorld({ services: PRODUCTION_SERVICES, environment: { METRICS_TOKEN } });
+  const world = setUpDedicatedWorld({
+    services: PRODUCTION_SERVICES,
+    environment: { METRICS_TOKEN },
+  });
 
   test('the app is told so, and nothing falls back to a stand-in', async () => {
     const user = await world.createUser();
@@ -99,7 +102,7 @@ describe('with no optional service', () => {
 });
 
 describe('with an e-mail-to-SMS gateway', () => {
-  const world = setUpSharedWorld({
+  const world = setUpDedicatedWorld({
     services: PRODUCTION_SERVICES,
     environment: { SMS_GATEWAY_ADDRESS: '{number}@sms.example.org', SMS_CODES_PER_DAY: '1' },
   });

@@ -8,7 +8,7 @@ import { createScenario } from '../support/scenario';
 import { blockUser } from '../support/route-api';
 import { setUpSharedWorld } from '../support/shared-world';
 
-const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'error' } });
+const world = setUpSharedWorld({ logLevel: 'error' });
 
 const fileReport = (reporter, subject, fields = {}) =>
   reporter.call('POST /api/reports', { body: { userId: subject.id, reason: 'other', ...fields } });

@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { postRoute, postStoreEvent, subscribe } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
 
-const world = setUpSharedWorld({ environment: { LOG_LEVEL: 'silent' } });
+const world = setUpSharedWorld({ logLevel: 'silent' });
 
 const getProfile = (user) => user.call('GET /api/me');
 const getStatus = async (user) => (await user.call('GET /api/subscription')).subscription.status;

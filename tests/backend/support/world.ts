@@ -45,6 +45,7 @@ export async function startWorld(options: Partial<DevServerOptions> = {}) {
     setClock,
     advanceClock: (ms: number) => setClock(new Date(server.clock.now().getTime() + ms)),
     runDueWork: () => runDueWork(server.context),
+    resetUserCount: () => void (userCount = 0),
 
     async createUser({ contact, ...fields }: Partial<AccountFields> & { contact?: string } = {}) {
       const number = ++userCount;
