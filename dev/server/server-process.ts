@@ -13,7 +13,7 @@ export interface ServerProcess extends AsyncDisposable {
 interface ServerProcessOptions {
   /** Settings, such as PORT or PLACES_DIR. */
   environment?: Record<string, string>;
-  /** A module that calls `runChildServer`. */
+  /** A module that calls `runChildServer`, or a bundle of one. */
   entry?: URL;
 }
 
@@ -24,7 +24,8 @@ export async function startServerProcess(
   databaseUrl: string,
   { environment = {}, entry = DEFAULT_ENTRY }: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
-  const child = fork(entry, { execArgv: ['--import', 'tsx'] });
+  const execArgv = entry.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = fork(entry, { execArgv });
   const exited = once(child, 'exit');
   child.send({ databaseUrl, environment });
   const [url] = await Promise.race([once(child, 'message'), exited]);

@@ -1,8 +1,10 @@
 // Two real server processes on one database. The in-process world only creates fixtures and reads results.
 
 import { randomUUID } from 'node:crypto';
+import { pathToFileURL } from 'node:url';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
+import { bundleProgram } from '../../../dev/server/program-bundle';
 import { startServerProcess } from '../../../dev/server/server-process';
 import {
   createBodies,
@@ -17,12 +19,13 @@ import { setUpDedicatedWorld } from '../support/shared-world';
 import { connectSocket } from './support';
 
 const world = setUpDedicatedWorld();
+const entry = pathToFileURL(await bundleProgram('dev/server/server-process-entry.ts'));
 let firstServer;
 let secondServer;
 
 /** On the world's clock: by the real date, the world's sessions may have expired. */
 async function startServer() {
-  const server = await startServerProcess(world.databaseUrl);
+  const server = await startServerProcess(world.databaseUrl, { entry });
   await new ApiClient(server.url).send('POST /dev/clock', { body: { now: world.clock.now() } });
   return server;
 }

@@ -1,13 +1,13 @@
 // The production entry point, as two processes that start together on an empty database.
 
-import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/server/api-client';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startProductionProcess } from '../../../dev/server/production-process';
+import { bundleProgram } from '../../../dev/server/program-bundle';
 import { Outbox } from '../../../dev/server/stand-ins/outbox';
 
-const NODE_ARGUMENTS = ['--import', 'tsx', resolveBackendPath('src/main.ts')];
+const NODE_ARGUMENTS = [await bundleProgram('backend/src/main.ts')];
 
 const outbox = new Outbox();
 let environment;

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
 import { beforeAll, expect, test } from 'vitest';
+import { bundleProgram } from '../../../dev/server/program-bundle';
 import { postRoute, seatRider } from '../support/carpool';
 import { setUpSharedWorld } from '../support/shared-world';
 
@@ -85,14 +85,11 @@ test('granted Pro lasts through its date, with no subscription', async () => {
 
 test('the command on the server names a staff member', async () => {
   const user = await world.createUser();
+  const commandPath = await bundleProgram('backend/src/commands/staff.ts');
   const runStaffCommand = (contact) =>
-    promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', resolveBackendPath('src/commands/staff.ts'), 'add', contact],
-      {
-        env: { ...process.env, DATABASE_URL: world.databaseUrl },
-      },
-    );
+    promisify(execFile)(process.execPath, [commandPath, 'add', contact], {
+      env: { ...process.env, DATABASE_URL: world.databaseUrl },
+    });
   await runStaffCommand(user.contact.toUpperCase());
   expect((await user.call('GET /api/me')).isStaff).toBe(true);
   expect(await listActionsOn(user)).toMatchObject([{ kind: 'add_staff', staff: null }]);

@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { resolveBackendPath } from '@tuleruta/backend/infrastructure/paths';
+import { build } from 'esbuild';
+
+const ROOT = resolveBackendPath('..');
+
+/**
+ * Bundles `entryPath` as the production build would, and returns the path of the bundle, which
+ * starts much faster than the source does under tsx. `entryPath` is relative to the repository.
+ */
+export async function bundleProgram(entryPath: string): Promise<string> {
+  const outfile = path.join(ROOT, '.cache', 'programs', entryPath.replace(/\.ts$/, '.mjs'));
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: [entryPath],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    packages: 'external',
+    // These packages are TypeScript source, so they cannot stay external.
+    alias: { '@tuleruta/backend': './backend/src', '@tuleruta/contract': './contract/src' },
+  });
+  return outfile;
+}
