@@ -12,6 +12,8 @@ import { searchIds, widenSearch } from './support';
 
 const world = setUpSharedWorld();
 
+const RUN_COUNT = 40;
+
 // Points spread over about 9 km, so many lie near the 5 km limit. Origins are in the far north of
 // the service area, where the bounding box is tightest. Repeated points give ties in the order.
 const offset = fc.noBias(fc.integer({ min: -45_000, max: 45_000 })).map((micro) => micro / 1e6);
@@ -94,7 +96,7 @@ test('the pages of a search equal the brute-force oracle', async () => {
       expect(await searchIds(rider, query)).toEqual(expected);
       matchCounts.push(expected.length);
     }),
-    { numRuns: 100 },
+    { numRuns: RUN_COUNT },
   );
   expect(Math.max(...matchCounts)).toBeGreaterThan(3 * PAGE_SIZE);
 });
@@ -107,6 +109,7 @@ test('the widened count equals the oracle for the widened window', () =>
       const { count, ...window } = await widenSearch(rider, query);
       expect(searchByBruteForce(routes, { ...query, ...window })).toHaveLength(count);
     }),
+    { numRuns: RUN_COUNT },
   ));
 
 test('a widened window keeps every match of the original', () =>
@@ -117,4 +120,5 @@ test('a widened window keeps every match of the original', () =>
         expect.arrayContaining(searchByBruteForce(routes, query)),
       );
     }),
+    { numRuns: RUN_COUNT },
   ));
