@@ -4,6 +4,7 @@ const path = require('node:path');
 const babelConfig = require('../../frontend/babel.config');
 
 const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
+const TRANSFORMER_PATH = require.resolve('./support/babel-transformer');
 const [[presetName, presetOptions]] = babelConfig.presets;
 
 function createProject(platform) {
@@ -21,7 +22,7 @@ function createProject(platform) {
     clearMocks: true,
     roots: ['<rootDir>/tests/frontend'],
     testMatch: ['**/*.test.ts?(x)'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': [TRANSFORMER_PATH, babelOptions] },
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/frontend/$1',
