@@ -7,6 +7,13 @@ const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
 const TRANSFORMER_PATH = require.resolve('./support/babel-transformer');
 const [[presetName, presetOptions]] = babelConfig.presets;
 
+// Plain CommonJS that the preset would compile again.
+const PRECOMPILED_PATTERNS = [
+  '/node_modules/react-native-[^/]+/lib/commonjs/.+\\.js$',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/expo/virtual/streams\\.js$',
+];
+
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
@@ -23,6 +30,7 @@ function createProject(platform) {
     roots: ['<rootDir>/tests/frontend'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, '\\.[jt]sx?$': [TRANSFORMER_PATH, babelOptions] },
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, ...PRECOMPILED_PATTERNS],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/frontend/$1',
