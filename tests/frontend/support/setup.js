@@ -7,6 +7,8 @@ const { configure } = require('@testing-library/react-native');
 configure({ asyncUtilTimeout: 30_000 });
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// React reads this clock for every component, and the preset's mock records each call.
+performance.now = Date.now;
 globalThis.WebSocket = require('ws');
 // Test files share this agent, whose idle connections can expire while Jest compiles the next file.
 beforeAll(() => globalAgent.destroy());
