@@ -1,4 +1,4 @@
-// Runs the tests under both the iOS and the Android preset.
+// Runs every test under the Android preset, and those that can differ by platform under iOS too.
 
 const path = require('node:path');
 const babelConfig = require('../../frontend/babel.config');
@@ -28,7 +28,8 @@ function createProject(platform) {
     rootDir: ROOT_DIRECTORY,
     clearMocks: true,
     roots: ['<rootDir>/tests/frontend'],
-    testMatch: ['**/*.test.ts?(x)'],
+    // A *.test.ts file renders nothing and has no platform branch, so one preset is enough.
+    testMatch: platform === 'android' ? ['**/*.test.ts?(x)'] : ['**/*.test.tsx'],
     transform: { ...preset.transform, '\\.[jt]sx?$': [TRANSFORMER_PATH, babelOptions] },
     transformIgnorePatterns: [...preset.transformIgnorePatterns, ...PRECOMPILED_PATTERNS],
     moduleNameMapper: {
