@@ -6,8 +6,18 @@ import { Platform } from 'react-native';
 import './support/app';
 
 const SUFFIX = '.suite.tsx';
-// Long flows with no platform-specific step. The screens suite renders their screens on iOS too.
-const ANDROID_ONLY_SUITES = ['chat', 'driver', 'safety', 'settings'];
+// Flows with no platform-specific step. The screens suite renders their screens on iOS too.
+const ANDROID_ONLY_SUITES = [
+  'chat',
+  'driver',
+  'notices',
+  'offline',
+  'rider',
+  'rides',
+  'safety',
+  'settings',
+  'sign-out',
+];
 
 const suiteNames = readdirSync(__dirname)
   .filter((fileName) => fileName.endsWith(SUFFIX))

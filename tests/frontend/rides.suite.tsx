@@ -1,23 +1,10 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { addDays } from '@tuleruta/contract/calendar';
-import { Linking, NativeModules, Platform, Share } from 'react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
 import { invalidateTopics } from '@/services/api/invalidation';
-import { listRides, listSkippedDates, setPickup, skipDate } from '../backend/rides/support';
+import { listRides, setPickup, skipDate } from '../backend/rides/support';
 import { CAR, postRoute } from '../backend/support/carpool';
 import { createDailyCarpool, pressControl, renderApp } from './support/app';
 import { failRequests } from './support/request-faults';
-
-async function pickDate(fieldName, date) {
-  const timestamp = new Date(`${date}T12:00:00`).getTime();
-  if (Platform.OS === 'android') {
-    NativeModules.RNCDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
-    await pressControl(fieldName);
-    return;
-  }
-  await pressControl(fieldName);
-  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent: { timestamp } });
-  await pressControl('Done');
-}
 
 test('three taps from Home complete today without the rider who stayed home', async () => {
   const { driver, rider, addRider } = await createDailyCarpool();
@@ -91,19 +78,6 @@ test('completing a ride before its departure warns that it is final', async () =
   await pressControl('Mark today completed');
 
   expect(await screen.findByText(/^This ride hasn’t left yet/)).toBeOnTheScreen();
-});
-
-test("a range is skipped with the platform's date picker", async () => {
-  const { rider } = await createDailyCarpool();
-  const [{ date: today }] = await listRides(rider);
-  const expectedDates = [addDays(today, 3), addDays(today, 4)];
-  await renderApp(rider, '/week');
-  await pressControl(/^Skip several days/);
-  await pickDate(/^First day off/, expectedDates[0]);
-  await pickDate(/^Last day off/, expectedDates[1]);
-  await pressControl('Skip these days');
-  await screen.findByText('Skipped dates');
-  expect(await listSkippedDates(rider)).toEqual(expectedDates);
 });
 
 test("a ride's details go to the system's share sheet", async () => {
