@@ -1,9 +1,9 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { getSignedInStorage } from '../../../dev/server/signed-in-storage';
+import { resetWorld } from '../../backend/support/reset-world';
 import { startWorld, type TestUser, type World } from '../../backend/support/world';
 import { ContextPool } from './context-pool';
 import { DEV_APP } from './export-app';
-import { resetWorld } from './reset-world';
 
 interface TestFixtures {
   /** A server with an empty database, and its clock at START_TIME. */
