@@ -60,16 +60,33 @@ test('Accept seats one rider and leaves the next request ready to answer', async
   await expect(getInboxCard(page, 'Ana').getByRole('button', { name: 'Accept' })).toBeEnabled();
 });
 
-test('an accepted request takes the focus, also on a slow connection', async ({
-  world,
-  openApp,
-}) => {
-  const driver = await createConfirmedDriver(world);
-  await requestSeat(await world.createUser({ displayName: 'Ana' }), await postRoute(driver));
-  const page = await openApp(driver, '/requests');
-  await page.route('**/accept', (route) => sleep(1000).then(() => route.continue()));
+test.describe('on a slow connection', () => {
+  /** Accepts the first of `requestCount` requests by keyboard, and waits for the response. */
+  async function acceptFirstRequest(world, openApp, requestCount) {
+    const driver = await createConfirmedDriver(world);
+    const route = await postRoute(driver);
+    for (let number = 1; number <= requestCount; number++) {
+      await requestSeat(await world.createUser({ displayName: `Rider ${number}` }), route);
+    }
+    const page = await openApp(driver, '/requests');
+    await page.route('**/accept', (request) => sleep(1000).then(() => request.continue()));
+    const card = getInboxCard(page, `Rider ${requestCount}`);
+    const acceptButton = card.getByRole('button', { name: 'Accept' });
+    await acceptButton.press('Enter');
+    await expect(acceptButton).toBeHidden();
+    return { page, card };
+  }
 
-  await getInboxCard(page, 'Ana').getByRole('button', { name: 'Accept' }).press('Enter');
+  test('an accepted request takes the focus', async ({ world, openApp }) => {
+    const { card } = await acceptFirstRequest(world, openApp, 1);
+    await expect(card).toBeFocused();
+  });
 
-  await expect(getInboxCard(page, 'Ana')).toBeFocused();
+  test("a recycled row does not keep the focus on another request's Accept", async ({
+    world,
+    openApp,
+  }) => {
+    const { page } = await acceptFirstRequest(world, openApp, 8);
+    await expect(page.locator('button:focus')).toHaveCount(0);
+  });
 });

@@ -19,7 +19,6 @@ import { RequestSummary } from './request-summary';
 interface RequestCardProps {
   request: SeatRequest;
   autoFocus?: boolean;
-  onAutoFocus?: () => void;
   onOpenSafety: () => void;
 }
 
@@ -34,13 +33,12 @@ interface PendingRequestCardProps extends RequestCardProps {
 function RiderCard({
   request,
   autoFocus = false,
-  onAutoFocus,
   onOpenSafety,
   children,
 }: PropsWithChildren<RequestCardProps>): ReactNode {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
-  const ref = useInitialFocus(autoFocus, onAutoFocus);
+  const ref = useInitialFocus(autoFocus);
   const { rider } = request;
   const date = formatInstantDate(request.createdAt, 'dayMonth');
   return (
@@ -102,11 +100,14 @@ export function PendingRequestCard({
   );
 }
 
-export function AnsweredRequestCard(props: RequestCardProps): ReactNode {
-  const { request } = props;
+export function AnsweredRequestCard({
+  request,
+  autoFocus,
+  onOpenSafety,
+}: RequestCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <RiderCard {...props}>
+    <RiderCard request={request} autoFocus={autoFocus} onOpenSafety={onOpenSafety}>
       <RequestSummary request={request} />
       {request.status === 'accepted' && <QuotedText label={t('inbox.note')} text={request.note} />}
       <QuotedReason reason={request.declineReason} />

@@ -4,7 +4,7 @@ import type { Person } from '@tuleruta/contract/schemas/users';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 import { RequestList } from '@/components/requests/request-list';
 import { SafetySheet } from '@/components/safety/safety-sheet';
 import { Button } from '@/components/shared/button';
@@ -19,24 +19,19 @@ const DOUBLE_TAP_WINDOW_MS = 500;
 export function RequestInbox(): ReactNode {
   const { t } = useTranslation();
   const query = useInfiniteQuery(inboxQuery);
-  const acceptance = useRequestDecision('accept');
   // The next request moves into an accepted one's position, where a double tap would accept it too.
-  const [wasJustAccepting] = useDebounce(acceptance.isPending, DOUBLE_TAP_WINDOW_MS, {
-    leading: true,
+  const [wasJustAccepted, setWasJustAccepted] = useState(false);
+  const scheduleReset = useDebouncedCallback(() => setWasJustAccepted(false), DOUBLE_TAP_WINDOW_MS);
+  const acceptance = useRequestDecision('accept', () => {
+    setWasJustAccepted(true);
+    scheduleReset();
   });
-  const isAcceptInProgress = acceptance.isPending || wasJustAccepting;
-  // Cleared once used, because a recycled row would take the focus each time it scrolls into view.
-  const [requestIdToFocus, setRequestIdToFocus] = useState<string | null>(null);
+  const isAcceptInProgress = acceptance.isPending || wasJustAccepted;
   const [requestToDecline, setRequestToDecline] = useState<SeatRequest | null>(null);
   const [safetyTarget, setSafetyTarget] = useState<Person | null>(null);
   // A refusal is outdated once the driver has left to edit the route.
   const { reset: resetAcceptance } = acceptance;
   useFocusEffect(useCallback(() => resetAcceptance, [resetAcceptance]));
-
-  function acceptRequest({ id }: SeatRequest): void {
-    setRequestIdToFocus(id);
-    acceptance.mutate({ params: { id }, body: {} });
-  }
 
   function renderRequest(request: SeatRequest): ReactNode {
     const openSafety = (): void => setSafetyTarget(request.rider);
@@ -45,8 +40,7 @@ export function RequestInbox(): ReactNode {
       return (
         <AnsweredRequestCard
           request={request}
-          autoFocus={request.id === requestIdToFocus}
-          onAutoFocus={() => setRequestIdToFocus(null)}
+          autoFocus={isAcceptTarget && isAcceptInProgress}
           onOpenSafety={openSafety}
         />
       );
@@ -57,7 +51,7 @@ export function RequestInbox(): ReactNode {
         isAccepting={isAcceptTarget && acceptance.isPending}
         isAcceptDisabled={!isAcceptTarget && isAcceptInProgress}
         acceptError={isAcceptTarget ? acceptance.error : null}
-        onAccept={() => acceptRequest(request)}
+        onAccept={() => acceptance.mutate({ params: { id: request.id }, body: {} })}
         onDecline={() => setRequestToDecline(request)}
         onOpenSafety={openSafety}
       />

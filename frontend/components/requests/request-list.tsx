@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { SeatRequest } from '@tuleruta/contract/schemas/requests';
 import type { RequestStatus } from '@tuleruta/contract/schemas/routes';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { AppText } from '@/components/shared/app-text';
 import { PagedList } from '@/components/shared/paged-list';
 import { RoleHero } from '@/components/tabs/role-hero';
@@ -24,7 +24,9 @@ export function RequestList({
   empty,
 }: RequestListProps): ReactNode {
   function renderRow(row: RequestListRow): ReactNode {
-    if (row.type === 'request') return renderRequest(row.request);
+    // Without the key, a recycled row would keep the focus on its button, now for another request.
+    if (row.type === 'request')
+      return <Fragment key={row.key}>{renderRequest(row.request)}</Fragment>;
     return (
       <AppText role="heading" variant="section">
         {getHeading(row.status)}
