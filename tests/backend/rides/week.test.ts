@@ -131,6 +131,13 @@ describe('a second rider who is accepted on the Monday of a 07:30 ride with a 16
     expect(items).toMatchObject([{ date: '2027-03-02', until: '2027-03-03' }]);
   });
 
+  test('after the departure gets their own skip of Monday, so that they can undo it', async () => {
+    const { route, newRider } = await acceptSecondRider('10:00');
+    await skipDate(newRider, route, '2027-03-01', { until: '2027-03-03' });
+    const { items } = await newRider.call('GET /api/skips');
+    expect(items).toMatchObject([{ date: '2027-03-01', until: '2027-03-03' }]);
+  });
+
   test('after the departure counts once marked completed', async () => {
     const { driver, route, newRider } = await acceptSecondRider('10:00');
     await completeRide(driver, route, '2027-03-01', [newRider]);

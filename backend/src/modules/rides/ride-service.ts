@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@tuleruta/contract/api';
 import { addDays, toStocktonDate } from '@tuleruta/contract/calendar';
-import { isMissedByViewer, isUpcomingRide } from '@tuleruta/contract/rides';
+import { isMissedByViewer, isOwnSkip, isUpcomingRide } from '@tuleruta/contract/rides';
 import { SKIP_AHEAD_DAYS, UPCOMING_DAYS } from '@tuleruta/contract/limits';
 import type { Page } from '@tuleruta/contract/schemas/fields';
 import type { Ride, Skip } from '@tuleruta/contract/schemas/rides';
@@ -55,7 +55,10 @@ export async function listUpcomingRides(
   return paginateByKey(rides, (ride) => `${ride.date} ${ride.departTime} ${ride.routeId}`, cursor);
 }
 
-/** Leaves out a skip whose ride is gone, as after a day was dropped. */
+/**
+ * Leaves out a skip whose ride is gone, as after a day was dropped, and the driver's skip of a ride
+ * that the viewer missed.
+ */
 export async function listSkips(
   context: Context,
   userId: string,
@@ -65,7 +68,7 @@ export async function listSkips(
   const range = { from, to: addDays(from, SKIP_AHEAD_DAYS) };
   const ridesByRoute = await listRidesByRoute(context, userId, range);
   const skips = ridesByRoute.flatMap((rides) =>
-    groupSkips(rides.filter((ride) => !isMissedByViewer(ride))),
+    groupSkips(rides.filter((ride) => isOwnSkip(ride) || !isMissedByViewer(ride))),
   );
   return paginateByKey(skips, (skip) => `${skip.date} ${skip.routeId}`, cursor);
 }
