@@ -5,8 +5,8 @@ import { build } from 'esbuild';
 const ROOT = resolveBackendPath('..');
 
 /**
- * Bundles `entryPath` as the production build would, and returns the path of the bundle, which
- * starts much faster than the source does under tsx. `entryPath` is relative to the repository.
+ * Bundles `entryPath`, which is relative to the repository, and returns the path of the bundle.
+ * It starts much faster than the source does under tsx.
  */
 export async function bundleProgram(entryPath: string): Promise<string> {
   const outfile = path.join(ROOT, '.cache', 'programs', entryPath.replace(/\.ts$/, '.mjs'));

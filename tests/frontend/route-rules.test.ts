@@ -28,7 +28,7 @@ describe('typed prices', () => {
         const amount = hasTrailingZeros ? dollars.toFixed(2) : String(dollars);
         expect(parsePrice(prefix + amount.replace('.', separator) + suffix)).toBe(dollars);
       }),
-      { numRuns: 1000 },
+      { seed: 1, numRuns: 1000 },
     );
   });
 

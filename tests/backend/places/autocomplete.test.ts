@@ -169,6 +169,6 @@ test('any text gives at most eight distinct places inside the service area', () 
       expect(new Set(items.map(({ label }) => label)).size).toBe(items.length);
       expect(items.every(isInServiceArea)).toBe(true);
     }),
-    { seed: 1, numRuns: 500 },
+    { numRuns: 500 },
   );
 });

@@ -23,7 +23,7 @@ function checkPoints(metersFromCenter, check) {
       };
     })
     .filter(isInServiceArea);
-  fc.assert(fc.property(points, check), { seed: 1, numRuns: 300 });
+  fc.assert(fc.property(points, check), { numRuns: 300 });
 }
 
 const getGridCell = (point) => listNearbySpots(gazetteer, point).at(-1);

@@ -27,7 +27,7 @@ export function setUpSharedWorld({ logLevel = 'warn' } = {}) {
   return world;
 }
 
-/** A slower `setUpSharedWorld`, for tests that need `options` or that disrupt the server. */
+/** Starts a separate server and database, for tests that need `options` or disrupt the server. */
 export function setUpDedicatedWorld(options?: Parameters<typeof startWorld>[0]) {
   const world = {} as World;
   beforeAll(async () => void Object.assign(world, await startWorld(options)));
