@@ -57,6 +57,7 @@ test('Accept seats one rider and leaves the next request ready to answer', async
   await getInboxCard(page, 'Ben').getByRole('button', { name: 'Accept' }).click();
 
   await expect(getInboxCard(page, 'Ben')).toContainText('Accepted');
+  await expect(getInboxCard(page, 'Ben')).toBeFocused();
   await expect(getInboxCard(page, 'Ana').getByRole('button', { name: 'Accept' })).toBeEnabled();
 });
 
